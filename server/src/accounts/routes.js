@@ -1,0 +1,46 @@
+import {
+  loginSchema,
+  profileSchema,
+  refreshSchema,
+  ROLES,
+} from "@portolan/rules/accounts.js";
+import { parseInput } from "../http/parseInput.js";
+import { createSignIn } from "./createSignIn.js";
+import { findUser, revokeDevice, updateProfile } from "./queries.js";
+
+export function addAccountRoutes(context) {
+  const { router, access, db, clock } = context;
+  const { signInWithPassword, renewToken } = createSignIn(context);
+  const allowSignedIn = access.allowRoles(...ROLES);
+
+  router.post("/auth/login", async (req, res) => {
+    const login = parseInput(loginSchema, req.body);
+    res.json(await signInWithPassword(login, req.ip));
+  });
+
+  router.post("/auth/refresh", async (req, res) => {
+    const { refreshToken } = parseInput(refreshSchema, req.body);
+    res.json(await renewToken(refreshToken));
+  });
+
+  router.post("/auth/logout", allowSignedIn, async (req, res) => {
+    await db.transaction(async (tx) => {
+      await updateProfile(tx, req.user.id, { pushToken: null });
+      await revokeDevice(tx, req.deviceId, clock.now());
+      await access.applyUserChanges(tx, [req.user.id]);
+    });
+    res.json({ revoked: true });
+  });
+
+  router.get("/me", allowSignedIn, (req, res) => res.json(req.user));
+
+  router.patch("/me", allowSignedIn, async (req, res) => {
+    const changes = parseInput(profileSchema, req.body);
+    const user = await db.transaction(async (tx) => {
+      await updateProfile(tx, req.user.id, changes);
+      await access.applyUserChanges(tx, [req.user.id]);
+      return findUser(tx, req.user.id);
+    });
+    res.json(user);
+  });
+}

@@ -1,0 +1,69 @@
+import { setTimeout as sleep } from "node:timers/promises";
+import PgBoss from "pg-boss";
+
+const POLL_INTERVAL_MS = 500;
+
+const toBossDatabase = (queryable) => ({ executeSql: queryable.query });
+
+/** Durable jobs in PostgreSQL, shared by every server process. */
+export function createJobQueue({ db, log, isWorker }) {
+  const boss = new PgBoss({
+    db: toBossDatabase(db),
+    supervise: isWorker,
+    schedule: isWorker,
+    maintenanceIntervalSeconds: 30,
+  });
+  boss.on("error", (err) => log.warn({ err }, "job queue error"));
+  const stopController = new AbortController();
+  const { signal } = stopController;
+  const workers = [];
+
+  /** @returns {Promise<boolean>} whether a job was completed */
+  async function runNextJob(queueName, handler) {
+    const [job] = await boss.fetch(queueName);
+    if (!job) return false;
+    try {
+      await handler(job.data);
+    } catch (err) {
+      log.warn({ err, queueName }, "job failed");
+      await boss.fail(queueName, job.id, { code: err.code });
+      return false;
+    }
+    await boss.deleteJob(queueName, job.id);
+    return true;
+  }
+
+  // boss.work() does not await a job's completion query, so a database outage
+  // there would be an unhandled rejection.
+  async function pollQueue(queueName, handler) {
+    while (!signal.aborted) {
+      const isBusy = await runNextJob(queueName, handler).catch((err) =>
+        log.warn({ err, queueName }, "job state not saved"),
+      );
+      if (!isBusy) {
+        await sleep(POLL_INTERVAL_MS, null, { signal }).catch(() => {});
+      }
+    }
+  }
+
+  return {
+    /** Installs pg-boss's schema and creates `queueNames` where missing. */
+    async start(queueNames) {
+      await boss.start();
+      for (const name of queueNames) await boss.createQueue(name);
+    },
+    /** Adds pg-boss jobs (`{name, data, …options}`) as part of `tx`. */
+    insert: (tx, jobs) => boss.insert(jobs, { db: toBossDatabase(tx) }),
+    schedule: (queueName, cron, options) =>
+      boss.schedule(queueName, cron, null, options),
+    /** Runs `handler(data)` for the queue's jobs, one at a time, by priority. */
+    startWorker(queueName, handler) {
+      workers.push(pollQueue(queueName, handler));
+    },
+    async stop() {
+      stopController.abort();
+      await Promise.all(workers);
+      await boss.stop({ graceful: false, close: false });
+    },
+  };
+}

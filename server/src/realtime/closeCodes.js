@@ -1,0 +1,2 @@
+export const CLOSE_SERVICE_RESTART = 1012;
+export const CLOSE_UNAUTHENTICATED = 4401;

@@ -1,0 +1,3 @@
+import { dropTestDatabases } from "./testDatabases.js";
+
+await dropTestDatabases();
