@@ -1,0 +1,65 @@
+import * as z from "zod";
+import { LOCALES } from "./accounts.js";
+import {
+  allowBlank,
+  countrySchema,
+  createTextSchema,
+  describeViolation,
+  idSchema,
+  timestampSchema,
+} from "./fields.js";
+
+export const ALERT_CATEGORIES = ["security", "health"];
+export const ALERT_SEVERITIES = [1, 2, 3, 4];
+export const MAX_ALERT_TITLE_LENGTH = 200;
+export const MAX_ALERT_BODY_LENGTH = 20_000;
+
+const MIN_MAILED_SEVERITY = 3;
+
+export const isMailedSeverity = (severity) => severity >= MIN_MAILED_SEVERITY;
+
+/** @returns {"current"|"expired"|"withdrawn"} */
+export function getAlertStatus({ expiresAt, withdrawnAt }, now) {
+  if (withdrawnAt) return "withdrawn";
+  return expiresAt && new Date(expiresAt) <= now ? "expired" : "current";
+}
+
+export const isAlertCurrent = (alert, now) =>
+  getAlertStatus(alert, now) === "current";
+
+/** Returns `alert` with its text in `locale` if it has that translation, else unchanged. */
+export const localiseAlert = (alert, locale) =>
+  alert.translation?.locale === locale
+    ? { ...alert, ...alert.translation }
+    : alert;
+
+const TEXT_FIELDS = {
+  title: createTextSchema(MAX_ALERT_TITLE_LENGTH),
+  body: createTextSchema(MAX_ALERT_BODY_LENGTH),
+};
+
+/** What a correction replaces. The country is fixed: it decided who was notified. */
+export const alertContentSchema = z
+  .object({
+    category: z.enum(ALERT_CATEGORIES),
+    severity: z.literal(ALERT_SEVERITIES),
+    ...TEXT_FIELDS,
+    locale: allowBlank(z.enum(LOCALES)),
+    translation: allowBlank(
+      z.object({ locale: z.enum(LOCALES), ...TEXT_FIELDS }),
+    ),
+    expiresAt: allowBlank(timestampSchema),
+  })
+  .refine(
+    ({ locale, translation }) => translation?.locale !== locale,
+    describeViolation("same_locale", "Must differ from locale", [
+      "translation",
+      "locale",
+    ]),
+  );
+
+/** A client that sends `id` can repeat the request without publishing twice. */
+export const newAlertSchema = alertContentSchema.safeExtend({
+  id: idSchema.optional(),
+  country: countrySchema,
+});
