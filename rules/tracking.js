@@ -1,0 +1,79 @@
+import * as z from "zod";
+import { MINUTE_MS } from "./durations.js";
+import {
+  accuracySchema,
+  batterySchema,
+  idSchema,
+  latitudeSchema,
+  longitudeSchema,
+  timestampSchema,
+} from "./fields.js";
+
+export const INTERVALS_MIN = [1, 5, 15];
+export const MAX_FIXES_PER_REQUEST = 500;
+export const RETENTION_DAYS = 30;
+export const LOW_BATTERY_PCT = 15;
+export const LOW_BATTERY_INTERVAL_MIN = 15;
+
+const RECOVERED_BATTERY_PCT = 20;
+const STALE_INTERVAL_COUNT = 3;
+const STALE_MAIL_DELAY_MS = 15 * MINUTE_MS;
+
+/**
+ * `sharedAt` is when the traveller agreed to be watched, or null for a private
+ * session. Omitted, it means `startedAt` for a new session and no change otherwise.
+ */
+export const sessionSchema = z.object({
+  intervalMin: z.literal(INTERVALS_MIN),
+  startedAt: timestampSchema,
+  stoppedAt: timestampSchema.nullable().default(null),
+  sharedAt: timestampSchema.nullable().optional(),
+});
+
+export const fixSchema = z.object({
+  id: idSchema,
+  lat: latitudeSchema,
+  lng: longitudeSchema,
+  accuracyM: accuracySchema.nullable().default(null),
+  batteryPct: batterySchema.nullable().default(null),
+  recordedAt: timestampSchema,
+});
+
+/** @param {number|null} batteryPct a whole percent; null (unknown) is not low */
+export const isBatteryLow = (batteryPct) =>
+  batteryPct != null && batteryPct <= LOW_BATTERY_PCT;
+
+/**
+ * Whether LOW_BATTERY_INTERVAL_MIN replaces the chosen interval. It starts at
+ * 15% and ends above 20%, so that a level near the limit does not toggle it.
+ * @param {number|null} batteryPct
+ * @param {boolean} wasForced the previous result
+ */
+export const isIntervalForced = (batteryPct, wasForced) =>
+  wasForced
+    ? batteryPct != null && batteryPct <= RECOVERED_BATTERY_PCT
+    : isBatteryLow(batteryPct);
+
+/** The longest time without a fix that is neither stale nor a gap in the track. */
+export const getMaxSilenceMs = (intervalMin) =>
+  STALE_INTERVAL_COUNT * intervalMin * MINUTE_MS;
+
+/**
+ * @param {{intervalMin, startedAt, lastFix: {recordedAt}|null}} session
+ * @returns {number} the epoch time in ms after which the session is stale
+ */
+export const getStaleTime = ({ intervalMin, startedAt, lastFix }) =>
+  new Date(lastFix?.recordedAt ?? startedAt).getTime() +
+  getMaxSilenceMs(intervalMin);
+
+export const isStale = (session, now) => now > getStaleTime(session);
+
+/**
+ * Whether to mail the watchers: the session has been stale for 15 minutes, and
+ * has been live since `staleMailedAt`.
+ */
+export function isStaleMailDue(session, now) {
+  const staleTime = getStaleTime(session);
+  const isMailed = session.staleMailedAt && session.staleMailedAt >= staleTime;
+  return !isMailed && now - staleTime >= STALE_MAIL_DELAY_MS;
+}
