@@ -1,0 +1,39 @@
+CREATE EXTENSION IF NOT EXISTS unaccent;
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
+
+-- Naming the dictionary makes the result independent of search_path.
+CREATE FUNCTION fold_member_text(value text) RETURNS text
+  LANGUAGE sql IMMUTABLE PARALLEL SAFE
+  RETURN lower(unaccent('unaccent'::regdictionary, value));
+
+-- Also the member list's sort key: the name first, made unique by the email.
+ALTER TABLE users ADD COLUMN search_text text COLLATE "C"
+  GENERATED ALWAYS AS (fold_member_text(display_name) || '  ' || email) STORED;
+
+CREATE INDEX users_org_search_text ON users (org_id, search_text);
+CREATE INDEX users_search_text_trigrams ON users USING gin (search_text gin_trgm_ops);
+
+CREATE TABLE password_codes (
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  purpose text NOT NULL CHECK (purpose IN ('invitation', 'reset')),
+  code_hash bytea NOT NULL,
+  expires_at timestamptz(3) NOT NULL,
+  PRIMARY KEY (user_id, purpose)
+);
+
+CREATE TABLE audit_entries (
+  id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
+  org_id uuid NOT NULL REFERENCES organisations,
+  actor_id uuid REFERENCES users ON DELETE SET NULL,
+  -- Tells a host command from an actor who has been erased.
+  is_host_command boolean NOT NULL,
+  action text NOT NULL,
+  member_id uuid REFERENCES users ON DELETE SET NULL,
+  details jsonb NOT NULL,
+  recorded_at timestamptz(3) NOT NULL
+);
+
+CREATE INDEX audit_entries_org ON audit_entries (org_id, id);
+CREATE INDEX audit_entries_member ON audit_entries (member_id, id);
+CREATE INDEX audit_entries_actor ON audit_entries (actor_id);
+CREATE INDEX audit_entries_recorded_at ON audit_entries (recorded_at);
