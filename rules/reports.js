@@ -1,0 +1,59 @@
+import * as z from "zod";
+import {
+  accuracySchema,
+  allowBlank,
+  countrySchema,
+  createTextSchema,
+  idSchema,
+  latitudeSchema,
+  longitudeSchema,
+  timestampSchema,
+} from "./fields.js";
+
+export const REPORT_CATEGORIES = [
+  "theft",
+  "unrest",
+  "natural_event",
+  "medical",
+  "other",
+];
+export const REPORT_SEVERITIES = [1, 2, 3];
+export const MAX_REPORT_TEXT_LENGTH = 4000;
+
+/** The count of reports to review stops here, so that it stays cheap. */
+export const MAX_UNREVIEWED_COUNT = 100;
+
+/** How both the phone and the server encode a report's photo. */
+export const PHOTO_ENCODING = { maxEdgePx: 1600, quality: 0.7 };
+export const PHOTO_UPLOAD_LIMITS = { megabytes: 10, megapixels: 50 };
+
+/** Whether a new report is also mailed to the organisation's admins. */
+export const isReportMailed = ({ severity }) => severity === 3;
+
+const categorySchema = z.enum(REPORT_CATEGORIES);
+const severitySchema = z.literal(REPORT_SEVERITIES);
+
+export const reportSchema = z.object({
+  id: idSchema,
+  category: categorySchema,
+  severity: severitySchema,
+  description: createTextSchema(MAX_REPORT_TEXT_LENGTH),
+  lat: latitudeSchema,
+  lng: longitudeSchema,
+  accuracyM: accuracySchema.nullable().default(null),
+  isPinned: z.boolean().default(false),
+  expectsPhoto: z.boolean().default(false),
+  createdAt: timestampSchema,
+});
+
+export const reviewSchema = z.object({
+  note: allowBlank(createTextSchema(MAX_REPORT_TEXT_LENGTH)),
+});
+
+/** The query string of the report list, map and export. */
+export const reportFiltersSchema = z.object({
+  status: allowBlank(z.enum(["sent", "reviewed"])),
+  category: allowBlank(categorySchema),
+  severity: allowBlank(z.coerce.number().pipe(severitySchema)),
+  country: allowBlank(countrySchema),
+});
