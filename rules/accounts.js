@@ -68,6 +68,47 @@ export const loginSchema = z.object({
   deviceKind: z.enum(Object.keys(DEVICE_IDLE_LIMIT_MS)).default("browser"),
 });
 
+export const PASSWORD_CODE_LENGTH = 12;
+/** Crockford's base 32, which omits the letters that are misread as digits. */
+export const PASSWORD_CODE_ALPHABET = "0123456789ABCDEFGHJKMNPQRSTVWXYZ";
+export const PASSWORD_CODE_LIFETIME_MS = {
+  invitation: 14 * DAY_MS,
+  reset: HOUR_MS,
+};
+
+/** An invitation or reset code, in any letter case and with any separators. */
+const passwordCodeSchema = z
+  .string()
+  .min(1)
+  .max(100)
+  .toUpperCase()
+  .overwrite((text) =>
+    text
+      .replace(/[^0-9A-Z]/g, "")
+      .replace(/O/g, "0")
+      .replace(/[IL]/g, "1"),
+  )
+  .refine(
+    (code) => code.length === PASSWORD_CODE_LENGTH,
+    describeViolation(
+      "invalid_code",
+      `Must have ${PASSWORD_CODE_LENGTH} letters and digits`,
+    ),
+  );
+
+export const forgotPasswordSchema = z.object({ email: emailSchema });
+
+export const setPasswordSchema = z.object({
+  email: emailSchema,
+  code: passwordCodeSchema,
+  password: passwordSchema,
+});
+
+export const changePasswordSchema = z.object({
+  currentPassword: loginSchema.shape.password,
+  password: passwordSchema,
+});
+
 export const refreshSchema = z.object({ refreshToken: createTextSchema(200) });
 
 export const callbackNumberSchema = z.object({

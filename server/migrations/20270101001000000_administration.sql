@@ -6,12 +6,21 @@ CREATE FUNCTION fold_member_text(value text) RETURNS text
   LANGUAGE sql IMMUTABLE PARALLEL SAFE
   RETURN lower(unaccent('unaccent'::regdictionary, value));
 
--- Also the member list's sort key: the name first, made unique by the email.
-ALTER TABLE users ADD COLUMN search_text text COLLATE "C"
-  GENERATED ALWAYS AS (fold_member_text(display_name) || '  ' || email) STORED;
+ALTER TABLE users
+  ADD COLUMN member_status text GENERATED ALWAYS AS (
+    CASE
+      WHEN NOT active THEN 'deactivated'
+      WHEN password_hash IS NULL THEN 'invited'
+      ELSE 'active'
+    END) STORED,
+  -- Also the member list's sort key: the name first, made unique by the email.
+  ADD COLUMN member_search_text text COLLATE "C"
+    GENERATED ALWAYS AS (fold_member_text(display_name) || '  ' || email) STORED;
 
-CREATE INDEX users_org_search_text ON users (org_id, search_text);
-CREATE INDEX users_search_text_trigrams ON users USING gin (search_text gin_trgm_ops);
+CREATE INDEX users_org_name ON users (org_id, member_search_text);
+CREATE INDEX users_org_status_name ON users (org_id, member_status, member_search_text);
+CREATE INDEX users_org_role_name ON users (org_id, role, member_search_text);
+CREATE INDEX users_trigrams ON users USING gin (member_search_text gin_trgm_ops);
 
 CREATE TABLE password_codes (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,

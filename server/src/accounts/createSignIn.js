@@ -9,12 +9,7 @@ import {
   markDeviceUsed,
 } from "./queries.js";
 import { generateSecret, hashSecret, verifyPassword } from "./secrets.js";
-
-const FAILED_SIGN_IN_LIMIT = {
-  name: "sign-in",
-  limit: 10,
-  windowSeconds: 15 * 60,
-};
+import { FAILED_SIGN_IN_LIMIT, getThrottleKey } from "./throttleLimits.js";
 
 /** Exchanges a password or a refresh token for `{token, refreshToken, user}`. */
 export function createSignIn({ db, clock, access }) {
@@ -37,9 +32,7 @@ export function createSignIn({ db, clock, access }) {
   }
 
   async function signInWithPassword({ email, password, deviceKind }, address) {
-    // Keyed by both: an office shares one address, and a stranger's guesses
-    // must not lock a traveller out.
-    const throttleKey = `${email} ${address}`;
+    const throttleKey = getThrottleKey(email, address);
     await throttle.consume(throttleKey);
     const credentials = await findCredentials(db, email);
     if (!(await verifyPassword(credentials?.passwordHash, password))) {

@@ -66,32 +66,35 @@ export const insertOrganisation = (db, { name, assistancePhone }) =>
     [name, assistancePhone],
   );
 
+/** The rows of a JSON array of users in parameter $1, named `member`. */
+export const MEMBER_RECORDS = `
+  json_to_recordset($1) AS member (
+    id uuid, role text, email text, "passwordHash" text, "displayName" text,
+    locale text, phone text, features jsonb, active boolean)`;
+
 /**
- * @param member parsed by newMemberSchema, with an optional `passwordHash`
- * @returns the user, or null when the email is taken
+ * @param members parsed by newMemberSchema, each with an optional `passwordHash`
+ * @returns {Promise<{id, role, status}[]>} the users whose email was not taken
  */
-export async function insertUser(db, orgId, member) {
-  const row = await db.queryRow(
+export const insertUsers = (db, orgId, members) =>
+  db.queryRows(
     `INSERT INTO users (
        org_id, role, email, password_hash, display_name, locale, phone,
        feature_assistance, feature_tracking, feature_secure_trip)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)
+     SELECT $2, role, email, "passwordHash", "displayName", locale, phone,
+       coalesce((features -> 'assistance')::boolean, true),
+       coalesce((features -> 'tracking')::boolean, true),
+       coalesce((features -> 'secureTrip')::boolean, true)
+     FROM ${MEMBER_RECORDS}
      ON CONFLICT (email) DO NOTHING
-     RETURNING id`,
-    [
-      orgId,
-      member.role,
-      member.email,
-      member.passwordHash,
-      member.displayName,
-      member.locale,
-      member.phone,
-      member.features.assistance ?? true,
-      member.features.tracking ?? true,
-      member.features.secureTrip ?? true,
-    ],
+     RETURNING id, role, member_status AS status`,
+    [JSON.stringify(members), orgId],
   );
-  return row && findUser(db, row.id);
+
+/** Like insertUsers for one; returns the user, or null when the email is taken. */
+export async function insertUser(db, orgId, member) {
+  const [row] = await insertUsers(db, orgId, [member]);
+  return row ? findUser(db, row.id) : null;
 }
 
 /** Applies the fields that `changes` has; `pushToken` and `phone` may be null. */
@@ -135,3 +138,15 @@ export const markDeviceUsed = (db, deviceId, now) =>
 
 export const revokeDevice = (db, deviceId, now) =>
   db.query("UPDATE devices SET revoked_at = $2 WHERE id = $1", [deviceId, now]);
+
+/** Signs `userIds` out of every device but `keptDeviceId`. */
+export const revokeDevices = (db, userIds, now, keptDeviceId = null) =>
+  db.query(
+    `WITH revoked AS (
+       UPDATE devices SET revoked_at = $2
+       WHERE user_id = ANY ($1) AND revoked_at IS NULL AND id IS DISTINCT FROM $3
+       RETURNING user_id, kind)
+     UPDATE users SET push_token = NULL
+     WHERE id IN (SELECT user_id FROM revoked WHERE kind = 'phone')`,
+    [userIds, now, keptDeviceId],
+  );

@@ -1,8 +1,19 @@
-import { createHash, randomBytes } from "node:crypto";
+import { createHash, randomBytes, randomInt } from "node:crypto";
 import { hash, verify } from "@node-rs/argon2";
+import {
+  PASSWORD_CODE_ALPHABET,
+  PASSWORD_CODE_LENGTH,
+} from "@portolan/rules/accounts.js";
 
 /** Returns 256 random bits as URL-safe text. */
 export const generateSecret = () => randomBytes(32).toString("base64url");
+
+/** Returns 60 random bits as a code that a person can type. */
+export const generatePasswordCode = () =>
+  Array.from(
+    { length: PASSWORD_CODE_LENGTH },
+    () => PASSWORD_CODE_ALPHABET[randomInt(PASSWORD_CODE_ALPHABET.length)],
+  ).join("");
 
 /** Hashes a random secret for storage. Not for passwords. */
 export const hashSecret = (secret) =>

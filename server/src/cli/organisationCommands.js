@@ -1,12 +1,20 @@
 import { organisationSchema } from "@portolan/rules/accounts.js";
 import { insertOrganisation } from "../accounts/queries.js";
 import { parseInput } from "../http/parseInput.js";
+import { listOrganisations } from "../organisations/queries.js";
 import { runCommand } from "./runCommand.js";
 
 export function addOrganisationCommands(program) {
-  program
-    .command("org")
-    .description("manage organisations")
+  const orgCommand = program.command("org").description("manage organisations");
+
+  orgCommand
+    .command("list")
+    .description("list the organisations and their ids")
+    .action(() =>
+      runCommand(async ({ db }) => ({ items: await listOrganisations(db) })),
+    );
+
+  orgCommand
     .command("create")
     .description("create an organisation")
     .requiredOption("--name <name>", "the company's name")

@@ -102,6 +102,7 @@ function validateHeader({ values, indexByColumn }, columns, required) {
  * @param {Record<string, string[]>} layout.columns accepted headings by column
  *   name, preferred first; case, accents, spaces and punctuation are ignored
  * @param {string[]} layout.required column names; at least one
+ * @param {number} [layout.maxRowCount] more rows than this throw 413
  * @returns {{columns: string[], ignoredHeadings: string[], rows: TableRow[]}}
  *
  * @typedef {object} TableRow
@@ -110,7 +111,10 @@ function validateHeader({ values, indexByColumn }, columns, required) {
  * @property {boolean} hasExtraCells it has values beyond the header's last
  *   column, so an unquoted delimiter has probably shifted its cells
  */
-export function readTable(bytes, { columns, required }) {
+export function readTable(
+  bytes,
+  { columns, required, maxRowCount = Infinity },
+) {
   const text = decodeText(bytes);
   const header = findHeader(text, columns);
   validateHeader(header, columns, required);
@@ -132,11 +136,15 @@ export function readTable(bytes, { columns, required }) {
     hasExtraCells: values.slice(header.values.length).some(Boolean),
   });
 
+  const records = parseRecords(text, { delimiter }).filter(isDataRecord);
+  if (records.length > maxRowCount) {
+    throw new ApiError("too_large", `File has over ${maxRowCount} rows`);
+  }
   return {
     columns: Object.keys(indexByColumn),
     ignoredHeadings: header.values.filter(
       (heading, index) => heading && !usedIndexes.includes(index),
     ),
-    rows: parseRecords(text, { delimiter }).filter(isDataRecord).map(toRow),
+    rows: records.map(toRow),
   };
 }

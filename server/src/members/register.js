@@ -1,1 +1,7 @@
-export function registerMembers() {}
+import { addBulkMemberRoutes } from "./bulkRoutes.js";
+import { addMemberRoutes } from "./routes.js";
+
+export function registerMembers(context) {
+  addMemberRoutes(context);
+  addBulkMemberRoutes(context);
+}

@@ -1,0 +1,58 @@
+export const PASSWORD_MAIL_TEXTS = {
+  en: {
+    greeting: (name) => `Hello ${name},`,
+    codeInstructions: (code) =>
+      `In the phone app, tap “I have a code” on the sign-in screen and enter this code:\n${code}`,
+    invitation: {
+      subject: (company) => `${company} invites you to Portolan`,
+      introduction: (company) =>
+        `${company} uses Portolan to keep its staff safe when they travel: alerts, advice and a direct line to assistance. Choose a password to open your account.`,
+      validity:
+        "The link and the code work once, for 14 days. After that, use “Forgot your password?” on the sign-in screen.",
+      action: "Choose my password",
+    },
+    reset: {
+      subject: () => "Reset your Portolan password",
+      introduction: (company) =>
+        `Someone asked to reset the password of your Portolan account at ${company}. If it was not you, ignore this message: your password stays the same.`,
+      validity: "The link and the code work once, for one hour.",
+      action: "Choose a new password",
+    },
+    changed: {
+      subject: "Your Portolan password was changed",
+      introduction:
+        "The password of your Portolan account was changed, and your other devices were signed out.",
+      advice:
+        "If it was not you, reset your password now and tell your administrator.",
+      action: "Reset my password",
+    },
+  },
+  fr: {
+    greeting: (name) => `Bonjour ${name},`,
+    codeInstructions: (code) =>
+      `Dans l’application mobile, touchez « J’ai un code » sur l’écran de connexion et saisissez ce code :\n${code}`,
+    invitation: {
+      subject: (company) => `${company} vous invite sur Portolan`,
+      introduction: (company) =>
+        `${company} utilise Portolan pour veiller sur ses collaborateurs en déplacement : alertes, conseils et ligne directe avec l’assistance. Choisissez un mot de passe pour ouvrir votre compte.`,
+      validity:
+        "Le lien et le code servent une seule fois, pendant 14 jours. Passé ce délai, utilisez « Mot de passe oublié ? » sur l’écran de connexion.",
+      action: "Choisir mon mot de passe",
+    },
+    reset: {
+      subject: () => "Réinitialisez votre mot de passe Portolan",
+      introduction: (company) =>
+        `La réinitialisation du mot de passe de votre compte Portolan chez ${company} a été demandée. Si ce n’était pas vous, ignorez ce message : votre mot de passe reste inchangé.`,
+      validity: "Le lien et le code servent une seule fois, pendant une heure.",
+      action: "Choisir un nouveau mot de passe",
+    },
+    changed: {
+      subject: "Votre mot de passe Portolan a été modifié",
+      introduction:
+        "Le mot de passe de votre compte Portolan a été modifié et vos autres appareils ont été déconnectés.",
+      advice:
+        "Si ce n’était pas vous, réinitialisez votre mot de passe dès maintenant et prévenez votre administrateur.",
+      action: "Réinitialiser mon mot de passe",
+    },
+  },
+};

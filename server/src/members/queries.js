@@ -1,0 +1,109 @@
+import { MEMBER_RECORDS } from "../accounts/queries.js";
+import { PAGE_SIZE } from "../http/pagination.js";
+
+// Followed countries and the push token are the member's own, so they are left out.
+const MEMBER_COLUMNS = `
+  u.id, u.org_id, u.role, u.email, u.display_name, u.locale, u.phone, u.active,
+  u.member_status AS status,
+  json_build_object(
+    'assistance', u.feature_assistance,
+    'tracking', u.feature_tracking,
+    'secureTrip', u.feature_secure_trip
+  ) AS features`;
+
+const MAX_SEARCH_WORDS = 8;
+
+/** Builds the condition on `users u` for the criteria that are defined. */
+function buildCondition(orgId, { ids, emails, role, status, afterKey, q }) {
+  const values = [];
+  const bind = (value) => `$${values.push(value)}`;
+  const words = q?.match(/\S+/g)?.slice(0, MAX_SEARCH_WORDS) ?? [];
+  const conditions = [
+    `u.org_id = ${bind(orgId)}`,
+    ids && `u.id = ANY (${bind(ids)})`,
+    emails && `u.email = ANY (${bind(emails)})`,
+    role && `u.role = ${bind(role)}`,
+    status && `u.member_status = ${bind(status)}`,
+    afterKey && `u.member_search_text > ${bind(afterKey)}`,
+    ...words.map((word) => {
+      const pattern = `%${word.replace(/[\\%_]/g, "\\$&")}%`;
+      return `u.member_search_text LIKE fold_member_text(${bind(pattern)})`;
+    }),
+  ];
+  return { condition: conditions.filter(Boolean).join(" AND "), values };
+}
+
+/** Selects a page of members by name, each with its `sortKey`, and one more row for toPage. */
+export function listMemberPage(db, orgId, criteria) {
+  const { condition, values } = buildCondition(orgId, criteria);
+  return db.queryRows(
+    `SELECT ${MEMBER_COLUMNS}, u.member_search_text AS sort_key
+     FROM users u WHERE ${condition}
+     ORDER BY u.member_search_text
+     LIMIT ${PAGE_SIZE + 1}`,
+    values,
+  );
+}
+
+export function listMembers(db, orgId, criteria) {
+  const { condition, values } = buildCondition(orgId, criteria);
+  return db.queryRows(
+    `SELECT ${MEMBER_COLUMNS} FROM users u WHERE ${condition}`,
+    values,
+  );
+}
+
+/** @returns {Promise<{total, active, invited, deactivated}>} */
+export function countMembers(db, orgId, criteria) {
+  const { condition, values } = buildCondition(orgId, criteria);
+  return db.queryRow(
+    `SELECT count(*) AS total,
+       count(*) FILTER (WHERE u.member_status = 'active') AS active,
+       count(*) FILTER (WHERE u.member_status = 'invited') AS invited,
+       count(*) FILTER (WHERE u.member_status = 'deactivated') AS deactivated
+     FROM users u WHERE ${condition}`,
+    values,
+  );
+}
+
+export const findMember = async (db, orgId, id) =>
+  (await listMembers(db, orgId, { ids: [id] }))[0] ?? null;
+
+export const listUnrevokedDevices = (db, userId) =>
+  db.queryRows(
+    `SELECT kind, last_used_at FROM devices
+     WHERE user_id = $1 AND revoked_at IS NULL`,
+    [userId],
+  );
+
+/** Returns those of `emails` that belong to another organisation than `orgId`. */
+export async function listForeignEmails(db, orgId, emails) {
+  const rows = await db.queryRows(
+    "SELECT email FROM users WHERE email = ANY ($2) AND org_id <> $1",
+    [orgId, emails],
+  );
+  return rows.map((row) => row.email);
+}
+
+/** Makes changes to one organisation's members run one at a time, until `tx` ends. */
+export const lockMembers = (tx, orgId) =>
+  tx.query("SELECT pg_advisory_xact_lock(hashtext('members'), hashtext($1))", [
+    orgId,
+  ]);
+
+export const updateMembers = (db, members) =>
+  db.query(
+    `UPDATE users u SET
+       display_name = member."displayName", role = member.role,
+       locale = member.locale, phone = member.phone, active = member.active,
+       feature_assistance = (member.features -> 'assistance')::boolean,
+       feature_tracking = (member.features -> 'tracking')::boolean,
+       feature_secure_trip = (member.features -> 'secureTrip')::boolean
+     FROM ${MEMBER_RECORDS}
+     WHERE u.id = member.id`,
+    [JSON.stringify(members)],
+  );
+
+/** Foreign keys delete the member's own records and unlink what they did for others. */
+export const deleteMember = (db, id) =>
+  db.query("DELETE FROM users WHERE id = $1", [id]);

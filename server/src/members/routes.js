@@ -1,0 +1,108 @@
+import { isDeviceExpired, newMemberSchema } from "@portolan/rules/accounts.js";
+import { createTextSchema } from "@portolan/rules/fields.js";
+import {
+  canEraseMember,
+  memberChangesSchema,
+  memberFilterSchema,
+} from "@portolan/rules/members.js";
+import { revokeDevices } from "../accounts/queries.js";
+import { recordAuditEntry } from "../audit/recordAuditEntry.js";
+import { ApiError, requireFound } from "../http/ApiError.js";
+import { createCursorSchema, toPage } from "../http/pagination.js";
+import { parseInput } from "../http/parseInput.js";
+import { changeMembers } from "./changeMembers.js";
+import { addMember } from "./invitations.js";
+import {
+  countMembers,
+  deleteMember,
+  findMember,
+  listMemberPage,
+  listUnrevokedDevices,
+  lockMembers,
+} from "./queries.js";
+
+const pageQuerySchema = memberFilterSchema.extend({
+  cursor: createCursorSchema([createTextSchema(4000)]),
+});
+
+const requireMember = async (db, { user, params }) =>
+  requireFound(await findMember(db, user.orgId, params.id), "Member");
+
+export function addMemberRoutes(context) {
+  const { router, access, db, clock } = context;
+  const allowAdmin = access.allowRoles("admin");
+
+  /** Runs `work(tx, member)` in a transaction, on the member that the path names. */
+  const withLockedMember = (req, work) =>
+    db.transaction(async (tx) => {
+      await lockMembers(tx, req.user.orgId);
+      return work(tx, await requireMember(tx, req));
+    });
+
+  const recordAction = (tx, { user, params }, action) =>
+    recordAuditEntry(
+      tx,
+      { orgId: user.orgId, actorId: user.id, action, memberId: params.id },
+      clock.now(),
+    );
+
+  router.get("/members", allowAdmin, async (req, res) => {
+    const { cursor, ...filter } = parseInput(pageQuerySchema, req.query);
+    const rows = await listMemberPage(db, req.user.orgId, {
+      ...filter,
+      afterKey: cursor?.[0],
+    });
+    const { items, next } = toPage(rows, ({ sortKey }) => [sortKey]);
+    res.json({ items: items.map(({ sortKey, ...member }) => member), next });
+  });
+
+  router.get("/members/counts", allowAdmin, async (req, res) => {
+    const filter = parseInput(memberFilterSchema, req.query);
+    res.json(await countMembers(db, req.user.orgId, filter));
+  });
+
+  router.post("/members", allowAdmin, async (req, res) => {
+    const newMember = parseInput(newMemberSchema, req.body);
+    res.status(201).json(await addMember(context, req.user, newMember));
+  });
+
+  router.get("/members/:id", allowAdmin, async (req, res) => {
+    const member = await requireMember(db, req);
+    const devices = await listUnrevokedDevices(db, member.id);
+    const deviceCount = devices.filter(
+      (device) => !isDeviceExpired(device, clock.now()),
+    ).length;
+    res.json({ ...member, deviceCount });
+  });
+
+  router.patch("/members/:id", allowAdmin, async (req, res) => {
+    const changes = parseInput(memberChangesSchema, req.body);
+    const changedMember = await withLockedMember(req, async (tx, member) => {
+      await changeMembers(context, tx, req.user, [{ member, changes }]);
+      return requireMember(tx, req);
+    });
+    res.json(changedMember);
+  });
+
+  router.post("/members/:id/sign-out", allowAdmin, async (req, res) => {
+    await withLockedMember(req, async (tx, { id }) => {
+      await revokeDevices(tx, [id], clock.now());
+      await recordAction(tx, req, "member.signedOut");
+      await access.applyUserChanges(tx, [id]);
+    });
+    res.json({ revoked: true });
+  });
+
+  router.delete("/members/:id", allowAdmin, async (req, res) => {
+    await withLockedMember(req, async (tx, member) => {
+      if (!canEraseMember(member)) {
+        throw new ApiError("conflict", "Set active to false before erasing", {
+          reason: "member_active",
+        });
+      }
+      await recordAction(tx, req, "member.erased");
+      await deleteMember(tx, member.id);
+    });
+    res.json({ erased: true });
+  });
+}
