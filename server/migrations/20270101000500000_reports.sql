@@ -12,7 +12,7 @@ CREATE TABLE risk_reports (
   is_pinned boolean NOT NULL DEFAULT false,
   -- Null at sea.
   country country_code,
-  vicinity jsonb,
+  vicinity jsonb NOT NULL,
   -- The photo is uploaded separately, and may arrive much later.
   expects_photo boolean NOT NULL DEFAULT false,
   created_at timestamptz(3) NOT NULL,
