@@ -1,0 +1,105 @@
+import assert from "node:assert/strict";
+import { after, beforeEach, test } from "node:test";
+import { getCase, openCase, postMessage } from "../../../test/support/cases.js";
+import { startTestServer } from "../../../test/support/startTestServer.js";
+
+const server = await startTestServer();
+after(server.stop);
+
+let organisation, traveller, operator;
+beforeEach(async () => {
+  organisation = await server.createOrganisation();
+  ({ traveller, operator } = organisation);
+});
+
+async function openCases(caseCount) {
+  const caseIds = [];
+  for (let index = 0; index < caseCount; index++) {
+    caseIds.push(await openCase(await organisation.createMember()));
+    server.clock.advance(1);
+  }
+  return caseIds;
+}
+
+async function listCaseIds(query = "") {
+  const first = (await operator.get(`/cases?${query}`)).body;
+  const rest = first.next
+    ? (await operator.get(`/cases?${query}&cursor=${first.next}`)).body.items
+    : [];
+  return [...first.items, ...rest].map(({ id }) => id);
+}
+
+test("the queue lists unanswered cases first, each group oldest first", async () => {
+  const [first, second, ...unanswered] = await openCases(4);
+  await postMessage(operator, second);
+  await postMessage(operator, first);
+  assert.deepEqual(await listCaseIds(), [...unanswered, first, second]);
+});
+
+test("pages of the queue and of closed cases hold each case once, in order", async () => {
+  const caseIds = await openCases(52);
+  assert.deepEqual(await listCaseIds(), caseIds);
+  await server.db.query(
+    "UPDATE cases SET status = 'closed', closed_at = opened_at WHERE org_id = $1",
+    [organisation.id],
+  );
+  assert.deepEqual(await listCaseIds("status=closed"), caseIds.toReversed());
+});
+
+test("filters and counts select open, assigned and closed cases", async () => {
+  const [open, mine, closed] = await openCases(3);
+  await operator.post(`/cases/${mine}/assign`);
+  await operator.post(`/cases/${closed}/close`);
+  assert.deepEqual(await listCaseIds("status=open"), [open]);
+  assert.deepEqual(await listCaseIds(`assignedTo=${operator.id}`), [mine]);
+  assert.deepEqual(await listCaseIds("status=closed"), [closed]);
+  const counts = (await operator.get("/cases/counts")).body;
+  assert.deepEqual(counts, { all: 2, open: 1, mine: 1 });
+});
+
+test("the waiting time counts from the first message after a reply", async () => {
+  const caseId = await openCase(traveller);
+  await postMessage(operator, caseId);
+  const { body: question } = await postMessage(traveller, caseId);
+  server.clock.advance(1);
+  await postMessage(traveller, caseId);
+  const { waitingSince } = await getCase(operator, caseId);
+  assert.equal(waitingSince, question.receivedAt);
+});
+
+test("a position alone is unread but does not await an answer", async () => {
+  const caseId = await openCase(traveller);
+  await postMessage(operator, caseId);
+  await operator.post(`/cases/${caseId}/read`, { sequence: 2 });
+  const position = { kind: "position", text: null, lat: 1, lng: 1 };
+  await postMessage(traveller, caseId, position);
+  const { waitingSince, unreadCount } = await getCase(operator, caseId);
+  assert.deepEqual([waitingSince, unreadCount.operator], [null, 1]);
+});
+
+test("each side's unread count is the other side's messages after its mark", async () => {
+  const caseId = await openCase(traveller);
+  await postMessage(operator, caseId);
+  await postMessage(operator, caseId);
+  await postMessage(operator, caseId);
+  await traveller.post(`/cases/${caseId}/read`, { sequence: 2 });
+  const { unreadCount } = await getCase(traveller, caseId);
+  assert.deepEqual(unreadCount, { traveller: 2, operator: 1 });
+});
+
+test("a read mark neither passes the last message nor moves back", async () => {
+  const caseId = await openCase(traveller);
+  await postMessage(traveller, caseId);
+  await operator.post(`/cases/${caseId}/read`, { sequence: 99 });
+  await operator.post(`/cases/${caseId}/read`, { sequence: 1 });
+  assert.equal((await getCase(traveller, caseId)).readSequence.operator, 2);
+});
+
+test("the operator list has each operator's number of cases in progress", async () => {
+  await operator.post(`/cases/${await openCase(traveller)}/assign`);
+  const { items } = (await operator.get("/operators")).body;
+  assert.deepEqual(
+    items.map(({ id, caseCount }) => [id, caseCount]),
+    [[operator.id, 1]],
+  );
+});

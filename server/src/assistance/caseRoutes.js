@@ -1,0 +1,90 @@
+import {
+  assignmentSchema,
+  CASE_STATUSES,
+  closureSchema,
+} from "@portolan/rules/assistance.js";
+import { idSchema, timestampSchema } from "@portolan/rules/fields.js";
+import * as z from "zod";
+import { requireFound } from "../http/ApiError.js";
+import { createCursorSchema, toPage } from "../http/pagination.js";
+import { parseInput } from "../http/parseInput.js";
+import { assignCase, closeCase, releaseCase } from "./caseActions.js";
+import {
+  countUnclosedCases,
+  findCase,
+  findReadableCase,
+  getClosedSortKey,
+  getQueueSortKey,
+  listClosedCases,
+  listOperators,
+  listUnclosedCases,
+} from "./caseQueries.js";
+import { lockCase } from "./caseTransitions.js";
+import { describeCase } from "./describeCase.js";
+
+const filterSchema = z.object({
+  status: z.enum(CASE_STATUSES).optional(),
+  assignedTo: idSchema.optional(),
+});
+const closedListSchema = filterSchema.extend({
+  cursor: createCursorSchema([timestampSchema, idSchema]),
+});
+const queueSchema = filterSchema.extend({
+  cursor: createCursorSchema([z.boolean(), timestampSchema, idSchema]),
+});
+
+async function getCasePage(db, user, query) {
+  if (query.status === "closed") {
+    const filter = parseInput(closedListSchema, query);
+    return toPage(await listClosedCases(db, user, filter), getClosedSortKey);
+  }
+  const filter = parseInput(queueSchema, query);
+  return toPage(await listUnclosedCases(db, user, filter), getQueueSortKey);
+}
+
+export function addCaseRoutes({ router, access, db, clock }) {
+  const allowOperator = access.allowRoles("operator");
+  const allowParticipant = access.allowRoles("traveller", "operator");
+
+  /** @param {import("./caseActions.js").CaseAction} action */
+  const handleAction = (action, schema) => async (req, res) => {
+    const input = schema && parseInput(schema, req.body);
+    const updatedCase = await db.transaction(async (tx) => {
+      const operator = req.user;
+      const lockedCase = await lockCase(tx, operator, req.params.id);
+      await action(tx, { lockedCase, operator, now: clock.now() }, input);
+      return findCase(tx, lockedCase.id);
+    });
+    res.json(updatedCase);
+  };
+
+  router.get("/cases", allowParticipant, async (req, res) => {
+    res.json(await getCasePage(db, req.user, req.query));
+  });
+
+  router.get("/cases/counts", allowOperator, async (req, res) => {
+    res.json(await countUnclosedCases(db, req.user));
+  });
+
+  router.get("/cases/:id", allowParticipant, async (req, res) => {
+    const assistCase = await findReadableCase(db, req.user, req.params.id);
+    requireFound(assistCase, "Case");
+    res.json(await describeCase(db, req.user, assistCase, clock.now()));
+  });
+
+  router.post(
+    "/cases/:id/assign",
+    allowOperator,
+    handleAction(assignCase, assignmentSchema),
+  );
+  router.post("/cases/:id/release", allowOperator, handleAction(releaseCase));
+  router.post(
+    "/cases/:id/close",
+    allowOperator,
+    handleAction(closeCase, closureSchema),
+  );
+
+  router.get("/operators", allowOperator, async (req, res) => {
+    res.json({ items: await listOperators(db, req.user.orgId), next: null });
+  });
+}
