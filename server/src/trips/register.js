@@ -1,1 +1,5 @@
-export function registerTrips() {}
+import { addTripRoutes } from "./routes.js";
+
+export function registerTrips(context) {
+  addTripRoutes(context);
+}
