@@ -14,10 +14,10 @@ export const MAX_FIXES_PER_REQUEST = 500;
 export const RETENTION_DAYS = 30;
 export const LOW_BATTERY_PCT = 15;
 export const LOW_BATTERY_INTERVAL_MIN = 15;
+export const STALE_MAIL_DELAY_MS = 15 * MINUTE_MS;
 
 const RECOVERED_BATTERY_PCT = 20;
 const STALE_INTERVAL_COUNT = 3;
-const STALE_MAIL_DELAY_MS = 15 * MINUTE_MS;
 
 /**
  * `sharedAt` is when the traveller agreed to be watched, or null for a private

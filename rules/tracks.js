@@ -1,4 +1,5 @@
 import simplify from "simplify-js";
+import { unwrapLongitude } from "./geometry.js";
 import { getMaxSilenceMs } from "./tracking.js";
 
 export const MAX_TRACK_POINTS = 2000;
@@ -6,6 +7,8 @@ export const MAX_TRACK_POINTS = 2000;
 const COARSE_ACCURACY_M = 200;
 // About 5 m.
 const INITIAL_TOLERANCE_DEGREES = 0.00005;
+// Douglas-Peucker takes quadratic time and linear stack depth on a zigzag.
+const MAX_CHUNK_LENGTH = 100;
 
 /**
  * @typedef {object} TrackPoint A fix, with any other fields that it came with.
@@ -37,28 +40,37 @@ function dropCoarseSpikes(fixes, isGap) {
   return keptFixes;
 }
 
-/** Splits at gaps, and projects to a plane that is continuous across ±180°. */
-function projectSegments(points) {
-  const segments = [];
+/** Projects to a plane that is continuous across ±180°. */
+function projectPoints(points) {
   let x = points[0].lng;
-  for (const point of points) {
-    if (point.afterGap || segments.length === 0) segments.push([]);
-    x = point.lng + 360 * Math.round((x - point.lng) / 360);
-    segments.at(-1).push({ x, y: point.lat, point });
+  return points.map((point) => {
+    x = unwrapLongitude(point.lng, x);
+    return { x, y: point.lat, point };
+  });
+}
+
+function splitIntoChunks(vertices) {
+  const chunks = [[]];
+  for (const vertex of vertices) {
+    const isFull = chunks.at(-1).length === MAX_CHUNK_LENGTH;
+    if (isFull || vertex.point.afterGap) chunks.push([]);
+    chunks.at(-1).push(vertex);
   }
-  return segments;
+  return chunks;
 }
 
 /** Reduces to MAX_TRACK_POINTS, plus the two ends of each gap. */
 function simplifyTrack(points) {
-  let segments = projectSegments(points);
-  const maxPointCount = MAX_TRACK_POINTS + 2 * (segments.length - 1);
+  const gapCount = points.filter((point) => point.afterGap).length;
+  let vertices = projectPoints(points);
   let tolerance = INITIAL_TOLERANCE_DEGREES;
-  while (segments.flat().length > maxPointCount) {
-    segments = segments.map((segment) => simplify(segment, tolerance));
+  while (vertices.length > MAX_TRACK_POINTS + 2 * gapCount) {
+    vertices = splitIntoChunks(vertices).flatMap((chunk) =>
+      simplify(chunk, tolerance),
+    );
     tolerance *= 2;
   }
-  return segments.flat().map(({ point }) => point);
+  return vertices.map(({ point }) => point);
 }
 
 /**
