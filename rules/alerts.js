@@ -8,6 +8,7 @@ import {
   idSchema,
   timestampSchema,
 } from "./fields.js";
+import { isLegCurrent } from "./trips.js";
 
 export const ALERT_CATEGORIES = ["security", "health"];
 export const ALERT_SEVERITIES = [1, 2, 3, 4];
@@ -32,6 +33,14 @@ export const localiseAlert = (alert, locale) =>
   alert.translation?.locale === locale
     ? { ...alert, ...alert.translation }
     : alert;
+
+/** The countries whose alerts reach `user`: those of today's `legs`, then the followed ones. */
+export function listAlertedCountries(user, legs, now) {
+  const visitedCountries = legs
+    .filter((leg) => isLegCurrent(leg, now))
+    .map((leg) => leg.country);
+  return [...new Set([...visitedCountries, ...user.followedCountries])];
+}
 
 const TEXT_FIELDS = {
   title: createTextSchema(MAX_ALERT_TITLE_LENGTH),

@@ -26,11 +26,8 @@ const getContentValues = (content) => [
   content.body,
   content.locale,
   content.translation,
-  content.area,
-  content.issuer,
   // PostgreSQL refuses UTC offsets above 15:59, which ISO 8601 allows.
   content.expiresAt && new Date(content.expiresAt),
-  content.capKey,
 ];
 
 /**
@@ -79,6 +76,13 @@ export const listWorstAlerts = (db, orgId, now) =>
     [orgId, now],
   );
 
+export const listGlobalAlerts = (db, now) =>
+  db.queryRows(
+    `SELECT ${SUMMARY_COLUMNS}, title, issuer FROM alerts
+     WHERE org_id IS NULL AND visible_until > $1 ORDER BY published_at DESC`,
+    [now],
+  );
+
 export const listAlertsByIds = (db, ids) =>
   db.queryRows(
     `SELECT ${ALERT_COLUMNS} FROM alerts WHERE id = ANY ($1) ORDER BY published_at`,
@@ -105,8 +109,8 @@ export const insertAlert = (tx, alert) =>
   tx.queryRow(
     `INSERT INTO alerts (
        id, org_id, country, published_at, category, severity, title, body,
-       locale, translation, area, issuer, expires_at, cap_key)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14)
+       locale, translation, expires_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)
      ON CONFLICT (id) DO NOTHING
      RETURNING ${ALERT_COLUMNS}`,
     [
@@ -122,8 +126,7 @@ export const updateAlertContent = (tx, id, content, correctedAt) =>
   tx.queryRow(
     `UPDATE alerts SET
        corrected_at = $2, category = $3, severity = $4, title = $5, body = $6,
-       locale = $7, translation = $8, area = $9, issuer = $10,
-       expires_at = $11, cap_key = $12
+       locale = $7, translation = $8, expires_at = $9
      WHERE id = $1
      RETURNING ${ALERT_COLUMNS}`,
     [id, correctedAt, ...getContentValues(content)],
@@ -131,7 +134,7 @@ export const updateAlertContent = (tx, id, content, correctedAt) =>
 
 export const markAlertWithdrawn = (tx, id, now) =>
   tx.queryRow(
-    `UPDATE alerts SET withdrawn_at = coalesce(withdrawn_at, $2) WHERE id = $1
+    `UPDATE alerts SET withdrawn_at = $2 WHERE id = $1
      RETURNING ${ALERT_COLUMNS}`,
     [id, now],
   );

@@ -1,0 +1,59 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import {
+  getAlertStatus,
+  listAlertedCountries,
+  localiseAlert,
+  newAlertSchema,
+} from "./alerts.js";
+
+const NOW = new Date("2027-05-10T12:00:00Z");
+const ALERT = {
+  country: "KE",
+  category: "health",
+  severity: 2,
+  locale: "en",
+  title: "Boil tap water",
+  body: "Until further notice.",
+  translation: {
+    locale: "fr",
+    title: "Faites bouillir l’eau",
+    body: "Jusqu’à nouvel ordre.",
+  },
+};
+
+test("an alert without an expiry stays current", () => {
+  assert.equal(getAlertStatus({ expiresAt: null }, NOW), "current");
+});
+
+test("an alert expires at expiresAt exactly", () => {
+  const alert = { expiresAt: NOW.toISOString() };
+  assert.equal(getAlertStatus(alert, new Date(NOW - 1)), "current");
+  assert.equal(getAlertStatus(alert, NOW), "expired");
+});
+
+test("a reader gets the translation in their language", () => {
+  assert.equal(localiseAlert(ALERT, "fr").title, "Faites bouillir l’eau");
+  assert.equal(localiseAlert(ALERT, "en").title, "Boil tap water");
+});
+
+test("a reader gets the original text when there is no translation", () => {
+  assert.equal(
+    localiseAlert({ ...ALERT, translation: null }, "fr").title,
+    "Boil tap water",
+  );
+});
+
+test("a translation must be in another language than the original", () => {
+  const { error } = newAlertSchema.safeParse({ ...ALERT, locale: "fr" });
+  assert.deepEqual(error.issues[0].path, ["translation", "locale"]);
+});
+
+test("a user is alerted for today's legs and followed countries, not later legs", () => {
+  const legs = [
+    { country: "KE", startDate: "2027-05-09", endDate: "2027-05-10" },
+    { country: "UG", startDate: "2027-05-11", endDate: "2027-05-14" },
+  ];
+  const user = { followedCountries: ["FR", "KE"] };
+  assert.deepEqual(listAlertedCountries(user, legs, NOW), ["KE", "FR"]);
+});
