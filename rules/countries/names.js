@@ -3,7 +3,8 @@ import { NAMES_BY_COUNTRY } from "./generated/names.js";
 
 const REGIONAL_INDICATOR_OFFSET = 0x1f1e6 - "A".codePointAt(0);
 
-const listSpellings = (code) => {
+/** Every name, alias and code of a country, in both languages. */
+export const listCountrySpellings = (code) => {
   const { en, fr, aliases } = NAMES_BY_COUNTRY[code];
   return [en, fr, code, ...aliases];
 };
@@ -26,7 +27,9 @@ export const getCountryFlag = (code) =>
 export function searchCountries(query, locale) {
   const prefix = normalizeSearchText(query);
   return Object.keys(NAMES_BY_COUNTRY)
-    .filter((code) => matchesSearch(listSpellings(code).join(" "), query))
+    .filter((code) =>
+      matchesSearch(listCountrySpellings(code).join(" "), query),
+    )
     .map((code) => {
       const name = normalizeSearchText(getCountryName(code, locale));
       return { code, sortKey: `${name.startsWith(prefix) ? 0 : 1}${name}` };
@@ -44,7 +47,10 @@ let countryBySpelling;
 export function findCountryByName(text) {
   countryBySpelling ??= new Map(
     Object.keys(NAMES_BY_COUNTRY).flatMap((code) =>
-      listSpellings(code).map((name) => [normalizeSearchText(name), code]),
+      listCountrySpellings(code).map((name) => [
+        normalizeSearchText(name),
+        code,
+      ]),
     ),
   );
   return countryBySpelling.get(normalizeSearchText(text)) ?? null;

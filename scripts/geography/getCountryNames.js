@@ -6,6 +6,12 @@ const require = createRequire(import.meta.url);
 // CLDR's full names for these are administrative ("Hong Kong SAR China").
 const SHORT_NAME_CODES = ["HK", "MO"];
 
+const COMMON_ALIASES = {
+  AE: ["UAE", "EAU"],
+  GB: ["Great Britain", "Grande-Bretagne"],
+  VA: ["Vatican", "Holy See"],
+};
+
 function readNames(code, locale) {
   const file = require(`cldr-localenames-full/main/${locale}/territories.json`);
   const { territories } = file.main[locale].localeDisplayNames;
@@ -23,7 +29,14 @@ export function getCountryNames(code) {
   const english = readNames(code, "en");
   const french = readNames(code, "fr");
   const { nameEn, iso1A3 } = feature(code).properties;
-  const aliases = [...english.variants, ...french.variants, nameEn, iso1A3];
+  const aliases = [
+    ...english.variants,
+    ...french.variants,
+    nameEn,
+    nameEn.replace("St.", "Saint"),
+    iso1A3,
+    ...(COMMON_ALIASES[code] ?? []),
+  ];
   return {
     en: english.name,
     fr: french.name,

@@ -1,0 +1,32 @@
+import { parseDegrees } from "@portolan/rules/places.js";
+import { readTable } from "../../csv/readTable.js";
+import { readWholeFile } from "./readWholeFile.js";
+import { ALIASES_BY_FIELD } from "./sourceFields.js";
+
+const LAYOUT = {
+  columns: {
+    ...ALIASES_BY_FIELD,
+    lat: ["latitude", "lat", "latitude_deg", "y"],
+    lng: ["longitude", "lng", "lon", "long", "longitude_deg", "x"],
+  },
+  required: ["lat", "lng"],
+};
+
+/** @returns {AsyncIterable<import("./sourceFields.js").SourceRecord>} */
+export async function* readCsvRecords(filePath) {
+  const { rows } = readTable(await readWholeFile(filePath), LAYOUT);
+  for (const { line, cells, hasExtraCells } of rows) {
+    if (hasExtraCells) {
+      throw new Error(
+        `Line ${line} has more cells than the header: quote values that contain the delimiter`,
+      );
+    }
+    const { lat, lng } = cells;
+    yield {
+      location: `Line ${line}`,
+      fields: cells,
+      position:
+        lat || lng ? { lat: parseDegrees(lat), lng: parseDegrees(lng) } : null,
+    };
+  }
+}
