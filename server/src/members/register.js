@@ -1,7 +1,9 @@
 import { addBulkMemberRoutes } from "./bulkRoutes.js";
+import { addExportRoute } from "./exportRoute.js";
 import { addMemberRoutes } from "./routes.js";
 
 export function registerMembers(context) {
   addMemberRoutes(context);
   addBulkMemberRoutes(context);
+  addExportRoute(context);
 }

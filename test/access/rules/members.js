@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { ROLES } from "../../../rules/accounts.js";
 
 const roles = ["admin"];
 
@@ -13,6 +14,12 @@ const createMemberRule = (method, suffix, body) => ({
 });
 
 export const rules = [
+  {
+    route: "GET /me/export",
+    roles: ROLES,
+    isolation: "hidden",
+    prepare: ({ traveller }) => ({ recordId: traveller.id }),
+  },
   {
     route: "GET /members",
     roles,
