@@ -136,7 +136,15 @@ export const featuresSchema = z.partialRecord(z.enum(FEATURES), z.boolean());
 
 export const newMemberSchema = z.object({
   email: emailSchema,
-  displayName: createTextSchema(200),
+  displayName: createTextSchema(200)
+    .overwrite((name) => name.replace(/\s+/g, " "))
+    .refine(
+      (name) => !/\p{Cc}/u.test(name),
+      describeViolation(
+        "invalid_character",
+        "Must not contain a control character",
+      ),
+    ),
   role: z.enum(ROLES).default("traveller"),
   locale: z.enum(LOCALES).default("en"),
   phone: allowBlank(phoneSchema),

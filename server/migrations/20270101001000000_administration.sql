@@ -46,3 +46,35 @@ CREATE INDEX audit_entries_org ON audit_entries (org_id, id);
 CREATE INDEX audit_entries_member ON audit_entries (member_id, id);
 CREATE INDEX audit_entries_actor ON audit_entries (actor_id);
 CREATE INDEX audit_entries_recorded_at ON audit_entries (recorded_at);
+
+CREATE TABLE queued_mail (
+  id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  template_name text NOT NULL,
+  params jsonb NOT NULL,
+  priority smallint NOT NULL,
+  queued_at timestamptz(3) NOT NULL,
+  attempt_count integer NOT NULL DEFAULT 0,
+  -- Failures while the mail server accepted other mail; they set retry_at.
+  isolated_failure_count integer NOT NULL DEFAULT 0,
+  retry_at timestamptz(3) NOT NULL DEFAULT '-infinity'
+);
+
+CREATE INDEX queued_mail_order ON queued_mail (priority, attempt_count, id, retry_at);
+CREATE INDEX queued_mail_user ON queued_mail (user_id);
+
+-- Members whose latest mail was not delivered.
+CREATE TABLE mail_failures (
+  user_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
+  -- Null when the mail expired in the queue.
+  smtp_response text,
+  failed_at timestamptz(3) NOT NULL
+);
+
+-- Has one row while every attempt fails, and none otherwise.
+CREATE TABLE mail_outage (
+  is_only_row boolean PRIMARY KEY DEFAULT true CHECK (is_only_row),
+  cause text NOT NULL,
+  started_at timestamptz(3) NOT NULL,
+  last_attempt_at timestamptz(3) NOT NULL
+);

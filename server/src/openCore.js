@@ -2,7 +2,7 @@ import { createDatabase } from "./db/createDatabase.js";
 import { runMigrations } from "./db/runMigrations.js";
 import { createJobQueue } from "./jobs/createJobQueue.js";
 import { createSweeps, SWEEP_QUEUES } from "./jobs/createSweeps.js";
-import { createMailQueue, MAIL_QUEUE } from "./mail/createMailQueue.js";
+import { createMailQueue } from "./mail/createMailQueue.js";
 
 const systemClock = { now: () => new Date() };
 
@@ -20,9 +20,7 @@ export async function openCore({
   const db = createDatabase({ databaseUrl: settings.databaseUrl, log });
   const jobs = createJobQueue({ db, log, isWorker });
   try {
-    await runMigrations({ db, log }, () =>
-      jobs.start([MAIL_QUEUE, ...SWEEP_QUEUES]),
-    );
+    await runMigrations({ db, log }, () => jobs.start(SWEEP_QUEUES));
   } catch (error) {
     await db.close();
     throw error;
@@ -33,7 +31,7 @@ export async function openCore({
     clock,
     db,
     jobs,
-    mail: createMailQueue({ jobs }),
+    mail: createMailQueue({ jobs, clock }),
     sweeps: createSweeps({ jobs, clock }),
     async close() {
       await jobs.stop();

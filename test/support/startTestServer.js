@@ -57,9 +57,7 @@ export async function startTestServer({ variables, ...options } = {}) {
     /** Resolves when every queued mail has been sent. */
     waitForEmptyMailQueue: () =>
       waitUntil(async () => {
-        const { rowCount } = await server.db.query(
-          "SELECT FROM pgboss.job WHERE name = 'mail' AND state < 'completed'",
-        );
+        const { rowCount } = await server.db.query("SELECT FROM queued_mail");
         return rowCount === 0;
       }),
 

@@ -45,6 +45,7 @@ async function composeCodeMail({ db, clock, settings }, recipient, purpose) {
 export const invitationMail = {
   name: "invitation",
   priority: MAIL_PRIORITY.account,
+  replacesWaiting: true,
   async compose(context, recipient) {
     const credentials = await findCredentials(context.db, recipient.email);
     return credentials?.passwordHash
@@ -56,6 +57,7 @@ export const invitationMail = {
 export const passwordResetMail = {
   name: "passwordReset",
   priority: MAIL_PRIORITY.account,
+  replacesWaiting: true,
   compose: (context, recipient) => composeCodeMail(context, recipient, "reset"),
 };
 

@@ -150,3 +150,6 @@ export const revokeDevices = (db, userIds, now, keptDeviceId = null) =>
      WHERE id IN (SELECT user_id FROM revoked WHERE kind = 'phone')`,
     [userIds, now, keptDeviceId],
   );
+
+export const deleteDevicesUnusedSince = (db, cutoff) =>
+  db.query("DELETE FROM devices WHERE last_used_at < $1", [cutoff]);

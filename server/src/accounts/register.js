@@ -1,3 +1,4 @@
+import { DAY_MS } from "@portolan/rules/durations.js";
 import { deleteExpiredThrottles } from "../http/rateLimits.js";
 import {
   invitationMail,
@@ -6,7 +7,10 @@ import {
 } from "./passwordMails.js";
 import { deleteExpiredPasswordCodes } from "./passwordQueries.js";
 import { addPasswordRoutes } from "./passwordRoutes.js";
+import { deleteDevicesUnusedSince } from "./queries.js";
 import { addAccountRoutes } from "./routes.js";
+
+const DEVICE_RETENTION_MS = 365 * DAY_MS;
 
 export function registerAccounts(context) {
   const { db, mail, sweeps } = context;
@@ -17,4 +21,7 @@ export function registerAccounts(context) {
   mail.addTemplate(passwordChangedMail);
   sweeps.add("hourly", (now) => deleteExpiredThrottles(db, now));
   sweeps.add("hourly", (now) => deleteExpiredPasswordCodes(db, now));
+  sweeps.add("hourly", (now) =>
+    deleteDevicesUnusedSince(db, new Date(now - DEVICE_RETENTION_MS)),
+  );
 }

@@ -118,3 +118,9 @@ test("a profile change reaches the user's socket on another server", async () =>
   await traveller.patch("/me", { locale: "fr" });
   assert.equal((await socket.waitForFrame("user.update")).locale, "fr");
 });
+
+test("a device's record is deleted a year after its last use", async () => {
+  server.clock.advance(366 * DAY_MS);
+  await server.runSweeps();
+  assert.deepEqual(await server.db.queryRows("SELECT id FROM devices"), []);
+});

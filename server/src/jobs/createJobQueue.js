@@ -33,17 +33,25 @@ export function createJobQueue({ db, log, isWorker }) {
     return true;
   }
 
-  // boss.work() does not await a job's completion query, so a database outage
-  // there would be an unhandled rejection.
-  async function pollQueue(queueName, handler) {
+  async function pollQueue(queueName, runNext) {
     while (!signal.aborted) {
-      const isBusy = await runNextJob(queueName, handler).catch((err) =>
+      const isBusy = await runNext(signal).catch((err) =>
         log.warn({ err, queueName }, "job state not saved"),
       );
       if (!isBusy) {
         await sleep(POLL_INTERVAL_MS, null, { signal }).catch(() => {});
       }
     }
+  }
+
+  /**
+   * Calls `runNext(signal)` until the queue stops: again at once when it resolves
+   * to true, else after the poll interval. Resolves when the loop has ended.
+   */
+  function startLoop(queueName, runNext) {
+    const worker = pollQueue(queueName, runNext);
+    workers.push(worker);
+    return worker;
   }
 
   return {
@@ -56,10 +64,13 @@ export function createJobQueue({ db, log, isWorker }) {
     insert: (tx, jobs) => boss.insert(jobs, { db: toBossDatabase(tx) }),
     schedule: (queueName, cron, options) =>
       boss.schedule(queueName, cron, null, options),
-    /** Runs `handler(data)` for the queue's jobs, one at a time, by priority. */
+    /** Runs `handler(data)` for the queue's jobs, one at a time. */
     startWorker(queueName, handler) {
-      workers.push(pollQueue(queueName, handler));
+      // boss.work() does not await a job's completion query, so a database
+      // outage there would be an unhandled rejection.
+      startLoop(queueName, () => runNextJob(queueName, handler));
     },
+    startLoop,
     async stop() {
       stopController.abort();
       await Promise.all(workers);

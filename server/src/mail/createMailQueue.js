@@ -1,13 +1,10 @@
-import nodemailer from "nodemailer";
-import { renderMail } from "./renderMail.js";
-
-export const MAIL_QUEUE = "mail";
+import { createSmtpSender } from "./createSmtpSender.js";
+import { deliverNextMail } from "./deliverNextMail.js";
+import { deleteWaitingMail, expireMail, insertMail } from "./queueQueries.js";
+import { MAIL_LIFETIME_MS } from "./retryPolicy.js";
 
 /** Higher priorities leave first. */
 export const MAIL_PRIORITY = { bulk: 0, account: 1, alert: 2, emergency: 3 };
-
-const SMTP_TIMEOUT_MS = 20_000;
-const JOB_OPTIONS = { retryLimit: 8640, retryDelay: 10, expireInSeconds: 90 };
 
 /**
  * @typedef {object} MailContent
@@ -18,12 +15,13 @@ const JOB_OPTIONS = { retryLimit: 8640, retryDelay: 10, expireInSeconds: 90 };
  * @typedef {object} MailTemplate
  * @property {string} name
  * @property {number} priority one of MAIL_PRIORITY
+ * @property {boolean} [replacesWaiting] a recipient has at most one in the queue
  * @property {(context, recipient, params) => Promise<MailContent|null>} compose
  *   runs at each attempt, in the recipient's language; null cancels the mail
  */
 
-/** Queued mail. Jobs hold ids only: the content is composed when it is sent. */
-export function createMailQueue({ jobs }) {
+/** Queued mail. Rows hold ids only: the content is composed when it is sent. */
+export function createMailQueue({ jobs, clock }) {
   const templates = new Map();
 
   return {
@@ -31,37 +29,36 @@ export function createMailQueue({ jobs }) {
     addTemplate: (template) => templates.set(template.name, template),
 
     /** Queues `template` for each of `userIds` as part of `tx`. */
-    enqueue: (tx, template, userIds, params = {}) =>
-      jobs.insert(
-        tx,
-        userIds.map((userId) => ({
-          name: MAIL_QUEUE,
-          priority: template.priority,
-          data: { templateName: template.name, userId, params },
-          ...JOB_OPTIONS,
-        })),
-      ),
+    async enqueue(tx, template, userIds, params = {}) {
+      if (template.replacesWaiting) {
+        await deleteWaitingMail(tx, template.name, userIds);
+      }
+      await insertMail(tx, { template, userIds, params }, clock.now());
+    },
 
     /** @param {(userId: string) => Promise<object|null>} findRecipient */
     startDelivery(context, findRecipient) {
-      const transport = nodemailer.createTransport({
-        url: context.settings.smtpUrl,
-        connectionTimeout: SMTP_TIMEOUT_MS,
-        greetingTimeout: SMTP_TIMEOUT_MS,
-        socketTimeout: SMTP_TIMEOUT_MS,
-      });
-      jobs.startWorker(MAIL_QUEUE, async ({ templateName, userId, params }) => {
+      const { db, settings, sweeps } = context;
+      const sender = createSmtpSender(settings);
+
+      async function sendMail({ templateName, userId, params }) {
         const recipient = await findRecipient(userId);
-        if (!recipient?.active) return;
+        if (!recipient?.active) return { status: "cancelled" };
         const template = templates.get(templateName);
         const content = await template.compose(context, recipient, params);
-        if (!content) return;
-        await transport.sendMail({
-          from: context.settings.mailFrom,
-          to: { name: recipient.displayName, address: recipient.email },
-          ...renderMail(content, recipient.locale),
-        });
-      });
+        if (!content) return { status: "cancelled" };
+        return sender.send(recipient, content);
+      }
+
+      sweeps.add("hourly", (now) =>
+        expireMail(db, new Date(now - MAIL_LIFETIME_MS), now),
+      );
+      const priorities = Object.values(MAIL_PRIORITY);
+      jobs
+        .startLoop("mail", (signal) =>
+          deliverNextMail(context, { priorities, sendMail, signal }),
+        )
+        .then(sender.close);
     },
   };
 }

@@ -28,8 +28,7 @@ function createSpellingParser(spellingsByValue) {
 /** Each parser returns the cell's value, or undefined when the text is invalid. */
 const PARSER_BY_COLUMN = {
   email: (text) => emailSchema.safeParse(text).data,
-  displayName: (text) =>
-    newMemberSchema.shape.displayName.safeParse(text.replace(/\s+/g, " ")).data,
+  displayName: (text) => newMemberSchema.shape.displayName.safeParse(text).data,
   // A leading apostrophe is how a spreadsheet user keeps the plus sign.
   phone: (text) => phoneSchema.safeParse(text.replace(/^'/, "")).data,
   ...Object.fromEntries(

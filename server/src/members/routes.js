@@ -10,6 +10,7 @@ import { recordAuditEntry } from "../audit/recordAuditEntry.js";
 import { ApiError, requireFound } from "../http/ApiError.js";
 import { createCursorSchema, toPage } from "../http/pagination.js";
 import { parseInput } from "../http/parseInput.js";
+import { findMailFailure } from "../mail/statusQueries.js";
 import { changeMembers } from "./changeMembers.js";
 import { addMember } from "./invitations.js";
 import {
@@ -72,7 +73,8 @@ export function addMemberRoutes(context) {
     const deviceCount = devices.filter(
       (device) => !isDeviceExpired(device, clock.now()),
     ).length;
-    res.json({ ...member, deviceCount });
+    const mailFailure = await findMailFailure(db, member.id);
+    res.json({ ...member, deviceCount, mailFailure });
   });
 
   router.patch("/members/:id", allowAdmin, async (req, res) => {

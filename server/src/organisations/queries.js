@@ -9,8 +9,20 @@ export const listOrganisations = (db) =>
     "SELECT id, name, assistance_phone FROM organisations ORDER BY name",
   );
 
-export const updateOrganisation = (db, { id, name, assistancePhone }) =>
+export const updateOrganisation = (db, id, { name, assistancePhone }) =>
   db.query(
-    "UPDATE organisations SET name = $2, assistance_phone = $3 WHERE id = $1",
+    `UPDATE organisations
+     SET name = coalesce($2, name), assistance_phone = coalesce($3, assistance_phone)
+     WHERE id = $1`,
     [id, name, assistancePhone],
   );
+
+export async function listSignedInUserIds(db, orgId) {
+  const rows = await db.queryRows(
+    `SELECT id FROM users u
+     WHERE org_id = $1
+       AND EXISTS (SELECT FROM devices WHERE user_id = u.id AND revoked_at IS NULL)`,
+    [orgId],
+  );
+  return rows.map((row) => row.id);
+}

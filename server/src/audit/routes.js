@@ -1,0 +1,21 @@
+import { idSchema } from "@portolan/rules/fields.js";
+import * as z from "zod";
+import { createCursorSchema, toPage } from "../http/pagination.js";
+import { parseInput } from "../http/parseInput.js";
+import { listAuditEntries } from "./queries.js";
+
+const pageQuerySchema = z.object({
+  memberId: idSchema.optional(),
+  cursor: createCursorSchema([z.int()]),
+});
+
+export function addAuditRoutes({ router, access, db }) {
+  router.get("/audit-entries", access.allowRoles("admin"), async (req, res) => {
+    const { memberId, cursor } = parseInput(pageQuerySchema, req.query);
+    const rows = await listAuditEntries(db, req.user.orgId, {
+      memberId,
+      beforeId: cursor?.[0],
+    });
+    res.json(toPage(rows, ({ id }) => [id]));
+  });
+}

@@ -1,0 +1,83 @@
+import assert from "node:assert/strict";
+import { after, beforeEach, test } from "node:test";
+import { DAY_MS } from "@portolan/rules/durations.js";
+import {
+  createMemberFile,
+  importMemberFile,
+} from "../../../test/support/memberFiles.js";
+import { startTestServer } from "../../../test/support/startTestServer.js";
+
+const server = await startTestServer();
+after(server.stop);
+
+let admin, traveller;
+beforeEach(async () => {
+  ({ admin, traveller } = await server.createOrganisation());
+});
+
+const changeTraveller = (changes) =>
+  admin.patch(`/members/${traveller.id}`, changes);
+const listEntries = async () => (await admin.get("/audit-entries")).body.items;
+
+test("a new assistance number reaches open apps", async () => {
+  const socket = await traveller.openSocket();
+  await admin.patch("/organisation", { assistancePhone: "+44 20 7946 0123" });
+  const { organisation } = await socket.waitForFrame("user.update");
+  assert.equal(organisation.assistancePhone, "+442079460123");
+});
+
+test("an assistance number without a country code is refused", async () => {
+  const { body } = await admin.patch("/organisation", {
+    assistancePhone: "01 99 00 12 34",
+  });
+  assert.deepEqual(Object.keys(body.error.fields), ["assistancePhone"]);
+});
+
+test("the log says who changed whose role and features", async () => {
+  await changeTraveller({ role: "watcher", features: { tracking: false } });
+  const [{ actorName, memberName, details }] = await listEntries();
+  assert.deepEqual([actorName, memberName], ["Adam Becker", "Léa Martin"]);
+  assert.deepEqual(details.changes, [
+    { field: "role", from: "traveller", to: "watcher" },
+    { field: "tracking", from: true, to: false },
+  ]);
+});
+
+test("a request that changes nothing is not logged", async () => {
+  await changeTraveller({ role: "traveller" });
+  await admin.patch("/organisation", { name: admin.organisation.name });
+  assert.deepEqual(await listEntries(), []);
+});
+
+test("the log keeps no name or phone of an erased member", async () => {
+  await changeTraveller({
+    displayName: "Léa Roy",
+    phone: "+33639981234",
+    active: false,
+  });
+  await admin.delete(`/members/${traveller.id}`);
+  const entries = await listEntries();
+  assert.equal(entries[0].action, "member.erased");
+  assert.doesNotMatch(JSON.stringify(entries), /Léa|639981234/);
+});
+
+test("the log's second page continues the first", async () => {
+  await importMemberFile(admin, createMemberFile(51));
+  const first = (await admin.get("/audit-entries")).body;
+  const second = (await admin.get(`/audit-entries?cursor=${first.next}`)).body;
+  assert.deepEqual(
+    second.items.map(({ id }) => id),
+    [first.items.at(-1).id - 1],
+  );
+});
+
+test("log entries are deleted after two years", async () => {
+  await changeTraveller({ role: "watcher" });
+  const entryCounts = [];
+  for (const days of [729, 2]) {
+    server.clock.advance(days * DAY_MS);
+    await server.runSweeps();
+    entryCounts.push((await listEntries()).length);
+  }
+  assert.deepEqual(entryCounts, [1, 0]);
+});
