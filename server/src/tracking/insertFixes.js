@@ -3,7 +3,8 @@ import { EVENT_CHANNEL } from "../realtime/publishEvent.js";
 // One entry is at most 300 bytes, and NOTIFY fails at 8,000.
 const SESSIONS_PER_EVENT = 25;
 
-// Each LATERAL … LIMIT 1 keeps its lookup on an index whatever the statistics say.
+// `(SELECT $n)` hides the array lengths from the planner, so that it plans the
+// statement once. LIMIT and FOR KEY SHARE keep each lateral lookup on an index.
 const INSERT_FIXES = {
   name: "insertFixes",
   text: `
@@ -28,7 +29,7 @@ const INSERT_FIXES = {
       LIMIT 1
     ) u ON true
     LEFT JOIN LATERAL (
-      SELECT * FROM tracking_sessions WHERE id = input.session_id LIMIT 1
+      SELECT * FROM tracking_sessions WHERE id = input.session_id FOR KEY SHARE
     ) s ON s.user_id = u.id
   ),
   fix AS MATERIALIZED (
@@ -61,9 +62,7 @@ const INSERT_FIXES = {
   entry AS (
     SELECT row_number() OVER () / ${SESSIONS_PER_EVENT} AS event_index, json_build_array(
       (SELECT org_id FROM tracking_sessions WHERE id = newest.session_id),
-      EXISTS (
-        SELECT FROM location_fixes
-        WHERE session_id = newest.session_id AND recorded_at > newest.recorded_at),
+      recorded_at < get_last_fix_time(session_id),
       session_id, id, lat, lng, accuracy_m, battery_pct, recorded_at
     ) AS fields
     FROM newest
@@ -86,6 +85,9 @@ const INSERT_FIXES = {
 
 const FIX_FIELDS = ["id", "lat", "lng", "accuracyM", "batteryPct", "time"];
 
+/** For numbers, UUIDs and nulls, which need none of pg's per-element escaping. */
+const toArrayLiteral = (values) => `{${JSON.stringify(values).slice(1, -1)}}`;
+
 /**
  * Checks, stores and publishes the fixes of many uploads in one statement.
  * The `fixes.stored` event lists each session's newest inserted fix as
@@ -96,10 +98,11 @@ const FIX_FIELDS = ["id", "lat", "lng", "accuracyM", "batteryPct", "time"];
  */
 export function insertFixes(db, uploads) {
   const fixes = uploads.flatMap((upload) => upload.fixes);
-  return db.queryRows(INSERT_FIXES, [
+  const columns = [
     uploads.map((upload) => upload.deviceId),
     uploads.map((upload) => upload.sessionId),
     uploads.flatMap((upload, index) => upload.fixes.map(() => index + 1)),
     ...FIX_FIELDS.map((field) => fixes.map((fix) => fix[field])),
-  ]);
+  ];
+  return db.queryRows(INSERT_FIXES, columns.map(toArrayLiteral));
 }

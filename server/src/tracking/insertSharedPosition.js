@@ -7,7 +7,7 @@ export const insertSharedPosition = (db, userId, position) =>
   db.query(
     `INSERT INTO location_fixes (
        id, user_id, lat, lng, accuracy_m, battery_pct, recorded_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7)
+     VALUES ($1, (SELECT id FROM users WHERE id = $2 FOR KEY SHARE), $3, $4, $5, $6, $7)
      ON CONFLICT DO NOTHING`,
     [
       position.id,

@@ -1,4 +1,7 @@
 import { fixSchema } from "@portolan/rules/tracking.js";
+import * as z from "zod";
+
+const compiledFixSchema = z.compile(fixSchema);
 
 /** Moves future fixes to `now`, 1 ms apart so that their order is kept. */
 function clampFutureFixes(fixes, now) {
@@ -19,7 +22,7 @@ export function parseFixes(inputs, now) {
   const fixes = [];
   const rejected = [];
   for (const input of inputs) {
-    const { success, data: fix } = fixSchema.safeParse(input);
+    const { success, data: fix } = compiledFixSchema.safeParse(input);
     if (success) {
       fix.time = Date.parse(fix.recordedAt);
       fixes.push(fix);
