@@ -39,7 +39,23 @@ export async function listDatabaseNames(client, prefix) {
   return rows.map((row) => row.datname);
 }
 
-export const dropDatabase = (client, databaseName) =>
-  client.query(
-    `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(databaseName)} WITH (FORCE)`,
-  );
+export async function dropDatabase(client, databaseName) {
+  const statement = `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(databaseName)}`;
+  // FORCE needs a superuser to end an autovacuum worker; a plain DROP does not.
+  await client
+    .query(`${statement} WITH (FORCE)`)
+    .catch(() => client.query(statement));
+}
+
+/** Creates the database when it is missing, dropping it first on `isReset`. Returns its URL. */
+export const ensureDatabase = (databaseName, { isReset }) =>
+  withMaintenanceClient(async (client) => {
+    if (isReset) await dropDatabase(client, databaseName);
+    const existingNames = await listDatabaseNames(client, databaseName);
+    if (!existingNames.includes(databaseName)) {
+      await client.query(
+        `CREATE DATABASE ${pg.escapeIdentifier(databaseName)} ENCODING UTF8 TEMPLATE template0`,
+      );
+    }
+    return getDatabaseUrl(databaseName);
+  });

@@ -3,6 +3,7 @@ import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 import {
   dropDatabase,
+  ensureDatabase,
   getDatabaseUrl,
   listDatabaseNames,
   withMaintenanceClient,
@@ -42,9 +43,8 @@ export const createTestEnvironment = (databaseUrl, overrides) => ({
 /** Starts a server once on an empty database, so that copies start migrated and loaded. */
 async function createTemplate(client, templateName) {
   const draftName = `${NAME_PREFIX}draft`;
-  await dropDatabase(client, draftName);
-  await client.query(`CREATE DATABASE ${draftName}`);
-  const environment = createTestEnvironment(getDatabaseUrl(draftName));
+  const draftUrl = await ensureDatabase(draftName, { isReset: true });
+  const environment = createTestEnvironment(draftUrl);
   const server = await startServer({ settings: readSettings(environment) });
   await server.stop();
   await client.query(`ALTER DATABASE ${draftName} RENAME TO ${templateName}`);
@@ -67,7 +67,9 @@ export async function createTestDatabase({ isEmpty = false } = {}) {
   const name = NAME_PREFIX + randomBytes(6).toString("hex");
   await withMaintenanceClient(async (client) => {
     const templateName = isEmpty ? "template0" : await ensureTemplate(client);
-    await client.query(`CREATE DATABASE ${name} TEMPLATE ${templateName}`);
+    await client.query(
+      `CREATE DATABASE ${name} ENCODING UTF8 TEMPLATE ${templateName}`,
+    );
   });
   return {
     url: getDatabaseUrl(name),

@@ -1,0 +1,4 @@
+import { createBrowserPlatform } from "~/platform/browser/createBrowserPlatform";
+import { start } from "~/start";
+
+start(createBrowserPlatform());

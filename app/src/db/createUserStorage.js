@@ -1,0 +1,85 @@
+import { createStore } from "zustand/vanilla";
+
+const CLOSED = { ownerId: null, values: {}, error: null };
+
+/**
+ * The signed-in user's cached data, drafts and choices, as JSON values that are
+ * read from memory and written through to SQLite. Sign-out erases them; a 401 does not.
+ */
+export function createUserStorage({ platform, database, session }) {
+  const store = createStore(() => CLOSED);
+
+  // One browser tab at a time can open SQLite, and the Console is used in several.
+  const isDurable = (user) =>
+    platform.deviceKind === "phone" || user.role === "traveller";
+
+  async function readValues(user) {
+    if (!isDurable(user)) return {};
+    const rows = await database.queryRows(
+      "SELECT key, json FROM userValues WHERE ownerId = ?",
+      [user.id],
+    );
+    return Object.fromEntries(
+      rows.map(({ key, json }) => [key, JSON.parse(json)]),
+    );
+  }
+
+  const writeValue = (ownerId, key, value) =>
+    value === undefined
+      ? database.run("DELETE FROM userValues WHERE ownerId = ? AND key = ?", [
+          ownerId,
+          key,
+        ])
+      : database.run("INSERT OR REPLACE INTO userValues VALUES (?, ?, ?)", [
+          ownerId,
+          key,
+          JSON.stringify(value),
+        ]);
+
+  /** Never rejects: when the disk is full the value stays in memory. */
+  async function set(key, value) {
+    const { ownerId, values } = store.getState();
+    if (!ownerId) return;
+    store.setState({ values: { ...values, [key]: value } });
+    if (isDurable(session.getUser())) {
+      await writeValue(ownerId, key, value).catch(console.warn);
+    }
+  }
+
+  const close = () => store.setState(CLOSED);
+
+  session.addEndHandler(async ({ user, reason }) => {
+    if (reason !== "signOut" || !store.getState().ownerId) return;
+    // Closed first, so that a late reply cannot be written after the erasure.
+    close();
+    if (isDurable(user)) {
+      await database.run("DELETE FROM userValues WHERE ownerId = ?", [user.id]);
+    }
+  });
+
+  return {
+    store,
+    set,
+    close,
+    get: (key) => store.getState().values[key],
+    remove: (key) => set(key, undefined),
+    listValues: (keyPrefix) =>
+      Object.entries(store.getState().values)
+        .filter(
+          ([key, value]) => key.startsWith(keyPrefix) && value !== undefined,
+        )
+        .map(([, value]) => value),
+
+    /** Loads the user's values. Resolves to false, and sets `error`, on failure. */
+    async open(user) {
+      close();
+      const state = await readValues(user).then(
+        (values) => ({ ownerId: user.id, values }),
+        (error) => ({ error }),
+      );
+      if (!session.isCurrentUser(user.id)) return false;
+      store.setState(state);
+      return !state.error;
+    },
+  };
+}

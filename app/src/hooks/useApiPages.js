@@ -1,0 +1,13 @@
+import { useInfiniteQuery } from "@tanstack/react-query";
+import { useQueryOptions } from "./useApiQuery";
+
+const listItems = ({ pages }) => pages.flatMap((page) => page.items);
+
+/** Like useApiQuery for a `{items, next}` list; `data` is the items of all loaded pages. */
+export const useApiPages = (query) =>
+  useInfiniteQuery({
+    initialPageParam: null,
+    getNextPageParam: (page) => page.next,
+    select: listItems,
+    ...useQueryOptions(query),
+  });

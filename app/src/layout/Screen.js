@@ -1,0 +1,68 @@
+import { useNavigation } from "@react-navigation/native";
+import { useContext, useEffect } from "react";
+import { KeyboardAvoidingView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { ConnectivityStrip } from "~/containers/ConnectivityStrip";
+import { useIsWide } from "~/hooks/useIsWide";
+import { defineStyles } from "~/theme/defineStyles";
+import { Column, ScrollColumn } from "./Column";
+import { Header } from "./Header";
+import { TabsContext } from "./TabsContext";
+
+const BODY_BY_LAYOUT = { scroll: ScrollColumn, column: Column, full: View };
+
+/**
+ * The frame of every scene: header, connectivity strip, body and footer, clear
+ * of the system bars and the keyboard.
+ * @param {"scroll"|"column"|"full"} [props.layout] a padded scrolling column, a bare
+ *   column for a list, or the whole window
+ * @param {import("react").ReactNode} [props.actions] IconButtons with `tone="header"`
+ * @param {import("react").ReactNode} [props.footer] stays at the bottom, above the keyboard
+ * @param {() => void} [props.onBack] replaces going back in the stack
+ */
+export function Screen({
+  title,
+  actions,
+  footer,
+  layout = "scroll",
+  onBack,
+  children,
+}) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const isWide = useIsWide();
+  const hasBottomTabs = useContext(TabsContext) !== null && !isWide;
+  const Body = BODY_BY_LAYOUT[layout];
+
+  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
+  const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
+  const bottomInset = { paddingBottom: hasBottomTabs ? 0 : insets.bottom };
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.screen, sideInsets]}
+    >
+      <Header title={title} actions={actions} onBack={onBack} />
+      <ConnectivityStrip />
+      <Body role="main" style={styles.body}>
+        {children}
+      </Body>
+      <View style={[footer && styles.footer, bottomInset]}>
+        {footer && <Column style={styles.footerContent}>{footer}</Column>}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = defineStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.page },
+  body: { flex: 1 },
+  footer: {
+    backgroundColor: colors.card,
+    borderTopColor: colors.hairline,
+    borderTopWidth: 1,
+  },
+  footerContent: { gap: 8, paddingHorizontal: 16, paddingVertical: 12 },
+}));

@@ -1,0 +1,11 @@
+import { Home } from "~/scenes/Home/Home";
+
+export const homeRoutes = [
+  {
+    name: "Home",
+    path: "home",
+    roles: ["traveller"],
+    component: Home,
+    tab: { icon: "home", labelKey: "home.tab" },
+  },
+];

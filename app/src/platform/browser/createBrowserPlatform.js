@@ -1,0 +1,45 @@
+import { enableScreens } from "react-native-screens";
+import * as z from "zod";
+import { createCommonPlatform } from "../common/createCommonPlatform";
+import { appState } from "./appState";
+import { createNotifier } from "./createNotifier";
+import { createWebStorageStore } from "./createWebStorageStore";
+import { DateInput } from "./DateInput";
+import { fileExchange } from "./fileExchange";
+import { files } from "./files";
+import { links } from "./links";
+import { MapView } from "./map/MapView";
+import { openDatabase } from "./openDatabase";
+import { playChime } from "./playChime";
+
+/** @returns {import("../interface").Platform} */
+export function createBrowserPlatform() {
+  // Takes inactive tabs out of the layout, and so out of the keyboard's order.
+  enableScreens();
+  // The content security policy forbids the code generation that zod would try.
+  z.config({ jitless: true });
+  const tabStore = createWebStorageStore(sessionStorage);
+
+  return {
+    ...createCommonPlatform(window.location.origin),
+    deviceKind: "browser",
+    appState,
+    openSocket: (url, token) => new WebSocket(url, ["bearer", token]),
+    preferences: tabStore,
+    keychain: tabStore,
+    documentKeychain: null,
+    openDatabase,
+    files,
+    fileExchange,
+    backgroundLocation: null,
+    notifier: createNotifier(),
+    definePeriodicTask: null,
+    playChime,
+    links,
+    MapView,
+    DateInput,
+    setDocumentLanguage(language) {
+      document.documentElement.lang = language;
+    },
+  };
+}

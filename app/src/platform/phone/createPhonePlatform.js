@@ -1,0 +1,40 @@
+import { openDatabaseAsync } from "expo-sqlite";
+import Storage from "expo-sqlite/kv-store";
+import { Vibration } from "react-native";
+import { createCommonPlatform } from "../common/createCommonPlatform";
+import { appState } from "./appState";
+import { backgroundLocation } from "./backgroundLocation";
+import { DateInput } from "./DateInput";
+import { definePeriodicTask } from "./definePeriodicTask";
+import { fileExchange } from "./fileExchange";
+import { files } from "./files";
+import { keychain } from "./keychain";
+import { links } from "./links";
+import { MapView } from "./map/MapView";
+import { createNotifier } from "./createNotifier";
+
+/** @returns {import("../interface").Platform} */
+export const createPhonePlatform = (serverUrl) => ({
+  ...createCommonPlatform(serverUrl),
+  deviceKind: "phone",
+  appState,
+  openSocket: (url, token) =>
+    new WebSocket(url, null, { headers: { Authorization: `Bearer ${token}` } }),
+  preferences: {
+    read: (key) => Storage.getItem(key),
+    write: (key, value) => Storage.setItem(key, value),
+    remove: (key) => Storage.removeItem(key),
+  },
+  keychain,
+  documentKeychain: keychain,
+  openDatabase: () => openDatabaseAsync("portolan.db"),
+  files,
+  fileExchange,
+  backgroundLocation,
+  notifier: createNotifier(),
+  definePeriodicTask,
+  playChime: () => Vibration.vibrate(),
+  links,
+  MapView,
+  DateInput,
+});

@@ -1,0 +1,3 @@
+import { start } from "~/start";
+
+export const startWithLocalPush = (platform, Frame) => start(platform, Frame);

@@ -1,0 +1,52 @@
+const ESM_PACKAGES = [
+  "(jest-)?react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "@react-navigation",
+  "standard-navigation",
+  "@shopify/flash-list",
+  "@rapideditor",
+  "p-limit",
+  "yocto-queue",
+  "supercluster",
+  "kdbush",
+  "react-error-boundary",
+];
+
+const shared = {
+  roots: ["<rootDir>/app", "<rootDir>/test/app"],
+  moduleNameMapper: { "^~/(.*)$": "<rootDir>/app/src/$1" },
+  transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES.join("|")})`],
+  modulePathIgnorePatterns: ["<rootDir>/app/dist"],
+};
+
+const createTransform = (platform) => ({
+  "\\.[jt]sx?$": [
+    "babel-jest",
+    {
+      presets: ["babel-preset-expo"],
+      caller: { name: "metro", bundler: "metro", platform },
+    },
+  ],
+});
+
+/** `*.phone.test.js` runs under both phone presets; other tests need no native module. */
+export default {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...shared,
+      displayName: "services",
+      testMatch: ["**/*.test.js", "!**/*.phone.test.js"],
+      transform: createTransform("ios"),
+    },
+    ...["ios", "android"].map((platform) => ({
+      ...shared,
+      preset: `jest-expo/${platform}`,
+      testMatch: ["**/*.phone.test.js"],
+      transform: createTransform(platform),
+      setupFiles: ["<rootDir>/test/app/setUpPhone.js"],
+    })),
+  ],
+};
