@@ -1,7 +1,7 @@
 import { REPLY_REMINDER_DELAY_MS } from "@portolan/rules/assistance.js";
 import { clampToNow } from "@portolan/rules/fields.js";
 import { requireFound } from "../http/ApiError.js";
-import { publishCaseChange } from "./caseFrames.js";
+import { publishMessage } from "./caseFrames.js";
 import {
   lockCase,
   markCaseAssigned,
@@ -31,6 +31,6 @@ export async function addReply({ clock, sweeps }, tx, operator, caseId, reply) {
   );
   await applyReply(tx, caseId, now);
   await sweeps.requestRun(tx, REPLY_REMINDER_DELAY_MS);
-  await publishCaseChange(tx, caseId, stored.id);
+  await publishMessage(tx, lockedCase, stored);
   return stored;
 }

@@ -3,7 +3,7 @@ import { clampToNow } from "@portolan/rules/fields.js";
 import { requireFeature } from "../accounts/requireFeature.js";
 import { requireFound } from "../http/ApiError.js";
 import { insertSharedPosition } from "../tracking/insertSharedPosition.js";
-import { publishCaseChange } from "./caseFrames.js";
+import { publishMessage } from "./caseFrames.js";
 import { getEscalationDueTimes, markCaseOpen } from "./caseTransitions.js";
 import { findRepeatedMessage } from "./findRepeatedMessage.js";
 import { applyTravellerMessage, insertMessage } from "./messageQueries.js";
@@ -83,6 +83,6 @@ export async function addTravellerMessage(context, tx, user, caseId, message) {
   );
   await applyTravellerMessage(tx, stored.id);
   if (stored.lat !== null) await insertSharedPosition(tx, user.id, stored);
-  await publishCaseChange(tx, targetCaseId, stored.id);
+  await publishMessage(tx, { orgId: user.orgId, userId: user.id }, stored);
   return stored;
 }

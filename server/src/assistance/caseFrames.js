@@ -3,31 +3,53 @@ import { findCase } from "./caseQueries.js";
 import { findMessage } from "./messageQueries.js";
 import { findNote } from "./noteQueries.js";
 
-/** Has `case.status` sent when `tx` commits, after `case.message` if `messageId` is given. */
-export const publishCaseChange = (tx, caseId, messageId) =>
-  publishEvent(tx, "case.changed", { caseId, messageId });
+// NOTIFY fails at 8,000 bytes.
+const MAX_INLINE_MESSAGE_BYTES = 7000;
+
+/** Has `case.status` sent when `tx` commits. */
+export const publishCaseChange = (tx, caseId) =>
+  publishEvent(tx, "case.changed", { caseId });
+
+/**
+ * Has `case.message` and `case.status` sent when `tx` commits. A message that
+ * fits travels in the event, so that its frame waits for no query.
+ * @param {{orgId: string, userId: string}} participants
+ */
+export function publishMessage(tx, { orgId, userId }, message) {
+  const isInline =
+    Buffer.byteLength(JSON.stringify(message)) <= MAX_INLINE_MESSAGE_BYTES;
+  return publishEvent(tx, "case.changed", {
+    caseId: message.caseId,
+    participants: { orgId, userId },
+    messageId: message.id,
+    message: isInline ? message : null,
+  });
+}
 
 export const publishNote = (tx, orgId, noteId) =>
   publishEvent(tx, "case.note", { orgId, noteId });
 
 /** Turns the case events of every process into frames for this process's sockets. */
 export function forwardCaseFrames({ db, events, sockets }) {
-  events.subscribe("case.changed", async ({ caseId, messageId }) => {
-    const [assistCase, message] = await Promise.all([
-      findCase(db, caseId),
-      messageId && findMessage(db, messageId),
-    ]);
-    // The traveller can have been erased since the event.
-    if (!assistCase) return;
+  const findParticipants = ({ orgId, userId }) => [
+    ...sockets.findByRole(orgId, "operator"),
+    ...sockets
+      .findByUser(userId)
+      .filter(({ user }) => user.role === "traveller"),
+  ];
 
-    const recipients = new Set([
-      ...sockets.findByRole(assistCase.orgId, "operator"),
-      ...sockets
-        .findByUser(assistCase.userId)
-        .filter(({ user }) => user.role === "traveller"),
-    ]);
-    if (message) sockets.send(recipients, "case.message", message);
-    sockets.send(recipients, "case.status", assistCase);
+  // A record is null when its traveller was erased after the event.
+  events.subscribe("case.changed", async (event) => {
+    if (!event.messageId) return;
+    const message = event.message ?? (await findMessage(db, event.messageId));
+    if (!message) return;
+    sockets.send(findParticipants(event.participants), "case.message", message);
+  });
+
+  events.subscribe("case.changed", async ({ caseId }) => {
+    const assistCase = await findCase(db, caseId);
+    if (!assistCase) return;
+    sockets.send(findParticipants(assistCase), "case.status", assistCase);
   });
 
   events.subscribe("case.note", async ({ orgId, noteId }) => {

@@ -1,7 +1,13 @@
 import assert from "node:assert/strict";
 import { after, beforeEach, test } from "node:test";
-import { getCase, openCase, postMessage } from "../../../test/support/cases.js";
+import {
+  getCase,
+  NAIROBI,
+  openCase,
+  postMessage,
+} from "../../../test/support/cases.js";
 import { startTestServer } from "../../../test/support/startTestServer.js";
+import { buildLeg, createTrip } from "../../../test/support/trips.js";
 
 const server = await startTestServer();
 after(server.stop);
@@ -102,4 +108,14 @@ test("the operator list has each operator's number of cases in progress", async 
     items.map(({ id, caseCount }) => [id, caseCount]),
     [[operator.id, 1]],
   );
+});
+
+test("an operator's case has the nearest town and the current trip", async () => {
+  await createTrip(traveller, [
+    buildLeg(server.clock.now(), { city: "Thika" }),
+  ]);
+  const caseId = await openCase(traveller, NAIROBI);
+  const { vicinity, currentTrip } = await getCase(operator, caseId);
+  assert.equal(vicinity.town.name, "Nairobi");
+  assert.equal(currentTrip.legs[0].city, "Thika");
 });

@@ -7,7 +7,7 @@ import { getCaseScope } from "./caseQueries.js";
 export async function lockCase(tx, user, caseId) {
   const scope = getCaseScope(user);
   const lockedCase = await tx.queryRow(
-    `SELECT id, status, assigned_to FROM cases
+    `SELECT id, org_id, user_id, status, assigned_to FROM cases
      WHERE id = $1 AND ${scope.column} = $2 FOR NO KEY UPDATE`,
     [caseId, scope.value],
   );
