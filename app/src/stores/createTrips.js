@@ -1,1 +1,63 @@
-export const createTrips = () => ({});
+import { getTripStatus, listTripCountries } from "@portolan/rules/trips.js";
+import { matchQuery } from "@tanstack/react-query";
+import { createCompleteListQuery } from "./createCompleteListQuery";
+import { createEmergencyNumbers } from "./createEmergencyNumbers";
+import { createSheets } from "./createSheets";
+
+/**
+ * The traveller's trips. Each time the list is fetched or changed, `events` gets
+ * "tripsChanged" with the current and upcoming ones.
+ */
+export function createTrips(services) {
+  const { api, clock, serverCache, events } = services;
+  const sheets = createSheets(services);
+  const emergencyNumbers = createEmergencyNumbers(services);
+  const { queryClient } = serverCache;
+  const queryKey = ["trips"];
+
+  function handleTrips(trips) {
+    const unfinishedTrips = trips.filter(
+      (trip) => getTripStatus(trip, clock.now()) !== "past",
+    );
+    for (const country of new Set(unfinishedTrips.flatMap(listTripCountries))) {
+      sheets.prefetchCountry(country);
+    }
+    events.emit("tripsChanged", unfinishedTrips);
+  }
+
+  queryClient.getQueryCache().subscribe(({ query, action }) => {
+    if (action?.type === "success" && matchQuery({ queryKey }, query)) {
+      handleTrips(query.state.data.items);
+    }
+  });
+
+  /** Applies a write to the cached list, so that it shows even if the refetch fails. */
+  async function replaceCachedTrip(tripId, replacements) {
+    await queryClient.cancelQueries({ queryKey });
+    queryClient.setQueryData(queryKey, (data) => {
+      if (!data) return undefined;
+      const otherTrips = data.items.filter((trip) => trip.id !== tripId);
+      return { ...data, items: [...otherTrips, ...replacements] };
+    });
+    serverCache.refresh(queryKey);
+  }
+
+  return {
+    sheets,
+    emergencyNumbers,
+    query: createCompleteListQuery(
+      { api, clock },
+      { queryKey, path: "/trips" },
+    ),
+
+    async saveTrip(tripId, fields) {
+      const trip = await api.put(`/trips/${tripId}`, fields);
+      await replaceCachedTrip(tripId, [trip]);
+    },
+
+    async deleteTrip(tripId) {
+      await api.delete(`/trips/${tripId}`);
+      await replaceCachedTrip(tripId, []);
+    },
+  };
+}

@@ -1,0 +1,44 @@
+import { DAY_MS } from "@portolan/rules/durations.js";
+import { createCompleteListQuery } from "./createCompleteListQuery";
+
+const SHEETS_KEY = ["sheets"];
+// Sheets seldom change, and travellers pay for roaming.
+const PREFETCH_INTERVAL_MS = DAY_MS;
+
+/** Prevention sheets: their offline copies, and an admin's changes. */
+export function createSheets({ api, clock, socket, serverCache }) {
+  /** A country's sheets with the general ones; every sheet when `country` is null. */
+  const getQuery = (country) =>
+    createCompleteListQuery(
+      { api, clock },
+      {
+        queryKey: [...SHEETS_KEY, country],
+        path: "/sheets",
+        params: { country },
+      },
+    );
+
+  const refreshSheets = () => serverCache.refresh(SHEETS_KEY);
+  socket.onFrame("sheets.changed", refreshSheets);
+
+  return {
+    getQuery,
+
+    /** Stores a country's sheets for offline use. Never rejects: the next call retries. */
+    async prefetchCountry(country) {
+      const query = getQuery(country);
+      const cached = serverCache.queryClient.getQueryData(query.queryKey);
+      const isRecent =
+        cached &&
+        clock.now() - new Date(cached.fetchedAt) < PREFETCH_INTERVAL_MS;
+      if (!isRecent) await serverCache.load(query).catch(() => {});
+    },
+
+    saveSheet: (sheetId, sheet) =>
+      api.put(`/sheets/${sheetId}`, sheet).then(refreshSheets),
+    deleteSheet: (sheetId) =>
+      api.delete(`/sheets/${sheetId}`).then(refreshSheets),
+    setSheetHidden: (sheetId, hidden) =>
+      api.put(`/sheets/${sheetId}/visibility`, { hidden }).then(refreshSheets),
+  };
+}
