@@ -105,7 +105,7 @@ export function attachSocketServer(httpServer, context, authenticate) {
         throw new ApiError("unavailable", "The event listener is reconnecting");
       }
       socketServer.handleUpgrade(request, stream, head, (socket) =>
-        acceptConnection({ socket, ...identity }),
+        acceptConnection({ socket, stream, ...identity }),
       );
     } catch (error) {
       refuseUpgrade(stream, toApiError(error, log));

@@ -5,6 +5,7 @@ const TEXT_FRAME = { binary: false };
 /**
  * @typedef {object} Connection
  * @property {import("ws").WebSocket} socket
+ * @property {import("node:stream").Duplex} stream the TCP connection under `socket`
  * @property {object} user the current user record
  * @property {{userId: string, deviceId: string, expiresAt: number}} claims
  */
@@ -24,6 +25,15 @@ function createIndex(getKey) {
     },
     find: (key) => [...(groups.get(key) ?? [])],
   };
+}
+
+/** Sends one frame, serialised once, to each of `recipients` (connections). */
+function send(recipients, type, data) {
+  const frame = Buffer.from(JSON.stringify({ type, data }));
+  for (const { socket } of recipients) {
+    if (socket.bufferedAmount > MAX_BUFFERED_BYTES) socket.terminate();
+    else socket.send(frame, TEXT_FRAME);
+  }
 }
 
 /** Holds this process's open sockets and sends frames to them. */
@@ -58,13 +68,14 @@ export function createSocketRegistry() {
     findByUser: byUser.find,
     findByRole: (orgId, role) => byRole.find(`${orgId}/${role}`),
 
-    /** Sends one frame, serialised once, to each of `recipients` (connections). */
-    send(recipients, type, data) {
-      const frame = Buffer.from(JSON.stringify({ type, data }));
-      for (const { socket } of recipients) {
-        if (socket.bufferedAmount > MAX_BUFFERED_BYTES) socket.terminate();
-        else socket.send(frame, TEXT_FRAME);
-      }
+    send,
+
+    /** Sends `frames` (`{type, data}`) to each recipient with one system call. */
+    sendAll(recipients, frames) {
+      if (recipients.length === 0) return;
+      for (const { stream } of recipients) stream.cork();
+      for (const { type, data } of frames) send(recipients, type, data);
+      for (const { stream } of recipients) stream.uncork();
     },
 
     /** Stops sending to `connection` at once, then closes it. */

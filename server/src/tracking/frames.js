@@ -17,6 +17,16 @@ export const publishSessionChanges = (tx, sessions) =>
     sessions.map((session) => session.id),
   );
 
+function toFixFrame([isLate, sessionId, ...fixFields]) {
+  if (isLate) return { type: "track.update", data: { sessionId } };
+  const [id, lat, lng, accuracyM, batteryPct, timestamp] = fixFields;
+  const recordedAt = new Date(timestamp);
+  return {
+    type: "fix.update",
+    data: { sessionId, id, lat, lng, accuracyM, batteryPct, recordedAt },
+  };
+}
+
 export function addTrackingFrames(context, ingestFixes) {
   const { access, db, clock, events, sockets } = context;
   const sendToWatchers = (orgId, type, data) =>
@@ -29,24 +39,12 @@ export function addTrackingFrames(context, ingestFixes) {
     sockets.send([connection], "fix.result", { sessionId, ...result });
   });
 
-  events.subscribe("fixes.stored", (entries) => {
-    for (const [orgId, isLate, sessionId, ...fixFields] of entries) {
-      if (isLate) {
-        sendToWatchers(orgId, "track.update", { sessionId });
-        continue;
-      }
-      const [id, lat, lng, accuracyM, batteryPct, recordedAt] = fixFields;
-      sendToWatchers(orgId, "fix.update", {
-        sessionId,
-        id,
-        lat,
-        lng,
-        accuracyM,
-        batteryPct,
-        recordedAt: new Date(recordedAt),
-      });
-    }
-  });
+  events.subscribe("fixes.stored", ({ orgId, fixes }) =>
+    sockets.sendAll(
+      sockets.findByRole(orgId, "watcher"),
+      fixes.map(toFixFrame),
+    ),
+  );
 
   events.subscribe("sessions.changed", async ({ ids }) => {
     const sessions = await listSessionsWithAudience(db, ids);

@@ -60,17 +60,20 @@ const INSERT_FIXES = {
     SELECT DISTINCT ON (session_id) * FROM inserted ORDER BY session_id, recorded_at DESC
   ),
   entry AS (
-    SELECT row_number() OVER () / ${SESSIONS_PER_EVENT} AS event_index, json_build_array(
+    SELECT row_number() OVER () / ${SESSIONS_PER_EVENT} AS event_index,
       (SELECT org_id FROM tracking_sessions WHERE id = newest.session_id),
-      recorded_at < get_last_fix_time(session_id),
-      session_id, id, lat, lng, accuracy_m, battery_pct, recorded_at
-    ) AS fields
+      json_build_array(
+        recorded_at < get_last_fix_time(session_id),
+        session_id, id, lat, lng, accuracy_m, battery_pct, recorded_at
+      ) AS fields
     FROM newest
   ),
   notification AS (
-    SELECT pg_notify('${EVENT_CHANNEL}',
-      json_build_object('type', 'fixes.stored', 'data', json_agg(fields))::text)
-    FROM entry GROUP BY event_index
+    SELECT pg_notify('${EVENT_CHANNEL}', json_build_object(
+      'type', 'fixes.stored',
+      'data', json_build_object('orgId', org_id, 'fixes', json_agg(fields))
+    )::text)
+    FROM entry GROUP BY org_id, event_index
   ),
   rejection AS (
     SELECT index, json_object_agg(id, rejection_code) AS rejection_codes
@@ -91,7 +94,7 @@ const toArrayLiteral = (values) => `{${JSON.stringify(values).slice(1, -1)}}`;
 /**
  * Checks, stores and publishes the fixes of many uploads in one statement.
  * The `fixes.stored` event lists each session's newest inserted fix as
- * `[orgId, isLate, sessionId, id, lat, lng, accuracyM, batteryPct, recordedAt]`.
+ * `[isLate, sessionId, id, lat, lng, accuracyM, batteryPct, recordedAt]`.
  * @param {{deviceId, sessionId, fixes}[]} uploads `fixes` come from parseFixes
  * @returns {Promise<{errorCode, stopReason, rejectionCodes}[]>} one per upload;
  *   `rejectionCodes` is keyed by fix id, or null

@@ -61,7 +61,9 @@ export const staleMail = {
           ? text.subjectForOne(staleSessions[0].traveller.displayName)
           : text.subjectForMany(staleSessions.length),
       paragraphs: [lines.join("\n"), text.advice],
-      actions: [{ label: text.action, url: `${settings.publicUrl}/app/` }],
+      actions: [
+        { label: text.action, url: `${settings.publicUrl}/app/live-map` },
+      ],
     };
   },
 };
