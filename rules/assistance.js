@@ -11,6 +11,7 @@ import {
   longitudeSchema,
   timestampSchema,
 } from "./fields.js";
+import { getDistanceM } from "./geometry.js";
 
 export const CASE_STATUSES = ["open", "in_progress", "closed"];
 export const MAX_MESSAGE_LENGTH = 4000;
@@ -24,6 +25,58 @@ export const ESCALATION_DELAY_MS = {
 
 /** How long a reply stays unread before the traveller is mailed. */
 export const REPLY_REMINDER_DELAY_MS = 2 * MINUTE_MS;
+
+const CALL_SUGGESTION_DELAY_MS = 2 * MINUTE_MS;
+const SIGNIFICANT_DISTANCE_M = 50;
+
+/** A closed case stays in front of the traveller until its last reply is read. */
+export const isCaseCurrent = ({ status, unreadCount }) =>
+  status !== "closed" || unreadCount.traveller > 0;
+
+/**
+ * Whether the traveller's next text carries the position: the first of a case,
+ * and one that reopens it.
+ * @param {{kind: string, senderRole: string}[]} messages stored and queued
+ */
+export const shouldAttachPosition = (assistCase, messages) =>
+  assistCase?.status === "closed" ||
+  !messages.some(
+    ({ kind, senderRole }) => kind === "text" && senderRole === "traveller",
+  );
+
+/** Whether `position` tells assistance more than `sharedPosition`, which may be null. */
+export function isPositionFresher(position, sharedPosition) {
+  if (!sharedPosition) return true;
+  const elapsedMs =
+    Date.parse(position.recordedAt) - Date.parse(sharedPosition.recordedAt);
+  if (elapsedMs <= 0) return false;
+  const accuracyGainM =
+    sharedPosition.accuracyM - (position.accuracyM ?? Infinity);
+  return (
+    elapsedMs > MINUTE_MS ||
+    accuracyGainM > SIGNIFICANT_DISTANCE_M ||
+    getDistanceM(sharedPosition, position) > SIGNIFICANT_DISTANCE_M
+  );
+}
+
+/**
+ * Whether a text has gone two minutes with neither a reply nor a call after it.
+ * @param {{kind, senderRole, sentAt}[]} messages stored and queued, in order
+ */
+export function shouldSuggestCall(messages, now) {
+  let unansweredText = null;
+  for (const message of messages) {
+    if (message.senderRole === "operator" || message.kind === "call") {
+      unansweredText = null;
+    } else if (message.kind === "text") {
+      unansweredText ??= message;
+    }
+  }
+  return (
+    unansweredText !== null &&
+    now - Date.parse(unansweredText.sentAt) >= CALL_SUGGESTION_DELAY_MS
+  );
+}
 
 const messageTextSchema = createTextSchema(MAX_MESSAGE_LENGTH);
 

@@ -57,6 +57,15 @@ export function findReadableCase(db, user, caseId) {
   );
 }
 
+/** A traveller's unclosed case, else the one closed last, else null. */
+export const findLatestCase = (db, userId) =>
+  db.queryRow(
+    selectCases(`(
+      SELECT * FROM cases WHERE user_id = $1
+      ORDER BY closed_at DESC NULLS FIRST LIMIT 1)`),
+    [userId],
+  );
+
 export const getQueueSortKey = ({ waitingSince, openedAt, id }) => [
   waitingSince === null,
   waitingSince ?? openedAt,
@@ -102,7 +111,8 @@ export const countUnclosedCases = (db, operator) =>
   db.queryRow(
     `SELECT count(*) AS "all",
        count(*) FILTER (WHERE status = 'open') AS open,
-       count(*) FILTER (WHERE assigned_to = $2) AS mine
+       count(*) FILTER (WHERE assigned_to = $2) AS mine,
+       max(waiting_since) FILTER (WHERE status = 'open') AS last_queued_at
      FROM cases WHERE org_id = $1 AND status <> 'closed'`,
     [operator.orgId, operator.id],
   );

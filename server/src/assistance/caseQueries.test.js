@@ -59,7 +59,9 @@ test("filters and counts select open, assigned and closed cases", async () => {
   assert.deepEqual(await listCaseIds("status=open"), [open]);
   assert.deepEqual(await listCaseIds(`assignedTo=${operator.id}`), [mine]);
   assert.deepEqual(await listCaseIds("status=closed"), [closed]);
-  const counts = (await operator.get("/cases/counts")).body;
+  const { lastQueuedAt, ...counts } = (await operator.get("/cases/counts"))
+    .body;
+  assert.equal(lastQueuedAt, (await getCase(operator, open)).openedAt);
   assert.deepEqual(counts, { all: 2, open: 1, mine: 1 });
 });
 
@@ -118,4 +120,14 @@ test("an operator's case has the nearest town and the current trip", async () =>
   const { vicinity, currentTrip } = await getCase(operator, caseId);
   assert.equal(vicinity.town.name, "Nairobi");
   assert.equal(currentTrip.legs[0].city, "Thika");
+});
+
+test("a traveller's latest case is the unclosed one, else the last closed", async () => {
+  const getLatestCaseId = async () =>
+    (await traveller.get("/cases/latest")).body.latestCase.id;
+  const closedCaseId = await openCase(traveller);
+  await operator.post(`/cases/${closedCaseId}/close`);
+  assert.equal(await getLatestCaseId(), closedCaseId);
+  const unclosedCaseId = await openCase(traveller);
+  assert.equal(await getLatestCaseId(), unclosedCaseId);
 });

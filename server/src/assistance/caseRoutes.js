@@ -12,6 +12,7 @@ import { assignCase, closeCase, releaseCase } from "./caseActions.js";
 import {
   countUnclosedCases,
   findCase,
+  findLatestCase,
   findReadableCase,
   getClosedSortKey,
   getQueueSortKey,
@@ -43,6 +44,7 @@ async function getCasePage(db, user, query) {
 }
 
 export function addCaseRoutes({ router, access, db, clock }) {
+  const allowTraveller = access.allowRoles("traveller");
   const allowOperator = access.allowRoles("operator");
   const allowParticipant = access.allowRoles("traveller", "operator");
 
@@ -64,6 +66,10 @@ export function addCaseRoutes({ router, access, db, clock }) {
 
   router.get("/cases/counts", allowOperator, async (req, res) => {
     res.json(await countUnclosedCases(db, req.user));
+  });
+
+  router.get("/cases/latest", allowTraveller, async (req, res) => {
+    res.json({ latestCase: await findLatestCase(db, req.user.id) });
   });
 
   router.get("/cases/:id", allowParticipant, async (req, res) => {

@@ -3,6 +3,10 @@ import { createMessage, openCase } from "../../support/cases.js";
 const OPERATOR = ["operator"];
 const PARTICIPANTS = ["traveller", "operator"];
 
+const prepareCase = async ({ traveller }) => ({
+  recordId: await openCase(traveller),
+});
+
 function createCaseRule(route, roles, createBody) {
   return {
     route,
@@ -21,7 +25,13 @@ export const rules = [
     route: "GET /cases",
     roles: PARTICIPANTS,
     isolation: "hidden",
-    prepare: async ({ traveller }) => ({ recordId: await openCase(traveller) }),
+    prepare: prepareCase,
+  },
+  {
+    route: "GET /cases/latest",
+    roles: ["traveller"],
+    isolation: "hidden",
+    prepare: prepareCase,
   },
   { route: "GET /cases/counts", roles: OPERATOR, isolation: "none" },
   {
