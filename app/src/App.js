@@ -2,7 +2,6 @@ import { QueryClientProvider } from "@tanstack/react-query";
 import { StatusBar } from "expo-status-bar";
 import { ErrorBoundary } from "react-error-boundary";
 import { I18nextProvider, useTranslation } from "react-i18next";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { ServicesContext } from "~/hooks/useServices";
 import { FailureScreen } from "~/layout/FailureScreen";
@@ -30,13 +29,11 @@ export function App({ services, Frame }) {
           <SafeAreaProvider>
             <ThemeProvider>
               <Frame>
-                <GestureHandlerRootView>
-                  <StatusBar style="light" />
-                  <ErrorBoundary FallbackComponent={RenderFailure}>
-                    <SessionGate />
-                  </ErrorBoundary>
-                  <FeedbackHost />
-                </GestureHandlerRootView>
+                <StatusBar style="light" />
+                <ErrorBoundary FallbackComponent={RenderFailure}>
+                  <SessionGate />
+                </ErrorBoundary>
+                <FeedbackHost />
               </Frame>
             </ThemeProvider>
           </SafeAreaProvider>

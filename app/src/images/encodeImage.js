@@ -1,7 +1,5 @@
+import { PHOTO_ENCODING } from "@portolan/rules/reports.js";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
-
-const MAX_EDGE_PX = 1600;
-const JPEG_QUALITY = 0.7;
 
 /**
  * Re-encodes an image as an upright JPEG with no metadata, never enlarging it.
@@ -15,7 +13,12 @@ const JPEG_QUALITY = 0.7;
 export async function encodeImage(
   files,
   uri,
-  { rotation, crop, maxEdge = MAX_EDGE_PX, quality = JPEG_QUALITY } = {},
+  {
+    rotation,
+    crop,
+    maxEdge = PHOTO_ENCODING.maxEdgePx,
+    quality = PHOTO_ENCODING.quality,
+  } = {},
 ) {
   const context = ImageManipulator.manipulate(uri);
   const nativeObjects = [context];

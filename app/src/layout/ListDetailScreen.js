@@ -1,6 +1,4 @@
-import { useFocusEffect } from "@react-navigation/native";
-import { useCallback } from "react";
-import { BackHandler, Platform, View } from "react-native";
+import { View } from "react-native";
 import { useIsWide } from "~/hooks/useIsWide";
 import { useSelectedId } from "~/hooks/useSelectedId";
 import { defineStyles } from "~/theme/defineStyles";
@@ -23,20 +21,6 @@ export function ListDetailScreen({
   const isWide = useIsWide();
   const [selectedId, setSelectedId] = useSelectedId();
   const isDetailAlone = !isWide && Boolean(selectedId);
-
-  useFocusEffect(
-    useCallback(() => {
-      if (!isDetailAlone || Platform.OS !== "android") return;
-      const subscription = BackHandler.addEventListener(
-        "hardwareBackPress",
-        () => {
-          setSelectedId(undefined);
-          return true;
-        },
-      );
-      return () => subscription.remove();
-    }, [isDetailAlone, setSelectedId]),
-  );
 
   return (
     <Screen

@@ -3,6 +3,7 @@ import { useContext, useEffect } from "react";
 import { KeyboardAvoidingView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ConnectivityStrip } from "~/containers/ConnectivityStrip";
+import { useHardwareBack } from "~/hooks/useHardwareBack";
 import { useIsWide } from "~/hooks/useIsWide";
 import { defineStyles } from "~/theme/defineStyles";
 import { Column, ScrollColumn } from "./Column";
@@ -35,6 +36,7 @@ export function Screen({
   const hasBottomTabs = useContext(TabsContext) !== null && !isWide;
   const Body = BODY_BY_LAYOUT[layout];
 
+  useHardwareBack(onBack);
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };

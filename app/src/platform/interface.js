@@ -16,6 +16,7 @@
  * @property {KeyValueStore} preferences small values, readable before sign-in
  * @property {KeyValueStore} keychain the session's tokens
  * @property {KeyValueStore|null} documentKeychain keys that outlive a session
+ * @property {Cipher} cipher
  * @property {() => Promise<SqliteHandle>} openDatabase
  * @property {Files} files
  * @property {FileExchange} fileExchange
@@ -40,6 +41,11 @@
  * @property {(key: string) => Promise<string|null>} read
  * @property {(key: string, value: string) => Promise<void>} write
  * @property {(key: string) => Promise<void>} remove
+ *
+ * @typedef {object} Cipher AES-256-GCM; encrypted bytes are the nonce, ciphertext and tag.
+ * @property {() => Promise<string>} generateKey in hexadecimal
+ * @property {(key: string, bytes: Uint8Array) => Promise<Uint8Array>} encrypt
+ * @property {(key: string, bytes: Uint8Array) => Promise<Uint8Array>} decrypt
  *
  * @typedef {Pick<import("expo-sqlite").SQLiteDatabase, "execAsync"|"runAsync"|"getAllAsync">} SqliteHandle
  *

@@ -25,6 +25,7 @@ export const lightTheme = {
   },
   tones: {
     header: createTone(white, blue[9]),
+    stage: createTone(white, palette.black),
     primary: createTone(white, blue[9]),
     assistance: createTone(white, red[9]),
     report: createTone(gray[9], yellow[6]),
@@ -61,6 +62,7 @@ export const darkTheme = {
   },
   tones: {
     header: createTone(white, blue[9]),
+    stage: createTone(white, palette.black),
     primary: createTone(gray[9], blue[3]),
     assistance: createTone(gray[9], red[4]),
     report: createTone(gray[9], yellow[4]),

@@ -3,6 +3,7 @@ import { getRandomValues } from "expo-crypto";
 import { getLocales } from "expo-localization";
 import uuid from "react-native-uuid";
 import { battery } from "./battery";
+import { cipher } from "./cipher";
 import { createConnectivity } from "./createConnectivity";
 import { location } from "./location";
 
@@ -18,5 +19,6 @@ export const createCommonPlatform = (serverUrl) => ({
   connectivity: createConnectivity(serverUrl),
   location,
   battery,
+  cipher,
   pushGateway: null,
 });

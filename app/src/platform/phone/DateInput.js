@@ -1,3 +1,4 @@
+import { getLocalDate } from "@portolan/rules/localDate.js";
 import DateTimePicker, {
   DateTimePickerAndroid,
 } from "@react-native-community/datetimepicker";
@@ -12,11 +13,6 @@ import { useFormat } from "~/i18n/useFormat";
 // The picker deals in instants. Local noon is on the same day whatever the zone's rules.
 const toLocalNoon = (date) => new Date(`${date}T12:00:00`);
 
-const toLocalDate = (instant) =>
-  [instant.getFullYear(), instant.getMonth() + 1, instant.getDate()]
-    .map((part) => String(part).padStart(2, "0"))
-    .join("-");
-
 /** @param {import("../interface").DateInputProps} props */
 export function DateInput({ label, value, onChange, initialDate, isInvalid }) {
   const { t, i18n } = useTranslation();
@@ -26,12 +22,12 @@ export function DateInput({ label, value, onChange, initialDate, isInvalid }) {
 
   function openPicker() {
     Keyboard.dismiss();
-    const date = value || initialDate || toLocalDate(new Date());
+    const date = value || initialDate || getLocalDate(new Date());
     if (Platform.OS === "ios") return setDraftDate(date);
     DateTimePickerAndroid.open({
       mode: "date",
       value: toLocalNoon(date),
-      onValueChange: (event, instant) => onChange(toLocalDate(instant)),
+      onValueChange: (event, instant) => onChange(getLocalDate(instant)),
     });
   }
 
@@ -62,7 +58,7 @@ export function DateInput({ label, value, onChange, initialDate, isInvalid }) {
             locale={i18n.language}
             value={toLocalNoon(draftDate)}
             onValueChange={(event, instant) =>
-              setDraftDate(toLocalDate(instant))
+              setDraftDate(getLocalDate(instant))
             }
           />
         </Dialog>
