@@ -8,6 +8,7 @@ import {
   idSchema,
   timestampSchema,
 } from "./fields.js";
+import { normalizeSearchText } from "./searchText.js";
 import { isLegCurrent } from "./trips.js";
 
 export const ALERT_CATEGORIES = ["security", "health"];
@@ -41,6 +42,26 @@ export function listAlertedCountries(user, legs, now) {
     .map((leg) => leg.country);
   return [...new Set([...visitedCountries, ...user.followedCountries])];
 }
+
+// Shorter parts of a name, such as "Le" or "de", are also common words.
+const NAME_WORD = /[^\s.,;:!?()"'’«»-]{3,}/g;
+
+function redactName(text, name) {
+  const nameWords = (name.match(NAME_WORD) ?? []).map(normalizeSearchText);
+  return text
+    .replaceAll(name, "[…]")
+    .replace(NAME_WORD, (word) =>
+      nameWords.includes(normalizeSearchText(word)) ? "[…]" : word,
+    );
+}
+
+/** The fields of an alert that a risk report provides, without its author's name. */
+export const draftAlertFromReport = (report) => ({
+  country: report.country,
+  category: report.category === "medical" ? "health" : "security",
+  severity: report.severity,
+  body: redactName(report.description, report.authorName),
+});
 
 const TEXT_FIELDS = {
   title: createTextSchema(MAX_ALERT_TITLE_LENGTH),

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import {
+  draftAlertFromReport,
   getAlertStatus,
   listAlertedCountries,
   localiseAlert,
@@ -56,4 +57,27 @@ test("a user is alerted for today's legs and followed countries, not later legs"
   ];
   const user = { followedCountries: ["FR", "KE"] };
   assert.deepEqual(listAlertedCountries(user, legs, NOW), ["KE", "FR"]);
+});
+
+const REPORT = {
+  country: "KE",
+  category: "medical",
+  severity: 3,
+  description: "Yann Le Goff here. Le marché is closed, call YANN.",
+  authorName: "Yann Le Goff",
+};
+
+test("a draft from a report leaves out its author's name", () => {
+  assert.equal(
+    draftAlertFromReport(REPORT).body,
+    "[…] here. Le marché is closed, call […].",
+  );
+});
+
+test("only a medical report drafts a health alert", () => {
+  assert.equal(draftAlertFromReport(REPORT).category, "health");
+  assert.equal(
+    draftAlertFromReport({ ...REPORT, category: "theft" }).category,
+    "security",
+  );
 });

@@ -1,1 +1,113 @@
-export const createAlerts = () => ({});
+import { isAlertCurrent, localiseAlert } from "@portolan/rules/alerts.js";
+import { listTripCountries } from "@portolan/rules/trips.js";
+import {
+  createAlertNotifications,
+  getAlertPath,
+} from "~/notifications/createAlertNotifications";
+import { registerPushToken } from "~/notifications/registerPushToken";
+import { createAlertCache } from "./alerts/createAlertCache";
+import { createAlertInbox } from "./alerts/createAlertInbox";
+import {
+  addReadMarks,
+  isAlertUnread,
+  READ_MARKS_KEY,
+} from "./alerts/readMarks";
+
+/** Keeps alerts current from frames, pushes and periodic checks, and tells the user of new ones. */
+export function createAlerts(services) {
+  const {
+    platform,
+    socket,
+    events,
+    lifecycle,
+    storage,
+    clock,
+    feedback,
+    deepLinks,
+    i18n,
+  } = services;
+  const cache = createAlertCache(services);
+  const alertNotifications = createAlertNotifications(services);
+  const inbox = createAlertInbox(services, { cache, alertNotifications });
+
+  const isUnread = (alert) => isAlertUnread(alert, storage.get(READ_MARKS_KEY));
+  const showNotification = (summary) =>
+    alertNotifications.showOnce(cache.findAlert(summary.id) ?? summary);
+
+  function applyAlert(alert) {
+    cache.applyAlert(alert);
+    inbox.applyAlert(alert);
+    if (alert.withdrawnAt) alertNotifications.dismiss([alert]);
+  }
+
+  function handleNewAlert(alert) {
+    applyAlert(alert);
+    // A trip leg has started since the inbox was loaded.
+    if (!inbox.getInbox().countries.includes(alert.country)) inbox.refresh();
+  }
+
+  function showSnackbar(alert) {
+    const { title } = localiseAlert(alert, i18n.language);
+    feedback.showMessage(i18n.t("alerts.newAlert", { title }), {
+      label: i18n.t("alerts.read"),
+      onPress: () => deepLinks.setPendingPath(getAlertPath(alert)),
+    });
+  }
+
+  async function handlePush({ alertId: id, country, severity }) {
+    await lifecycle.waitUntilReady();
+    if (!cache.findAlert(id)) await cache.prefetchCountry(country);
+    await showNotification({ id, country, severity });
+  }
+
+  async function checkForAlerts() {
+    await inbox.refresh();
+    const unreadItems = inbox
+      .getInbox()
+      .items.filter(
+        (item) => isUnread(item) && isAlertCurrent(item, clock.now()),
+      );
+    // Oldest first, so that the newest ends at the top of the system's list.
+    for (const item of unreadItems.reverse()) await showNotification(item);
+  }
+
+  /** Makes the trips' alerts readable offline, before departure too. */
+  async function prefetchTripAlerts(trips) {
+    const countries = new Set(trips.flatMap(listTripCountries));
+    await Promise.all([...countries].map(cache.prefetchCountry));
+    await inbox.refresh();
+  }
+
+  socket.onFrame("alert.new", handleNewAlert);
+  socket.onFrame("alert.update", applyAlert);
+  events.on("socketOpened", inbox.refresh);
+  events.on("socketFailed", inbox.refresh);
+  events.on("userChanged", (user, previousUser) => {
+    if (user.followedCountries.join() !== previousUser.followedCountries.join())
+      inbox.refresh();
+  });
+  events.on("tripsChanged", prefetchTripAlerts);
+  lifecycle.addPeriodicTask(checkForAlerts);
+
+  if (platform.pushGateway) {
+    registerPushToken(services);
+    platform.pushGateway.onMessage(handlePush);
+  } else {
+    socket.onFrame("alert.new", showSnackbar);
+  }
+
+  return {
+    applyAlert,
+    findCachedAlert: cache.findAlert,
+
+    markRead(alerts) {
+      const unreadAlerts = alerts.filter(isUnread);
+      if (unreadAlerts.length === 0) return;
+      storage.set(
+        READ_MARKS_KEY,
+        addReadMarks(storage.get(READ_MARKS_KEY), unreadAlerts),
+      );
+      alertNotifications.dismiss(unreadAlerts);
+    },
+  };
+}
