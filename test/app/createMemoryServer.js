@@ -1,0 +1,145 @@
+import { STATUS_BY_ERROR_CODE } from "../../rules/errors.js";
+import { createMemoryRecords } from "./createMemoryRecords";
+
+const PORTAL_PAGE = "<!doctype html><title>Hotel Wi-Fi</title>";
+
+// Unsigned, and valid until the year 2286: tests end a session with a 401 instead.
+const TOKEN_CLAIMS = btoa(JSON.stringify({ exp: 1e10 }));
+const createToken = (userId) => `${userId}.${TOKEN_CLAIMS}.`;
+const readUserId = (headers) => headers.Authorization.match(/ (.*?)\./)[1];
+
+function createResponse(status, text, contentType = "application/json") {
+  const headers = {
+    "Content-Type": contentType,
+    Date: new Date().toUTCString(),
+  };
+  return {
+    status,
+    ok: status < 400,
+    headers: new Map(Object.entries(headers)),
+    json: async () => JSON.parse(text),
+  };
+}
+
+const createJsonResponse = (body) => createResponse(200, JSON.stringify(body));
+
+const createErrorResponse = (code) =>
+  createResponse(
+    STATUS_BY_ERROR_CODE[code],
+    JSON.stringify({ error: { code, message: code } }),
+  );
+
+/** Resolves after `delayMs`, or never when it is omitted; rejects when `signal` aborts. */
+const waitUnlessAborted = (signal, delayMs) =>
+  new Promise((resolve, reject) => {
+    if (delayMs) setTimeout(resolve, delayMs);
+    signal.addEventListener("abort", () => reject(new Error("Aborted")));
+  });
+
+export const SLOW_REPLY_MS = 5000;
+
+/**
+ * An in-memory server for the outbox's routes, which fails on demand.
+ *
+ * `setBehaviour` takes one of the following, or a function from the request
+ * `{method, path, body, userId}` to one of them:
+ * - "ok": stores the write and answers 200
+ * - "slow": stores the write and answers after SLOW_REPLY_MS
+ * - "lostReply": stores the write, and the connection fails
+ * - "offline": the connection fails
+ * - "timeout": never answers
+ * - "portal", "portalForbidden": an HTML page with status 200 or 403
+ * - "portalJson": JSON that is not ours, with status 200
+ * - an API error code, such as "not_in_plan" (403) or "unavailable" (503)
+ */
+export function createMemoryServer() {
+  const { records, handleWrite } = createMemoryRecords();
+  const usersById = new Map();
+  const requests = [];
+  let getBehaviour = () => "ok";
+
+  const createLoginReply = (user) => ({
+    user,
+    token: createToken(user.id),
+    refreshToken: user.id,
+  });
+
+  function handleRequest(request) {
+    const user = usersById.get(request.userId);
+    if (request.path === "/me") return createJsonResponse(user);
+    if (request.path.startsWith("/auth/")) {
+      return createJsonResponse(createLoginReply(user));
+    }
+    if (request.method === "GET") {
+      return createJsonResponse({ items: [], next: null });
+    }
+    const reply = handleWrite(request);
+    return reply ? createJsonResponse(reply) : createErrorResponse("not_found");
+  }
+
+  async function respond(request, signal) {
+    switch (request.behaviour) {
+      case "ok":
+        return handleRequest(request);
+      case "slow": {
+        const response = handleRequest(request);
+        await waitUnlessAborted(signal, SLOW_REPLY_MS);
+        return response;
+      }
+      case "lostReply":
+        handleRequest(request);
+        throw new TypeError("Connection reset");
+      case "offline":
+        throw new TypeError("Network request failed");
+      case "timeout":
+        return waitUnlessAborted(signal);
+      case "portal":
+        return createResponse(200, PORTAL_PAGE, "text/html");
+      case "portalForbidden":
+        return createResponse(403, PORTAL_PAGE, "text/html");
+      case "portalJson":
+        return createJsonResponse({ captive: true });
+      default:
+        return createErrorResponse(request.behaviour);
+    }
+  }
+
+  return {
+    records,
+    /** Every request received, with the `behaviour` that it met. */
+    requests,
+
+    setBehaviour(behaviour) {
+      getBehaviour =
+        typeof behaviour === "function" ? behaviour : () => behaviour;
+    },
+
+    /** Returns a traveller's `{token, refreshToken, user}`, for `session.begin`. */
+    signInTraveller(userId, fields) {
+      usersById.set(userId, {
+        id: userId,
+        role: "traveller",
+        displayName: "Léa Martin",
+        locale: "en",
+        followedCountries: [],
+        features: { assistance: true, tracking: true, secureTrip: true },
+        organisation: { name: "Meridian", assistancePhone: "+33199001234" },
+        ...fields,
+      });
+      return createLoginReply(usersById.get(userId));
+    },
+
+    async fetch(url, { method, headers, body, signal }) {
+      if (signal.aborted) throw new Error("Aborted");
+      const request = {
+        method,
+        path: new URL(url).pathname,
+        body: typeof body === "string" ? JSON.parse(body) : body,
+      };
+      request.userId = request.body?.refreshToken ?? readUserId(headers);
+      request.behaviour = getBehaviour(request);
+      requests.push(request);
+      return respond(request, signal);
+    },
+  };
+}
