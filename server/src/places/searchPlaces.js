@@ -2,7 +2,8 @@ import { PAGE_SIZE } from "../http/pagination.js";
 import { PLACE_COLUMNS } from "./presentPlace.js";
 import { toPrefixQuery } from "./searchWords.js";
 
-const NEAREST_CANDIDATE_COUNT = 1000;
+const FIRST_CANDIDATE_COUNT = 600;
+const MAX_CANDIDATE_COUNT = 6000;
 const FIRST_PAGE_CURSOR = [-1, "00000000-0000-0000-0000-000000000000"];
 
 // Both statements take: $1 lat, $2 lng, $3 org_id, $4 and $5 cursor, $6 types,
@@ -11,17 +12,17 @@ const CHORD_LENGTH = "unit_vector <-> to_unit_vector($1, $2)";
 const IS_VISIBLE_AFTER_CURSOR = `(org_id IS NULL OR org_id = $3)
   AND ($4::float8 < 0 OR (${CHORD_LENGTH}, id) > ($4, $5::uuid))`;
 
-const buildNearestOfTypeSql = (typeIndex) => `(
+const buildNearestOfTypeSql = (typeIndex, candidateCount) => `(
   SELECT id, search_words, ${CHORD_LENGTH} AS chord_length FROM places
   WHERE type = ($6::text[])[${typeIndex + 1}] AND ${IS_VISIBLE_AFTER_CURSOR}
-  ORDER BY chord_length LIMIT ${NEAREST_CANDIDATE_COUNT})`;
+  ORDER BY chord_length LIMIT ${candidateCount})`;
 
 /** Merges each type's distance index and keeps the candidates that match. */
-const buildNearestMatchesSql = (types) => `
+const buildNearestMatchesSql = (types, candidateCount) => `
   SELECT id, chord_length FROM (
     SELECT * FROM (
-      ${types.map((type, index) => buildNearestOfTypeSql(index)).join(" UNION ALL ")}
-    ) merged ORDER BY chord_length LIMIT ${NEAREST_CANDIDATE_COUNT}
+      ${types.map((type, index) => buildNearestOfTypeSql(index, candidateCount)).join(" UNION ALL ")}
+    ) merged ORDER BY chord_length LIMIT ${candidateCount}
   ) candidate
   WHERE $7::tsquery IS NULL OR search_words @@ $7`;
 
@@ -55,6 +56,15 @@ export async function searchPlaces(
       [origin.lat, origin.lng, orgId, ...cursor, types, tsquery, limit],
     );
 
-  const rows = await selectPage(buildNearestMatchesSql(types));
-  return tsquery && rows.length < limit ? selectPage(ALL_MATCHES_SQL) : rows;
+  const selectAmongNearest = (candidateCount) =>
+    selectPage(buildNearestMatchesSql(types, candidateCount));
+
+  let rows = await selectAmongNearest(FIRST_CANDIDATE_COUNT);
+  if (!tsquery || rows.length === limit) return rows;
+
+  const matchRate = rows.length / FIRST_CANDIDATE_COUNT;
+  if (matchRate * MAX_CANDIDATE_COUNT >= limit) {
+    rows = await selectAmongNearest(MAX_CANDIDATE_COUNT);
+  }
+  return rows.length === limit ? rows : selectPage(ALL_MATCHES_SQL);
 }

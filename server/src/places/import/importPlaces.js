@@ -1,7 +1,6 @@
-import { deleteClosedPlaces, upsertPlaces } from "../queries.js";
+import { deleteClosedPlaces } from "../queries.js";
 import { readPlaceFile } from "./readPlaceFile.js";
-
-const BATCH_SIZE = 10_000;
+import { savePlaces } from "./savePlaces.js";
 
 /**
  * Imports a file for every organisation, in one transaction.
@@ -17,15 +16,7 @@ export async function importPlaces({ db, clock }, filePath, options) {
     // Two imports that share places would otherwise deadlock.
     await tx.query("SELECT pg_advisory_xact_lock(hashtext('places'))");
     const removed = await deleteClosedPlaces(tx, closedPlaces);
-    let created = 0;
-    for (let start = 0; start < places.length; start += BATCH_SIZE) {
-      const batch = places.slice(start, start + BATCH_SIZE);
-      const rows = await upsertPlaces(tx, null, batch, clock.now());
-      created += rows.filter((row) => row.isCreated).length;
-      options.reportProgress(
-        `Saving places: ${start + batch.length} of ${places.length}`,
-      );
-    }
+    const created = await savePlaces(tx, places, clock.now(), options.reportProgress);
     await tx.query("ANALYZE places");
     return {
       created,
