@@ -13,6 +13,10 @@ export { earthRadius as EARTH_RADIUS_M } from "geolib";
 /** Great-circle distance between two positions, in whole metres. */
 export const getDistanceM = (from, to) => getDistance(from, to);
 
+/** "-1.28640, 36.81720" in every language, since map apps read only decimal points. */
+export const formatCoordinates = ({ lat, lng }) =>
+  `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+
 /** Brings `lng` into the range -180 to 180. */
 export const wrapLongitude = (lng) =>
   Math.abs(lng) <= 180 ? lng : lng - 360 * Math.round(lng / 360);

@@ -15,10 +15,15 @@ const MAIN_TOWNS = TOWN_ROWS.map(([name, country, lat, lng, thousands]) => ({
   population: thousands * 1000,
 }));
 
-/** @returns {{name: string, distanceM: number}|null} null when none is nearby */
-export function findNearestMainTown(position) {
+/**
+ * @param {string|null} [country] leaves out the towns of other countries
+ * @returns {{name: string, distanceM: number}|null} null when none is nearby
+ */
+export function findNearestMainTown(position, country) {
   const [nearest] = MAIN_TOWNS.filter(
-    (town) => Math.abs(town.lat - position.lat) < NEARBY_LATITUDE_DEGREES,
+    (town) =>
+      (!country || town.country === country) &&
+      Math.abs(town.lat - position.lat) < NEARBY_LATITUDE_DEGREES,
   ).sort((a, b) => getDistanceM(position, a) - getDistanceM(position, b));
   return nearest ? toNearbyTown(position, nearest) : null;
 }

@@ -39,7 +39,15 @@ function listCells(db, { orgId, types, text, bounds }, zoom) {
          AND (lng BETWEEN $7 AND $8 OR lng BETWEEN $9 AND $10)
        GROUP BY floor(lat / $4), floor(lng / $4)
      ) cell`,
-    [orgId, types, toPrefixQuery(text), cellDegrees, south, north, ...longitudes],
+    [
+      orgId,
+      types,
+      toPrefixQuery(text),
+      cellDegrees,
+      south,
+      north,
+      ...longitudes,
+    ],
   );
 }
 

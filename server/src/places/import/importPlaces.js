@@ -16,7 +16,12 @@ export async function importPlaces({ db, clock }, filePath, options) {
     // Two imports that share places would otherwise deadlock.
     await tx.query("SELECT pg_advisory_xact_lock(hashtext('places'))");
     const removed = await deleteClosedPlaces(tx, closedPlaces);
-    const created = await savePlaces(tx, places, clock.now(), options.reportProgress);
+    const created = await savePlaces(
+      tx,
+      places,
+      clock.now(),
+      options.reportProgress,
+    );
     await tx.query("ANALYZE places");
     return {
       created,

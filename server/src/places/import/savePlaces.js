@@ -17,7 +17,9 @@ export async function savePlaces(db, places, now, reportProgress) {
     const batch = sortedPlaces.slice(start, start + BATCH_SIZE);
     const rows = await upsertPlaces(db, null, batch, now);
     createdCount += rows.filter((row) => row.isCreated).length;
-    reportProgress(`Saving places: ${start + batch.length} of ${places.length}`);
+    reportProgress(
+      `Saving places: ${start + batch.length} of ${places.length}`,
+    );
   }
   return createdCount;
 }
