@@ -1,1 +1,73 @@
-export const createWatchedSessions = () => ({});
+import { createStore } from "zustand/vanilla";
+import { startWatchingSessions } from "./startWatchingSessions";
+
+/** `sessions` is null until loaded; `isCurrent` is false without the server. */
+const INITIAL_STATE = { sessions: null, isCurrent: false, error: null };
+
+export const getTrackQuery = (sessionId) => ({
+  queryKey: ["watchedTracks", sessionId],
+  path: `/sessions/${sessionId}/track`,
+  isLive: true,
+  // Never cached, so that the server records each opening for the traveller.
+  gcTime: 0,
+});
+
+export const listStaleSessions = (sessions) =>
+  sessions?.filter((session) => session.stale) ?? [];
+
+/** A watcher's live sessions. It announces those that go stale, on any screen. */
+export function createWatchedSessions(services) {
+  const { platform, events, socket, serverCache, i18n, feedback, deepLinks } =
+    services;
+  const store = createStore(() => INITIAL_STATE);
+  let subscription = null;
+
+  function announceStaleSessions(sessions) {
+    const [{ id, traveller }] = sessions;
+    const count = sessions.length;
+    platform.playChime();
+    feedback.showMessage(
+      i18n.t("liveMap.wentStale", { count, name: traveller.displayName }),
+      {
+        label: i18n.t("liveMap.show"),
+        onPress: () =>
+          deepLinks.setPendingPath(count === 1 ? `live-map/${id}` : "live-map"),
+      },
+    );
+  }
+
+  store.subscribe(({ sessions }, { sessions: previousSessions }) => {
+    if (sessions === previousSessions) return;
+    const staleSessions = listStaleSessions(sessions);
+    feedback.setTitleCount(staleSessions.length);
+    if (!previousSessions) return;
+
+    const knownIds = new Set(
+      listStaleSessions(previousSessions).map(({ id }) => id),
+    );
+    const newlyStaleSessions = staleSessions.filter(
+      ({ id }) => !knownIds.has(id),
+    );
+    if (newlyStaleSessions.length > 0)
+      announceStaleSessions(newlyStaleSessions);
+  });
+
+  function refreshOpenTrack({ sessionId }) {
+    const { queryKey } = getTrackQuery(sessionId);
+    if (serverCache.queryClient.getQueryState(queryKey))
+      serverCache.refresh(queryKey);
+  }
+  socket.onFrame("fix.update", refreshOpenTrack);
+  socket.onFrame("track.update", refreshOpenTrack);
+
+  events.on("signedIn", ({ role }) => {
+    if (role === "watcher")
+      subscription = startWatchingSessions(services, store);
+  });
+  events.on("signedOut", () => {
+    subscription?.stop();
+    store.setState(INITIAL_STATE);
+  });
+
+  return { store, reload: () => subscription.reload() };
+}

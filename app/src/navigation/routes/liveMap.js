@@ -1,1 +1,16 @@
-export const liveMapRoutes = [];
+import { useStaleSessionCount } from "~/hooks/useWatchedSessions";
+import { LiveMap } from "~/scenes/Console/LiveMap/LiveMap";
+
+export const liveMapRoutes = [
+  {
+    name: "LiveMap",
+    path: "live-map/:id?",
+    roles: ["watcher"],
+    component: LiveMap,
+    tab: {
+      icon: "map-marker-radius",
+      labelKey: "liveMap.title",
+      useBadgeCount: useStaleSessionCount,
+    },
+  },
+];

@@ -1,0 +1,57 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Notice } from "~/components/Notice";
+import { useApiQuery } from "~/hooks/useApiQuery";
+import { useSelectedId } from "~/hooks/useSelectedId";
+import { useWatchedSessions } from "~/hooks/useWatchedSessions";
+import { getTrackQuery } from "~/stores/createWatchedSessions";
+import { getSessionStatus } from "./getSessionStatus";
+import { SessionDetails } from "./SessionDetails";
+import { SessionMap } from "./SessionMap";
+
+/** The map, with the selected traveller's details under it so that they hide no track. */
+export function MapPane({ shownSessions, selectedSession }) {
+  const { t } = useTranslation();
+  const [selectedId, setSelectedId] = useSelectedId();
+  const { sessions, isCurrent } = useWatchedSessions();
+  const trackQuery = useApiQuery({
+    ...getTrackQuery(selectedSession?.id),
+    enabled: Boolean(selectedSession),
+  });
+  const clearSelection = () => setSelectedId(undefined);
+  const hasSelectionEnded = Boolean(sessions && selectedId && !selectedSession);
+
+  return (
+    <View style={styles.pane}>
+      <SessionMap
+        sessions={shownSessions}
+        selectedSession={selectedSession}
+        track={trackQuery.data?.items}
+        isCurrent={isCurrent}
+        onSelect={setSelectedId}
+      />
+      {selectedSession && (
+        <SessionDetails
+          session={selectedSession}
+          status={getSessionStatus(selectedSession, isCurrent)}
+          trackQuery={trackQuery}
+          onClose={clearSelection}
+        />
+      )}
+      {hasSelectionEnded && (
+        <View style={styles.notice}>
+          <Notice
+            tone="info"
+            message={t("liveMap.ended")}
+            action={{ label: t("liveMap.showAll"), onPress: clearSelection }}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pane: { flex: 2 },
+  notice: { padding: 16 },
+});

@@ -1,0 +1,64 @@
+import { formatPhone } from "@portolan/rules/accounts.js";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { Button } from "~/components/Button";
+import { Row } from "~/components/Row";
+import { Text } from "~/components/Text";
+import { useAction } from "~/hooks/useAction";
+import { useDeviceActions } from "~/hooks/useDeviceActions";
+import { useServices } from "~/hooks/useServices";
+
+export function SessionActions({ session, onEnded }) {
+  const { t } = useTranslation();
+  const { api, feedback, watchedSessions } = useServices();
+  const { dialNumber } = useDeviceActions();
+  const { displayName: name, phone } = session.traveller;
+
+  const endAction = useAction(async () => {
+    const isConfirmed = await feedback.confirm({
+      title: t("liveMap.end.title"),
+      message: t("liveMap.end.message", { name }),
+      confirmLabel: t("liveMap.end.action"),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await api.post(`/sessions/${session.id}/end`);
+    onEnded();
+    feedback.showMessage(t("liveMap.end.done"));
+    await watchedSessions.reload();
+  });
+
+  return (
+    <Row style={styles.actions}>
+      {phone ? (
+        <Button
+          isCompact
+          icon="phone"
+          label={t("liveMap.call", { number: formatPhone(phone) })}
+          style={styles.action}
+          onPress={() => dialNumber(phone)}
+        />
+      ) : (
+        <Text variant="caption" style={styles.action}>
+          {t("liveMap.noPhone")}
+        </Text>
+      )}
+      {session.stale && (
+        <Button
+          isCompact
+          isDestructive
+          variant="outlined"
+          label={t("liveMap.end.action")}
+          isBusy={endAction.isBusy}
+          style={styles.action}
+          onPress={endAction.run}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { paddingHorizontal: 14, paddingBottom: 12 },
+  action: { flexGrow: 1 },
+});

@@ -1,0 +1,69 @@
+import { SECOND_MS } from "@portolan/rules/durations.js";
+import { memo, useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Avatar } from "~/components/Avatar";
+import { Icon } from "~/components/Icon";
+import { ListRow } from "~/components/ListRow";
+import { Text } from "~/components/Text";
+import { describePosition } from "~/geography/describePosition";
+import { useNow } from "~/hooks/useNow";
+import { useVicinityFormatter } from "~/hooks/useVicinityFormatter";
+import { useFormat } from "~/i18n/useFormat";
+import { StatusBadge } from "./StatusBadge";
+
+function FixAge({ recordedAt }) {
+  const age = useFormat().formatAge(recordedAt, useNow(5 * SECOND_MS));
+  return <Text variant="caption">{age}</Text>;
+}
+
+export const SessionRow = memo(function SessionRow({
+  session,
+  status,
+  isSelected,
+  onSelect,
+}) {
+  const { t } = useTranslation();
+  const { formatPercent } = useFormat();
+  const formatVicinity = useVicinityFormatter();
+  const { id, traveller, lastFix, hasLowBattery } = session;
+  const vicinity = useMemo(
+    () => lastFix && describePosition(lastFix),
+    [lastFix],
+  );
+
+  return (
+    <ListRow
+      testID="session-row"
+      title={traveller.displayName}
+      subtitle={vicinity ? formatVicinity(vicinity) : t("liveMap.noFix")}
+      maxLines={2}
+      isSelected={isSelected}
+      leading={<Avatar name={traveller.displayName} tone={status.tone} />}
+      trailing={
+        <View style={styles.status}>
+          <StatusBadge status={status} />
+          {lastFix && <FixAge recordedAt={lastFix.recordedAt} />}
+        </View>
+      }
+      onPress={() => onSelect(id)}
+    >
+      {hasLowBattery && (
+        <View style={styles.battery}>
+          <Icon name="battery-alert-variant-outline" size={15} color="error" />
+          <Text variant="label" color="error" style={styles.batteryLabel}>
+            {t("liveMap.lowBattery", {
+              level: formatPercent(lastFix.batteryPct),
+            })}
+          </Text>
+        </View>
+      )}
+    </ListRow>
+  );
+});
+
+const styles = StyleSheet.create({
+  status: { alignItems: "flex-end", gap: 2, maxWidth: "45%" },
+  battery: { flexDirection: "row", alignItems: "center", gap: 2 },
+  batteryLabel: { flexShrink: 1 },
+});
