@@ -5,6 +5,7 @@ import {
   createSimulatedAdapters,
   INITIAL_PHONE_STATE,
 } from "../../dev/app/simulatedPhone/createSimulatedAdapters";
+import { nodeCipher } from "./nodeCipher";
 
 /** Real SQLite behind the part of expo-sqlite's interface that the app uses. */
 export function openSqlite(filename = ":memory:") {
@@ -80,6 +81,7 @@ export function createTestDevice({
       preferences,
       keychain,
       documentKeychain: keychain,
+      cipher: nodeCipher,
       files,
       openDatabase: async () => database,
       pushGateway: null,

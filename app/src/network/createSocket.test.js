@@ -1,0 +1,62 @@
+import {
+  advanceTime,
+  createOutboxDriver,
+} from "../../../test/app/createOutboxDriver";
+
+jest.useFakeTimers();
+
+let app;
+let firstSocket;
+const getStatus = () => app.services.socket.store.getState().status;
+const listOpenSockets = () =>
+  app.services.platform.sockets.filter((socket) => !socket.isClosed);
+
+beforeEach(async () => {
+  app = await createOutboxDriver();
+  await app.setPhoneState({ isForeground: true });
+  [firstSocket] = app.services.platform.sockets;
+  firstSocket.onopen();
+});
+
+test("an idle socket is kept open by the heartbeat", async () => {
+  await advanceTime(20_000);
+  expect(firstSocket.sentFrames).toEqual([{ type: "ping" }]);
+
+  firstSocket.receiveFrame("pong", null);
+  await advanceTime(15_000);
+  expect(getStatus()).toBe("open");
+});
+
+test("an unanswered ping shows the cut, and one new socket replaces it", async () => {
+  await advanceTime(30_000);
+  expect(getStatus()).toBe("failed");
+
+  await advanceTime(500);
+  expect(firstSocket.isClosed).toBe(true);
+  expect(listOpenSockets()).toHaveLength(1);
+});
+
+test("simultaneous reasons to reconnect open one socket", async () => {
+  firstSocket.onclose();
+  app.services.events.emit("networkAvailable");
+  app.services.events.emit("foreground");
+  await advanceTime(1000);
+  expect(listOpenSockets()).toHaveLength(1);
+});
+
+test("the socket stays closed while the app is in the background", async () => {
+  await app.setPhoneState({ isForeground: false });
+  await advanceTime(60_000);
+  expect(listOpenSockets()).toEqual([]);
+});
+
+test("a refused handshake is confirmed over HTTP before the session ends", async () => {
+  firstSocket.onclose();
+  await advanceTime(500);
+  expect(app.services.session.getUser()).not.toBeNull();
+
+  app.server.setBehaviour("unauthenticated");
+  listOpenSockets()[0].onclose();
+  await advanceTime();
+  expect(app.services.session.getUser()).toBeNull();
+});

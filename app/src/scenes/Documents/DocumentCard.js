@@ -1,0 +1,43 @@
+import { getCountryName } from "@portolan/rules/countries/names.js";
+import { maskNumber } from "@portolan/rules/documents.js";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { Card } from "~/components/Card";
+import { ListRow } from "~/components/ListRow";
+import { ICON_BY_DOCUMENT_TYPE } from "./documentIcons";
+import { DocumentImage } from "./DocumentImage";
+import { ExpiryStatus } from "./ExpiryStatus";
+
+export function DocumentCard({ document, onPress }) {
+  const { t, i18n } = useTranslation();
+  const { type, number, issuingCountry, imageUris } = document;
+  const details = [
+    issuingCountry && getCountryName(issuingCountry, i18n.language),
+    number && maskNumber(number),
+  ];
+
+  return (
+    <Card>
+      <ListRow
+        title={t(`documents.types.${type}`)}
+        subtitle={details.filter(Boolean).join(" · ")}
+        leading={
+          <DocumentImage
+            name={imageUris[0]}
+            icon={ICON_BY_DOCUMENT_TYPE[type]}
+            style={styles.thumbnail}
+          />
+        }
+        style={styles.row}
+        onPress={onPress}
+      >
+        <ExpiryStatus document={document} />
+      </ListRow>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: 14 },
+  thumbnail: { width: "26%", maxWidth: 120 },
+});

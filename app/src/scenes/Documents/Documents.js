@@ -1,0 +1,72 @@
+import { useNavigation } from "@react-navigation/native";
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Button } from "~/components/Button";
+import { EmptyState } from "~/components/EmptyState";
+import { Icon } from "~/components/Icon";
+import { Text } from "~/components/Text";
+import { useDocuments } from "~/hooks/useDocuments";
+import { useServices } from "~/hooks/useServices";
+import { Screen } from "~/layout/Screen";
+import { DocumentCard } from "./DocumentCard";
+import { DocumentsPlaceholder } from "./DocumentsPlaceholder";
+import { UnreadableNotice } from "./UnreadableNotice";
+
+export function Documents() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { hasDraft } = useServices().documents;
+  const { status, documents, unreadableIds } = useDocuments();
+
+  useEffect(() => {
+    if (hasDraft()) navigation.navigate("DocumentEditor");
+  }, [hasDraft, navigation]);
+
+  if (status !== "ready") return <DocumentsPlaceholder />;
+
+  const addButton = {
+    label: t("documents.add"),
+    icon: "plus",
+    onPress: () => navigation.navigate("DocumentEditor"),
+  };
+  const isEmpty = documents.length === 0;
+
+  return (
+    <Screen
+      title={t("documents.title")}
+      footer={!isEmpty && <Button {...addButton} />}
+    >
+      {unreadableIds.length > 0 && <UnreadableNotice ids={unreadableIds} />}
+      {isEmpty ? (
+        <EmptyState
+          icon="card-account-details-outline"
+          title={t("documents.emptyTitle")}
+          message={t("documents.deviceOnly")}
+          action={addButton}
+        />
+      ) : (
+        <View style={styles.privacy}>
+          <Icon name="cellphone-lock" size={20} color="muted" />
+          <Text variant="caption" style={styles.privacyText}>
+            {t("documents.encrypted")}
+          </Text>
+        </View>
+      )}
+      {documents.map((document) => (
+        <DocumentCard
+          key={document.id}
+          document={document}
+          onPress={() =>
+            navigation.navigate("DocumentDetail", { id: document.id })
+          }
+        />
+      ))}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  privacy: { flexDirection: "row", alignItems: "center", gap: 8 },
+  privacyText: { flex: 1 },
+});

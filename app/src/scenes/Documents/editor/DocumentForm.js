@@ -1,0 +1,116 @@
+import { DOCUMENT_TYPES, documentSchema } from "@portolan/rules/documents.js";
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { Button } from "~/components/Button";
+import { ChipGroup } from "~/components/ChipGroup";
+import { FormField } from "~/components/FormField";
+import { Notice } from "~/components/Notice";
+import { TextField } from "~/components/TextField";
+import { CountryField } from "~/containers/CountryField";
+import { DateField } from "~/containers/DateField";
+import { useDiscardGuard } from "~/hooks/useDiscardGuard";
+import { useServices } from "~/hooks/useServices";
+import { useValidatedForm } from "~/hooks/useValidatedForm";
+import { Screen } from "~/layout/Screen";
+import { ICON_BY_DOCUMENT_TYPE } from "../documentIcons";
+import { CameraStep } from "./CameraStep";
+import { CropStep } from "./CropStep";
+import { ImagesInput } from "./ImagesInput";
+import { useScan } from "./useScan";
+
+/** @param {string} [props.pickedUri] a recovered photo, to crop at once */
+export function DocumentForm({ id, isNew, initialValues, pickedUri }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { documents, feedback } = useServices();
+
+  const form = useValidatedForm({
+    schema: documentSchema,
+    subject: "documents",
+    defaultValues: initialValues,
+    async onSubmit(values) {
+      await documents.save(id, values);
+      feedback.showMessage(t("documents.saved"));
+      releaseGuard();
+      navigation.goBack();
+    },
+  });
+  const releaseGuard = useDiscardGuard(form.formState.isDirty);
+
+  const scan = useScan({
+    pickedUri,
+    getDraft: () => ({ id, isNew, initialValues: form.getValues() }),
+    onImage: (image) =>
+      form.setValue("images", [...form.getValues("images"), image], {
+        shouldDirty: true,
+      }),
+  });
+
+  if (scan.photo) return <CropStep scan={scan} />;
+  if (scan.isCameraOpen) return <CameraStep scan={scan} />;
+
+  const { control } = form;
+  const typeOptions = DOCUMENT_TYPES.map((type) => ({
+    value: type,
+    label: t(`documents.types.${type}`),
+    icon: ICON_BY_DOCUMENT_TYPE[type],
+  }));
+
+  return (
+    <Screen
+      title={t(isNew ? "documents.add" : "documents.edit")}
+      footer={
+        <>
+          {form.submitError && (
+            <Notice tone="error" message={t("documents.saveFailed")} />
+          )}
+          <Button
+            label={t("common.save")}
+            isBusy={form.isBusy}
+            onPress={form.submit}
+          />
+        </>
+      }
+    >
+      <FormField
+        control={control}
+        name="type"
+        label={t("documents.type")}
+        input={ChipGroup}
+        options={typeOptions}
+      />
+      <FormField
+        control={control}
+        name="images"
+        label={t("documents.images")}
+        input={ImagesInput}
+        scan={scan}
+      />
+      <TextField
+        control={control}
+        name="number"
+        label={t("documents.number")}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+      />
+      <CountryField
+        control={control}
+        name="issuingCountry"
+        label={t("documents.issuingCountry")}
+      />
+      <DateField
+        isOptional
+        control={control}
+        name="issueDate"
+        label={t("documents.issueDate")}
+      />
+      <DateField
+        isOptional
+        control={control}
+        name="expiryDate"
+        label={t("documents.expiryDate")}
+      />
+    </Screen>
+  );
+}
