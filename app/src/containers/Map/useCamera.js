@@ -12,6 +12,8 @@ const WORLD_BOUNDS = { west: -130, south: -45, east: 155, north: 65 };
 const FIT_PADDING = { horizontal: 72, vertical: 36 };
 // A phone's map has streets; the browser's bundled one has only towns.
 const MAX_FIT_ZOOM_BY_DEVICE_KIND = { phone: 15, browser: 10 };
+// A native map settles near the zoom that it was given, not on it.
+const ZOOM_TOLERANCE = 0.2;
 const EXPANSION_ZOOM_STEPS = { min: 1, max: 3 };
 
 const getPaddedSize = ({ width, height }) => ({
@@ -20,12 +22,14 @@ const getPaddedSize = ({ width, height }) => ({
 });
 
 /**
- * Decides what the map shows. It fits its content once, then only on request.
+ * Decides what the map shows. It fits its content at first, on request, and when
+ * its width changes before the user has moved it.
  * @param {object} [options.fitBounds] what to fit; or `fitPositions`; by default every marker and line
  * @param {unknown} [options.fitKey] fits again when it changes
  * @param {number} [options.maxFitZoom]
  * @param {{lat, lng}} [options.followPosition] kept at the centre until the user drags the map
  * @param {(view: {lat, lng, zoom, bounds}) => void} [options.onViewChange]
+ * @param {() => void} [options.onDrag]
  */
 export function useCamera({
   size,
@@ -38,10 +42,12 @@ export function useCamera({
   maxFitZoom,
   followPosition,
   onViewChange,
+  onDrag,
 }) {
   const { deviceKind } = useServices().platform;
   const mapRef = useRef(null);
   const isDraggedRef = useRef(false);
+  const fittedZoomRef = useRef(null);
 
   const getContentBounds = () =>
     fitBounds ??
@@ -58,8 +64,15 @@ export function useCamera({
 
   function fitContent() {
     isDraggedRef.current = false;
-    mapRef.current.moveCamera(getContentCamera());
+    const target = getContentCamera();
+    fittedZoomRef.current = target.zoom;
+    mapRef.current.moveCamera(target);
   }
+
+  const isFollowing = Boolean(followPosition);
+  useEffect(() => {
+    if (isFollowing) isDraggedRef.current = false;
+  }, [isFollowing]);
 
   const followContent = useEffectEvent((lat, lng) => {
     if (lat === undefined || isDraggedRef.current) return;
@@ -80,6 +93,13 @@ export function useCamera({
   const handleContentChange = useEffectEvent(fitContent);
   useEffect(() => handleContentChange(), [fitKey, contentKey]);
 
+  const handleResize = useEffectEvent(() => {
+    const isZoomed =
+      Math.abs(camera.zoom - fittedZoomRef.current) > ZOOM_TOLERANCE;
+    if (!isZoomed && !isDraggedRef.current && !isFollowing) fitContent();
+  });
+  useEffect(() => handleResize(), [size.width]);
+
   const reportView = useEffectEvent((view) => onViewChange?.(view));
   useEffect(() => {
     reportView({ ...camera, bounds: getViewBounds(camera, size) });
@@ -94,6 +114,7 @@ export function useCamera({
       onCameraChange: setCamera,
       onDrag() {
         isDraggedRef.current = true;
+        onDrag?.();
       },
     },
 

@@ -43,8 +43,9 @@ function getNameBox({ x, y, name }, { side, gap }) {
  */
 export function layOutLabels(towns, markers, { width, height }) {
   const maxCount = Math.min((width * height) / AREA_PER_LABEL, MAX_LABEL_COUNT);
+  const scaleBar = createBox(0, height - SCALE_BAR_SIZE.height, SCALE_BAR_SIZE);
   const obstacles = [
-    createBox(0, height - SCALE_BAR_SIZE.height, SCALE_BAR_SIZE),
+    scaleBar,
     ...markers.map((marker) => createSquare(marker, MARKER_SIZE - 6)),
   ];
   const labels = [];
@@ -63,7 +64,8 @@ export function layOutLabels(towns, markers, { width, height }) {
   for (const town of towns) {
     if (labels.length >= maxCount) break;
     const dot = createSquare(town, 0);
-    if (!isInView(dot) || isCrowded(dot)) continue;
+    if (!isInView(dot) || isCrowded(dot) || isOverlapping(dot, scaleBar))
+      continue;
     const placements = isCovered(dot) ? PLACEMENTS : PLACEMENTS.slice(0, 2);
     const placement = placements.find((candidate) => {
       const box = getNameBox(town, candidate);

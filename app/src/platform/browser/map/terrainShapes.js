@@ -32,6 +32,7 @@ const listShapes = (topology, objectName) =>
     .flatMap(({ geometry }) =>
       PART_GETTERS[geometry.type](geometry.coordinates),
     )
+    .filter((rings) => rings.length > 0)
     .map(toShape);
 
 /** Natural Earth at 1:50 million, as lists of Shape. */
