@@ -85,6 +85,7 @@
  * @property {string} title
  * @property {string} body
  * @property {string} path the screen that a tap opens, such as "alerts/<id>"
+ * @property {boolean} [isQuiet] on iOS, listed with no sound or banner
  *
  * @typedef {object} PushGateway
  * @property {() => Promise<string|null>} register null when refused

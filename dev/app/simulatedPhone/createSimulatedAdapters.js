@@ -1,3 +1,4 @@
+import { createSimulatedBackgroundLocation } from "./createSimulatedBackgroundLocation";
 import { createSimulatedLocation } from "./createSimulatedLocation";
 import { createSimulatedNetwork } from "./createSimulatedNetwork";
 import { createSimulatedNotifier } from "./createSimulatedNotifier";
@@ -11,6 +12,9 @@ export const INITIAL_PHONE_STATE = {
   isLocationPrecise: true,
   /** "undetermined", "denied" or "granted" */
   notificationPermission: "granted",
+  /** How the user answers the next permission prompt. */
+  isPromptAccepted: true,
+  isLocationTaskRegistered: false,
   batteryPct: 62,
   isBatterySaverOn: false,
   isAirplaneMode: false,
@@ -21,6 +25,11 @@ export const INITIAL_PHONE_STATE = {
   tappedNotification: null,
   /** What the app handed to other apps: tel:, sms:, app-settings: and https: URLs. */
   openedUrls: [],
+  /** The panel's own state; see panel/driving.js. */
+  isPanelHidden: false,
+  placeName: "Nairobi",
+  isDriving: false,
+  drivenDistanceM: 0,
 };
 
 // Changing one of these means a visit to the system settings and a return to the app.
@@ -46,6 +55,10 @@ export function createSimulatedAdapters(phone, base) {
     getDeviceTime,
     ...createSimulatedNetwork(phone, base),
     location: createSimulatedLocation(phone, getDeviceTime),
+    backgroundLocation: createSimulatedBackgroundLocation(phone, {
+      getDeviceTime,
+      openUrl,
+    }),
     notifier: createSimulatedNotifier(phone),
     battery: {
       getPercent: async () => phone.getState().batteryPct,

@@ -1,3 +1,18 @@
+const APPROXIMATE_ACCURACY_M = 3000;
+
+export const isLocationAllowed = ({ locationPermission }) =>
+  ["foreground", "always"].includes(locationPermission);
+
+/** @returns {import("~/platform/interface").Reading} */
+export const takeReading = ({ position, isLocationPrecise }, deviceTime) => ({
+  lat: position.lat,
+  lng: position.lng,
+  accuracyM: isLocationPrecise
+    ? (position.accuracyM ?? null)
+    : APPROXIMATE_ACCURACY_M,
+  deviceTime,
+});
+
 /** @returns {import("~/platform/interface").Location} */
 export function createSimulatedLocation(phone, getDeviceTime) {
   let lastReading = null;
@@ -6,7 +21,7 @@ export function createSimulatedLocation(phone, getDeviceTime) {
     async getPermission() {
       const { locationPermission, isLocationPrecise, isLocationEnabled } =
         phone.getState();
-      const isGranted = ["foreground", "always"].includes(locationPermission);
+      const isGranted = isLocationAllowed(phone.getState());
       return {
         status: isGranted ? "granted" : locationPermission,
         canAskAgain: locationPermission !== "denied",
@@ -16,8 +31,11 @@ export function createSimulatedLocation(phone, getDeviceTime) {
     },
 
     async requestPermission() {
-      if (phone.getState().locationPermission === "undetermined") {
-        phone.setState({ locationPermission: "foreground" });
+      const { locationPermission, isPromptAccepted } = phone.getState();
+      if (locationPermission === "undetermined") {
+        phone.setState({
+          locationPermission: isPromptAccepted ? "foreground" : "denied",
+        });
       }
     },
 
@@ -27,7 +45,7 @@ export function createSimulatedLocation(phone, getDeviceTime) {
       const { position, isLocationEnabled } = phone.getState();
       if (!isLocationEnabled) throw new Error("Location services are disabled");
       if (!position) return new Promise(() => {});
-      lastReading = { ...position, deviceTime: getDeviceTime() };
+      lastReading = takeReading(phone.getState(), getDeviceTime());
       return lastReading;
     },
   };

@@ -14,8 +14,11 @@ export function createSimulatedNotifier(phone) {
     },
 
     async requestPermission() {
-      if (phone.getState().notificationPermission === "undetermined") {
-        phone.setState({ notificationPermission: "granted" });
+      const { notificationPermission, isPromptAccepted } = phone.getState();
+      if (notificationPermission === "undetermined") {
+        phone.setState({
+          notificationPermission: isPromptAccepted ? "granted" : "denied",
+        });
       }
     },
 

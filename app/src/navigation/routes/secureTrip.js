@@ -1,1 +1,28 @@
-export const secureTripRoutes = [];
+import { PastSession } from "~/scenes/PastSessions/PastSession";
+import { PastSessions } from "~/scenes/PastSessions/PastSessions";
+import { SecureTrip } from "~/scenes/SecureTrip/SecureTrip";
+import { TrackOpenings } from "~/scenes/TrackOpenings/TrackOpenings";
+
+const roles = ["traveller"];
+
+export const secureTripRoutes = [
+  { name: "SecureTrip", path: "secure-trip", roles, component: SecureTrip },
+  {
+    name: "TrackOpenings",
+    path: "secure-trip/openings",
+    roles,
+    component: TrackOpenings,
+  },
+  {
+    name: "PastSessions",
+    path: "secure-trip/history",
+    roles,
+    component: PastSessions,
+  },
+  {
+    name: "PastSession",
+    path: "secure-trip/history/:id",
+    roles,
+    component: PastSession,
+  },
+];

@@ -6,10 +6,10 @@ const { HIGH, DEFAULT } = Notifications.AndroidImportance;
 /** @returns {import("../interface").Notifier} */
 export function createNotifier() {
   Notifications.setNotificationHandler({
-    handleNotification: async () => ({
-      shouldShowBanner: true,
+    handleNotification: async ({ request }) => ({
+      shouldShowBanner: !request.content.data?.isQuiet,
       shouldShowList: true,
-      shouldPlaySound: true,
+      shouldPlaySound: !request.content.data?.isQuiet,
       shouldSetBadge: false,
     }),
   });
@@ -35,10 +35,16 @@ export function createNotifier() {
       await Notifications.requestPermissionsAsync();
     },
 
-    async show({ id, channel, title, body, path }) {
+    async show({ id, channel, title, body, path, isQuiet = false }) {
       await Notifications.scheduleNotificationAsync({
         identifier: id,
-        content: { title, body, data: { path }, sound: true },
+        content: {
+          title,
+          body,
+          data: { path, isQuiet },
+          sound: !isQuiet,
+          interruptionLevel: isQuiet ? "passive" : "active",
+        },
         trigger: { channelId: channel },
       });
     },

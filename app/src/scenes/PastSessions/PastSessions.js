@@ -1,0 +1,50 @@
+import { RETENTION_DAYS } from "@portolan/rules/tracking.js";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { EmptyState } from "~/components/EmptyState";
+import { IconTile } from "~/components/IconTile";
+import { ListRow } from "~/components/ListRow";
+import { PagedList } from "~/components/PagedList";
+import { Text } from "~/components/Text";
+import { useFormat } from "~/i18n/useFormat";
+import { Screen } from "~/layout/Screen";
+import { usePastSessions } from "./usePastSessions";
+
+export function PastSessions({ navigation }) {
+  const { t } = useTranslation();
+  const { formatDateTime, formatDuration } = useFormat();
+  const query = usePastSessions();
+
+  function renderRow({ id, startedAt, stoppedAt, stopReason }) {
+    const duration = formatDuration(new Date(stoppedAt) - new Date(startedAt));
+    return (
+      <ListRow
+        leading={<IconTile icon="map-marker-path" />}
+        title={formatDateTime(startedAt)}
+        subtitle={`${duration} · ${t(`tracking.history.stopReasons.${stopReason}`)}`}
+        onPress={() => navigation.navigate("PastSession", { id })}
+      />
+    );
+  }
+
+  return (
+    <Screen title={t("tracking.history.title")} layout="column">
+      <Text color="muted" style={styles.intro}>
+        {t("tracking.history.intro", { days: RETENTION_DAYS })}
+      </Text>
+      <PagedList
+        query={query}
+        renderRow={renderRow}
+        emptyState={
+          <EmptyState
+            icon="map-marker-path"
+            title={t("tracking.history.empty.title")}
+            message={t("tracking.history.empty.message")}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ intro: { padding: 16 } });

@@ -1,0 +1,56 @@
+import { useTranslation } from "react-i18next";
+import { RouteCard } from "~/containers/RouteCard";
+import { useAction } from "~/hooks/useAction";
+import { useLocalTrack } from "~/hooks/useLocalTrack";
+import { useServices } from "~/hooks/useServices";
+import { Screen } from "~/layout/Screen";
+import { BatteryNotice } from "./BatteryNotice";
+import { DeviceAdvice } from "./DeviceAdvice";
+import { HealthCard } from "./HealthCard";
+import { IntervalField } from "./IntervalField";
+import { PrivacyLinks } from "./PrivacyLinks";
+import { SessionStats } from "./SessionStats";
+import { ShareNotice } from "./ShareNotice";
+import { StopButton } from "./StopButton";
+
+export function RunningSession({ trackingSession, device }) {
+  const { t } = useTranslation();
+  const track = useLocalTrack(trackingSession);
+  const intervalChange = useAction(useServices().tracker.changeInterval);
+  const { startedAt, sharedAt, lastFix, chosenIntervalMin, isIntervalForced } =
+    trackingSession;
+  const name = t("tracking.session.you");
+
+  return (
+    <Screen
+      title={t("tracking.title")}
+      footer={<StopButton isShared={sharedAt !== null} />}
+    >
+      <HealthCard startedAt={startedAt} />
+      {sharedAt === null && <ShareNotice />}
+      {isIntervalForced && <BatteryNotice isLow />}
+      <DeviceAdvice device={device} />
+      <SessionStats
+        trackingSession={trackingSession}
+        batteryPct={device.batteryPct}
+      />
+      <RouteCard
+        track={track}
+        markers={
+          lastFix
+            ? [{ ...lastFix, id: "you", name, label: name, tone: "live" }]
+            : []
+        }
+        emptyTitle={t("tracking.session.locating")}
+        isInteractive={false}
+      />
+      {!isIntervalForced && <BatteryNotice />}
+      <IntervalField
+        value={chosenIntervalMin}
+        isForced={isIntervalForced}
+        onChange={intervalChange.run}
+      />
+      <PrivacyLinks />
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import { useTranslation } from "react-i18next";
+import { EmptyState } from "~/components/EmptyState";
+import { Spinner } from "~/components/Spinner";
+import { TrackingStopNotice } from "~/containers/TrackingStopNotice";
+import { useServices } from "~/hooks/useServices";
+import { useTracking } from "~/hooks/useTracking";
+import { useUser } from "~/hooks/useUser";
+import { Screen } from "~/layout/Screen";
+import { PrivacyLinks } from "./PrivacyLinks";
+import { RunningSession } from "./RunningSession";
+import { SessionSetup } from "./SessionSetup";
+import { useDeviceRefresh } from "./useDeviceRefresh";
+
+function Unavailable({ children, ...emptyState }) {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t("tracking.title")}>
+      {children}
+      <EmptyState {...emptyState} />
+      <PrivacyLinks />
+    </Screen>
+  );
+}
+
+function SecureTripOnPhone() {
+  const { t } = useTranslation();
+  const user = useUser();
+  const { isLoaded, device, activeSession } = useTracking();
+  useDeviceRefresh();
+
+  if (!isLoaded || !device) {
+    return (
+      <Screen title={t("tracking.title")}>
+        <Spinner />
+      </Screen>
+    );
+  }
+  if (activeSession)
+    return <RunningSession trackingSession={activeSession} device={device} />;
+  if (user.features.secureTrip)
+    return <SessionSetup user={user} device={device} />;
+  return (
+    <Unavailable
+      icon="lock"
+      title={t("tracking.locked.title")}
+      message={t("tracking.locked.message", {
+        organisation: user.organisation.name,
+      })}
+    >
+      <TrackingStopNotice />
+    </Unavailable>
+  );
+}
+
+export function SecureTrip() {
+  const { t } = useTranslation();
+  const { tracker } = useServices();
+  return tracker ? (
+    <SecureTripOnPhone />
+  ) : (
+    <Unavailable
+      icon="cellphone-marker"
+      title={t("tracking.phoneOnly.title")}
+      message={t("tracking.phoneOnly.message")}
+    />
+  );
+}
