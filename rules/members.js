@@ -9,7 +9,7 @@ import {
 } from "./accounts.js";
 import { createStringSchema, describeViolation, idSchema } from "./fields.js";
 
-export const MEMBER_STATUSES = ["active", "invited", "deactivated"];
+const MEMBER_STATUSES = ["active", "invited", "deactivated"];
 export const MAX_MEMBER_FILE_BYTES = 10 * 1024 * 1024;
 export const MAX_MEMBER_FILE_ROWS = 100_000;
 const MAX_SELECTED_IDS = 20_000;
@@ -33,11 +33,12 @@ export const memberChangesSchema = z
   })
   .partial();
 
-/** The members of a bulk action: those listed, or all that match a filter. */
+/** The members of a bulk action: those listed, or all that match a filter, less `excludedIds`. */
 export const memberSelectionSchema = z
   .object({
     ids: z.array(idSchema).max(MAX_SELECTED_IDS),
     filter: memberFilterSchema.strict(),
+    excludedIds: z.array(idSchema).max(MAX_SELECTED_IDS),
   })
   .partial()
   .refine(

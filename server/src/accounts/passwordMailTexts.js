@@ -1,14 +1,14 @@
 export const PASSWORD_MAIL_TEXTS = {
   en: {
     greeting: (name) => `Hello ${name},`,
-    codeInstructions: (code) =>
-      `In the phone app, tap “I have a code” on the sign-in screen and enter this code:\n${code}`,
     invitation: {
       subject: (company) => `${company} invites you to Portolan`,
       introduction: (company) =>
         `${company} uses Portolan to keep its staff safe when they travel: alerts, advice and a direct line to assistance. Choose a password to open your account.`,
       validity:
         "The link and the code work once, for 14 days. After that, use “Forgot your password?” on the sign-in screen.",
+      codeInstructions:
+        "To use the phone app instead of the link, tap “I have an invitation code” on its sign-in screen and enter:",
       action: "Choose my password",
     },
     reset: {
@@ -16,6 +16,7 @@ export const PASSWORD_MAIL_TEXTS = {
       introduction: (company) =>
         `Someone asked to reset the password of your Portolan account at ${company}. If it was not you, ignore this message: your password stays the same.`,
       validity: "The link and the code work once, for one hour.",
+      codeInstructions: "Open the link below, or enter this code in the app:",
       action: "Choose a new password",
     },
     changed: {
@@ -29,21 +30,23 @@ export const PASSWORD_MAIL_TEXTS = {
   },
   fr: {
     greeting: (name) => `Bonjour ${name},`,
-    codeInstructions: (code) =>
-      `Dans l’application mobile, touchez « J’ai un code » sur l’écran de connexion et saisissez ce code :\n${code}`,
     invitation: {
       subject: (company) => `${company} vous invite sur Portolan`,
       introduction: (company) =>
-        `${company} utilise Portolan pour veiller sur ses collaborateurs en déplacement : alertes, conseils et ligne directe avec l’assistance. Choisissez un mot de passe pour ouvrir votre compte.`,
+        `${company} utilise Portolan pour veiller sur ses collaborateurs en déplacement\u00a0: alertes, conseils et ligne directe avec l’assistance. Choisissez un mot de passe pour ouvrir votre compte.`,
       validity:
-        "Le lien et le code servent une seule fois, pendant 14 jours. Passé ce délai, utilisez « Mot de passe oublié ? » sur l’écran de connexion.",
+        "Le lien et le code servent une seule fois, pendant 14 jours. Passé ce délai, utilisez « Mot de passe oublié ? » sur l’écran de connexion.",
+      codeInstructions:
+        "Pour utiliser l’application mobile plutôt que le lien, touchez « J’ai un code d’invitation » sur l’écran de connexion et saisissez :",
       action: "Choisir mon mot de passe",
     },
     reset: {
       subject: () => "Réinitialisez votre mot de passe Portolan",
       introduction: (company) =>
-        `La réinitialisation du mot de passe de votre compte Portolan chez ${company} a été demandée. Si ce n’était pas vous, ignorez ce message : votre mot de passe reste inchangé.`,
+        `La réinitialisation du mot de passe de votre compte Portolan chez ${company} a été demandée. Si ce n’était pas vous, ignorez ce message\u00a0: votre mot de passe reste inchangé.`,
       validity: "Le lien et le code servent une seule fois, pendant une heure.",
+      codeInstructions:
+        "Ouvrez le lien ci-dessous, ou saisissez ce code dans l’application :",
       action: "Choisir un nouveau mot de passe",
     },
     changed: {

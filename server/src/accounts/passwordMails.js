@@ -27,13 +27,14 @@ async function composeCodeMail({ db, clock, settings }, recipient, purpose) {
     code: groupedCode,
   });
   const texts = PASSWORD_MAIL_TEXTS[recipient.locale];
-  const { subject, introduction, validity, action } = texts[purpose];
+  const { subject, introduction, codeInstructions, validity, action } =
+    texts[purpose];
   return {
     subject: subject(recipient.organisation.name),
     paragraphs: [
       texts.greeting(recipient.displayName),
       introduction(recipient.organisation.name),
-      texts.codeInstructions(groupedCode),
+      `${codeInstructions}\n${groupedCode}`,
       validity,
     ],
     actions: [

@@ -26,15 +26,21 @@ const readFileBody = express.raw({
   limit: MAX_MEMBER_FILE_BYTES,
 });
 
+const toCriteria = ({ filter, ...idLists }) => ({ ...filter, ...idLists });
+
 export function addBulkMemberRoutes(context) {
   const { router, access, db } = context;
   const allowAdmin = access.allowRoles("admin");
 
   router.patch("/members", allowAdmin, async (req, res) => {
-    const { ids, filter, features } = parseInput(bulkChangeSchema, req.body);
+    const { features, ...selection } = parseInput(bulkChangeSchema, req.body);
     const updated = await db.transaction(async (tx) => {
       await lockMembers(tx, req.user.orgId);
-      const members = await listMembers(tx, req.user.orgId, { ids, ...filter });
+      const members = await listMembers(
+        tx,
+        req.user.orgId,
+        toCriteria(selection),
+      );
       const requests = members.map((member) => ({
         member,
         changes: { features },
@@ -45,8 +51,7 @@ export function addBulkMemberRoutes(context) {
   });
 
   router.post("/members/invitations", allowAdmin, async (req, res) => {
-    const { ids, filter } = parseInput(memberSelectionSchema, req.body);
-    const criteria = { ids, ...filter };
+    const criteria = toCriteria(parseInput(memberSelectionSchema, req.body));
     res.json({ queued: await resendInvitations(context, req.user, criteria) });
   });
 

@@ -14,13 +14,15 @@ const MEMBER_COLUMNS = `
 const MAX_SEARCH_WORDS = 8;
 
 /** Builds the condition on `users u` for the criteria that are defined. */
-function buildCondition(orgId, { ids, emails, role, status, afterKey, q }) {
+function buildCondition(orgId, criteria) {
+  const { ids, excludedIds, emails, role, status, afterKey, q } = criteria;
   const values = [];
   const bind = (value) => `$${values.push(value)}`;
   const words = q?.match(/\S+/g)?.slice(0, MAX_SEARCH_WORDS) ?? [];
   const conditions = [
     `u.org_id = ${bind(orgId)}`,
     ids && `u.id = ANY (${bind(ids)})`,
+    excludedIds && `u.id <> ALL (${bind(excludedIds)})`,
     emails && `u.email = ANY (${bind(emails)})`,
     role && `u.role = ${bind(role)}`,
     status && `u.member_status = ${bind(status)}`,

@@ -92,6 +92,16 @@ test("a bulk change applies to every member that matches a filter", async () => 
   assert.equal((await getProfile(traveller)).features.tracking, false);
 });
 
+test("a bulk change skips excluded members", async () => {
+  const { body } = await admin.patch("/members", {
+    filter: {},
+    excludedIds: [traveller.id],
+    features: { tracking: false },
+  });
+  assert.equal(body.updated, 3);
+  assert.equal((await getProfile(traveller)).features.tracking, true);
+});
+
 test("a bulk change skips the ids of another organisation", async () => {
   const outsider = (await server.createOrganisation()).traveller;
   await admin.patch("/members", {

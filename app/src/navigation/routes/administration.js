@@ -1,1 +1,74 @@
-export const administrationRoutes = [];
+import { ROLES } from "@portolan/rules/accounts.js";
+import { AuditLog } from "~/scenes/Console/AuditLog/AuditLog";
+import { ImportMembers } from "~/scenes/Console/ImportMembers/ImportMembers";
+import { EditMember } from "~/scenes/Console/MemberEditor/EditMember";
+import { InviteMember } from "~/scenes/Console/MemberEditor/InviteMember";
+import { Members } from "~/scenes/Console/Members/Members";
+import { useMailProblemCount } from "~/scenes/Console/Organisation/MailStatus";
+import { Organisation } from "~/scenes/Console/Organisation/Organisation";
+import { ChangePassword } from "~/scenes/Passwords/ChangePassword";
+import { ForgotPassword } from "~/scenes/Passwords/ForgotPassword";
+import { SetPassword } from "~/scenes/Passwords/SetPassword";
+
+export const administrationRoutes = [
+  {
+    name: "Members",
+    path: "members/:id?",
+    roles: ["admin"],
+    component: Members,
+    tab: { icon: "account-group", labelKey: "members.title" },
+  },
+  {
+    name: "Organisation",
+    path: "organisation",
+    roles: ["admin"],
+    component: Organisation,
+    tab: {
+      icon: "office-building",
+      labelKey: "organisation.title",
+      useBadgeCount: useMailProblemCount,
+    },
+  },
+  {
+    name: "InviteMember",
+    path: "invite-member",
+    roles: ["admin"],
+    component: InviteMember,
+  },
+  {
+    name: "EditMember",
+    path: "members/:id/edit",
+    roles: ["admin"],
+    component: EditMember,
+  },
+  {
+    name: "ImportMembers",
+    path: "import-members",
+    roles: ["admin"],
+    component: ImportMembers,
+  },
+  {
+    name: "AuditLog",
+    path: "organisation/log",
+    roles: ["admin"],
+    component: AuditLog,
+  },
+  {
+    name: "ForgotPassword",
+    path: "forgot-password",
+    roles: ["anonymous"],
+    component: ForgotPassword,
+  },
+  {
+    name: "SetPassword",
+    path: "set-password",
+    roles: ["anonymous"],
+    component: SetPassword,
+  },
+  {
+    name: "ChangePassword",
+    path: "change-password",
+    roles: ROLES,
+    component: ChangePassword,
+  },
+];

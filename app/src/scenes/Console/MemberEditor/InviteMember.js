@@ -1,0 +1,81 @@
+import { newMemberSchema, ROLES } from "@portolan/rules/accounts.js";
+import { useController } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { Field } from "~/components/Field";
+import { TextField } from "~/components/TextField";
+import { FeatureSwitches } from "~/containers/FeatureSwitches";
+import { useDiscardGuard } from "~/hooks/useDiscardGuard";
+import { useMemberApi } from "~/hooks/useMemberApi";
+import { useServices } from "~/hooks/useServices";
+import { useValidatedForm } from "~/hooks/useValidatedForm";
+import { MemberFields } from "./MemberFields";
+import { MemberFormScreen } from "./MemberFormScreen";
+
+function PlanField({ control }) {
+  const { t } = useTranslation();
+  const { field } = useController({ control, name: "features" });
+  return (
+    <Field label={t("members.plan.title")}>
+      <FeatureSwitches
+        features={field.value}
+        onChange={(change) => field.onChange({ ...field.value, ...change })}
+      />
+    </Field>
+  );
+}
+
+export function InviteMember({ navigation, route }) {
+  const { t, i18n } = useTranslation();
+  const { feedback } = useServices();
+  const memberApi = useMemberApi();
+
+  const form = useValidatedForm({
+    schema: newMemberSchema,
+    defaultValues: {
+      email: "",
+      displayName: "",
+      role: ROLES.find((role) => role === route.params?.role) ?? "traveller",
+      locale: i18n.language,
+      phone: "",
+      features: { assistance: true, tracking: true, secureTrip: true },
+    },
+    async onSubmit(member) {
+      try {
+        await memberApi.inviteMember(member);
+        feedback.showMessage(t("members.invitationsQueued", { count: 1 }));
+        releaseGuard();
+        navigation.goBack();
+      } catch (error) {
+        if (error.details?.reason !== "email_taken") throw error;
+        form.setError(
+          "email",
+          { message: t("members.editor.emailTaken") },
+          { shouldFocus: true },
+        );
+      }
+    },
+  });
+  const releaseGuard = useDiscardGuard(form.formState.isDirty);
+
+  return (
+    <MemberFormScreen
+      form={form}
+      title={t("members.editor.inviteTitle")}
+      submitLabel={t("members.editor.sendInvitation")}
+    >
+      <TextField
+        control={form.control}
+        name="email"
+        type="email"
+        autoComplete="off"
+        label={t("members.fields.email")}
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus("displayName")}
+      />
+      <MemberFields control={form.control} />
+      {form.watch("role") === "traveller" && (
+        <PlanField control={form.control} />
+      )}
+    </MemberFormScreen>
+  );
+}

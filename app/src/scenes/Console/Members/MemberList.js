@@ -1,0 +1,115 @@
+import { useNavigation } from "@react-navigation/native";
+import { keepPreviousData } from "@tanstack/react-query";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Divider } from "react-native-paper";
+import { Button } from "~/components/Button";
+import { EmptyState } from "~/components/EmptyState";
+import { PagedList } from "~/components/PagedList";
+import { Row } from "~/components/Row";
+import { useApiPages } from "~/hooks/useApiPages";
+import { useApiQuery } from "~/hooks/useApiQuery";
+import { useDebouncedValue } from "~/hooks/useDebouncedValue";
+import { useSelectedId } from "~/hooks/useSelectedId";
+import {
+  getMemberCountsQuery,
+  getMembersQuery,
+} from "~/stores/administrationQueries";
+import { MemberFilters } from "./MemberFilters";
+import { MemberRow } from "./MemberRow";
+import { SelectionActions } from "./SelectionActions";
+import { useMemberSelection } from "./useMemberSelection";
+
+export function MemberList() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [openId, setOpenId] = useSelectedId();
+  const [enteredFilter, setEnteredFilter] = useState({ q: "" });
+  const filter = useDebouncedValue(enteredFilter, 150);
+
+  const query = useApiPages({
+    ...getMembersQuery(filter),
+    placeholderData: keepPreviousData,
+  });
+  const counts = useApiQuery({
+    ...getMemberCountsQuery({ q: filter.q, role: filter.role }),
+    placeholderData: keepPreviousData,
+  }).data;
+  const selection = useMemberSelection(
+    filter,
+    counts?.[filter.status ?? "total"] ?? 0,
+  );
+
+  const renderRow = (member) =>
+    selection.isActive ? (
+      <MemberRow
+        member={member}
+        isChecked={selection.has(member.id)}
+        onPress={() => selection.toggleMember(member.id)}
+      />
+    ) : (
+      <MemberRow
+        member={member}
+        isSelected={member.id === openId}
+        onPress={() => setOpenId(member.id)}
+      />
+    );
+
+  return (
+    <>
+      <MemberFilters
+        filter={enteredFilter}
+        counts={counts}
+        selection={selection}
+        onChange={setEnteredFilter}
+      />
+      <Divider />
+      <View style={styles.list}>
+        <PagedList
+          query={query}
+          renderRow={renderRow}
+          // A new filter has other rows, so there is no position to keep.
+          maintainVisibleContentPosition={{ disabled: true }}
+          emptyState={
+            <EmptyState
+              icon="account-search-outline"
+              title={t("members.list.emptyTitle")}
+              message={t("members.list.emptyMessage")}
+            />
+          }
+        />
+      </View>
+      <Divider />
+      <View style={styles.footer}>
+        {selection.isActive ? (
+          <SelectionActions selection={selection} />
+        ) : (
+          <Row>
+            <Button
+              isCompact
+              variant="outlined"
+              icon="file-upload-outline"
+              label={t("members.list.import")}
+              style={styles.action}
+              onPress={() => navigation.navigate("ImportMembers")}
+            />
+            <Button
+              isCompact
+              icon="account-plus-outline"
+              label={t("members.list.invite")}
+              style={styles.action}
+              onPress={() => navigation.navigate("InviteMember")}
+            />
+          </Row>
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  footer: { paddingHorizontal: 12, paddingVertical: 8 },
+  action: { flexGrow: 1 },
+});

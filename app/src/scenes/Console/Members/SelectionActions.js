@@ -1,0 +1,77 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { Button } from "~/components/Button";
+import { Row } from "~/components/Row";
+import { Text } from "~/components/Text";
+import { useAction } from "~/hooks/useAction";
+import { useMemberApi } from "~/hooks/useMemberApi";
+import { useServices } from "~/hooks/useServices";
+import { BulkFeaturesDialog } from "./BulkFeaturesDialog";
+
+/** @param props.selection from useMemberSelection */
+export function SelectionActions({ selection }) {
+  const { t } = useTranslation();
+  const { feedback } = useServices();
+  const memberApi = useMemberApi();
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const { count, isAll, requestBody } = selection;
+
+  const resend = useAction(async () => {
+    const isConfirmed = await feedback.confirm({
+      title: t("members.selection.resendTitle"),
+      message: t("members.selection.resendMessage"),
+      confirmLabel: t("members.selection.resend"),
+    });
+    if (!isConfirmed) return;
+    const { queued } = await memberApi.resendInvitations(requestBody);
+    feedback.showMessage(t("members.invitationsQueued", { count: queued }));
+    selection.toggleActive();
+  });
+
+  return (
+    <>
+      <Row style={styles.summary}>
+        <Text variant="strong" aria-live="polite">
+          {t("members.selection.count", { count })}
+        </Text>
+        <Button
+          variant="text"
+          label={t(
+            isAll ? "members.selection.clear" : "members.selection.selectAll",
+          )}
+          onPress={isAll ? selection.clear : selection.selectAll}
+        />
+      </Row>
+      <Row>
+        <Button
+          isCompact
+          variant="outlined"
+          label={t("members.selection.resend")}
+          disabled={count === 0}
+          isBusy={resend.isBusy}
+          style={styles.action}
+          onPress={resend.run}
+        />
+        <Button
+          isCompact
+          label={t("members.selection.changePlan")}
+          disabled={count === 0}
+          style={styles.action}
+          onPress={() => setIsDialogOpen(true)}
+        />
+      </Row>
+      {isDialogOpen && (
+        <BulkFeaturesDialog
+          selection={selection}
+          onDismiss={() => setIsDialogOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { justifyContent: "space-between", paddingLeft: 4 },
+  action: { flexGrow: 1 },
+});

@@ -1,0 +1,43 @@
+import { forgotPasswordSchema } from "@portolan/rules/accounts.js";
+import { useTranslation } from "react-i18next";
+import { TextField } from "~/components/TextField";
+import { useServices } from "~/hooks/useServices";
+import { useValidatedForm } from "~/hooks/useValidatedForm";
+import { PasswordScreen } from "./PasswordScreen";
+
+export function ForgotPassword({ navigation, route }) {
+  const { t } = useTranslation();
+  const { http } = useServices();
+
+  const form = useValidatedForm({
+    schema: forgotPasswordSchema,
+    defaultValues: { email: route.params?.email ?? "" },
+    async onSubmit({ email }) {
+      await http.send("POST", "/auth/forgot-password", { body: { email } });
+      navigation.replace("SetPassword", { email });
+    },
+  });
+
+  return (
+    <PasswordScreen
+      form={form}
+      icon="lock-question"
+      title={t("passwords.forgot.title")}
+      introduction={t("passwords.forgot.introduction")}
+      submitLabel={t("passwords.forgot.submit")}
+      link={{
+        label: t("passwords.forgot.haveCode"),
+        onPress: () => navigation.replace("SetPassword"),
+      }}
+    >
+      <TextField
+        control={form.control}
+        name="email"
+        type="email"
+        label={t("signIn.email")}
+        enterKeyHint="send"
+        onSubmitEditing={form.submit}
+      />
+    </PasswordScreen>
+  );
+}
