@@ -46,7 +46,7 @@ export function createAlertInbox(
     const fetchedAt = clock.now().toISOString();
     // The socket's next failure or opening tries again.
     const inbox = await api.get("/alerts/inbox").catch(() => null);
-    if (!inbox) return;
+    if (!inbox?.countries) return;
 
     const previousInbox = getInbox();
     const endedItems = previousInbox.items.filter(

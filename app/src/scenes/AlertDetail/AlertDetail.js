@@ -1,0 +1,48 @@
+import { getAlertStatus, localiseAlert } from "@portolan/rules/alerts.js";
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { Notice } from "~/components/Notice";
+import { QueryPlaceholder } from "~/components/QueryPlaceholder";
+import { Text } from "~/components/Text";
+import { AlertCard } from "~/containers/AlertCard";
+import { AlertFacts } from "~/containers/AlertFacts";
+import { useAlert } from "~/hooks/useAlerts";
+import { useNow } from "~/hooks/useNow";
+import { useServices } from "~/hooks/useServices";
+import { Screen } from "~/layout/Screen";
+
+function AlertContent({ alert }) {
+  const { t, i18n } = useTranslation();
+  const { alerts } = useServices();
+  const status = getAlertStatus(alert, useNow());
+  const isEnded = status !== "current";
+  const localisedAlert = localiseAlert(alert, i18n.language);
+  const { locale } = localisedAlert;
+
+  useEffect(() => alerts.markRead([alert]), [alerts, alert]);
+
+  return (
+    <>
+      {isEnded && <Notice message={t(`alerts.ended.${status}`)} />}
+      <AlertCard alert={localisedAlert} isEnded={isEnded} />
+      {locale && locale !== i18n.language && (
+        <Text variant="caption">{t("alerts.notTranslated")}</Text>
+      )}
+      <AlertFacts alert={localisedAlert} />
+    </>
+  );
+}
+
+export function AlertDetail({ route }) {
+  const { t } = useTranslation();
+  const query = useAlert(route.params.id);
+  return (
+    <Screen title={t("alerts.detailTitle")}>
+      {query.data ? (
+        <AlertContent alert={query.data} />
+      ) : (
+        <QueryPlaceholder query={query} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,70 @@
+import {
+  getCountryFlag,
+  getCountryName,
+} from "@portolan/rules/countries/names.js";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { Card } from "~/components/Card";
+import { Icon } from "~/components/Icon";
+import { IconTile } from "~/components/IconTile";
+import { ListRow } from "~/components/ListRow";
+import { SwitchRow } from "~/components/SwitchRow";
+import { Text } from "~/components/Text";
+import { useAction } from "~/hooks/useAction";
+import { useAlertInbox } from "~/hooks/useAlertInbox";
+import { useServices } from "~/hooks/useServices";
+import { useUser } from "~/hooks/useUser";
+import { NotificationNotice } from "./NotificationNotice";
+
+/** The country on screen, and whether the user is notified of its alerts. */
+export function CountryCard({ country, onChangeCountry }) {
+  const { t, i18n } = useTranslation();
+  const { profile } = useServices();
+  const followedCountries = useUser()?.followedCountries ?? [];
+  const isFollowed = followedCountries.includes(country);
+  const isAlerted = useAlertInbox().countries.includes(country);
+  const unfollowedState = isAlerted ? "visiting" : "off";
+
+  const toggleFollowing = useAction(() =>
+    profile.update({
+      followedCountries: isFollowed
+        ? followedCountries.filter((code) => code !== country)
+        : [...followedCountries, country],
+    }),
+  );
+
+  return (
+    <>
+      <Card>
+        <ListRow
+          title={getCountryName(country, i18n.language)}
+          subtitle={t("alerts.changeCountry")}
+          leading={
+            <Text aria-hidden allowFontScaling={false} style={styles.flag}>
+              {getCountryFlag(country)}
+            </Text>
+          }
+          trailing={<Icon name="chevron-down" color="muted" />}
+          onPress={onChangeCountry}
+        />
+        <SwitchRow
+          title={t("alerts.following.title")}
+          subtitle={t(
+            `alerts.following.${isFollowed ? "on" : unfollowedState}`,
+          )}
+          leading={
+            <IconTile icon={isFollowed ? "bell-ring" : "bell-outline"} />
+          }
+          value={isFollowed}
+          disabled={toggleFollowing.isBusy}
+          onChange={toggleFollowing.run}
+        />
+      </Card>
+      {isAlerted && <NotificationNotice />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  flag: { width: 40, fontSize: 30, lineHeight: 40, textAlign: "center" },
+});

@@ -1,0 +1,31 @@
+import { LOCALES } from "@portolan/rules/accounts.js";
+
+export const getOtherLocale = (locale) =>
+  LOCALES.find((other) => other !== locale);
+
+/** The form keeps a translation's text while its switch is off. */
+export const toFormValues = (draft, defaultLocale) => ({
+  country: draft.country ?? null,
+  category: draft.category ?? "security",
+  severity: draft.severity ?? 2,
+  locale:
+    draft.locale ??
+    (draft.translation
+      ? getOtherLocale(draft.translation.locale)
+      : defaultLocale),
+  title: draft.title ?? "",
+  body: draft.body ?? "",
+  hasTranslation: Boolean(draft.translation),
+  translation: {
+    title: draft.translation?.title ?? "",
+    body: draft.translation?.body ?? "",
+  },
+  expiresAt: draft.expiresAt ?? null,
+});
+
+export const toAlertInput = ({ hasTranslation, translation, ...values }) => ({
+  ...values,
+  translation: hasTranslation
+    ? { ...translation, locale: getOtherLocale(values.locale) }
+    : null,
+});
