@@ -1,1 +1,15 @@
-export const createAssistance = () => ({});
+import { createCaseCache } from "./assistance/createCaseCache";
+import { createMessageSender } from "./assistance/createMessageSender";
+import { createUnreadNotifier } from "./assistance/createUnreadNotifier";
+import { monitorQueue } from "./assistance/monitorQueue";
+
+/** Cases, for both sides: their cache, the traveller's messages, and notifications. */
+export function createAssistance(services) {
+  const { notifyOfUnread, setFocusedCase } = createUnreadNotifier(services);
+  monitorQueue(services);
+  return {
+    ...createCaseCache(services, notifyOfUnread),
+    ...createMessageSender(services),
+    setFocusedCase,
+  };
+}

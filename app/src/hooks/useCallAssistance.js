@@ -1,0 +1,20 @@
+import { resolveWithin } from "~/position/resolveWithin";
+import { useAction } from "./useAction";
+import { useAssistancePhone } from "./useAssistancePhone";
+import { useDeviceActions } from "./useDeviceActions";
+import { useServices } from "./useServices";
+
+const PING_TIMEOUT_MS = 600;
+
+/** Returns a function that stores a call ping and opens the dialer, within a second in any state. */
+export function useCallAssistance() {
+  const { assistance } = useServices();
+  const assistancePhone = useAssistancePhone();
+  const { dialNumber } = useDeviceActions();
+
+  return useAction(async () => {
+    // The dialer can suspend the app, so the ping is stored first.
+    await resolveWithin(assistance.sendCallPing(), PING_TIMEOUT_MS);
+    dialNumber(assistancePhone);
+  }).run;
+}

@@ -1,0 +1,45 @@
+import { shouldSuggestCall } from "@portolan/rules/assistance.js";
+import { useTranslation } from "react-i18next";
+import { Notice } from "~/components/Notice";
+import { useCallAssistance } from "~/hooks/useCallAssistance";
+import { useIsKeyboardVisible } from "~/hooks/useIsKeyboardVisible";
+import { useNow } from "~/hooks/useNow";
+
+/** Says that the case is closed, or suggests a call when nobody answers. */
+export function ConversationNotice({ assistCase, messages }) {
+  const { t } = useTranslation();
+  const callAssistance = useCallAssistance();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const now = useNow();
+  const isClosed =
+    assistCase?.status === "closed" && !messages.at(-1)?.outboxItem;
+
+  if (isClosed) {
+    if (isKeyboardVisible) return null;
+    return (
+      <Notice
+        tone="neutral"
+        icon="check-circle-outline"
+        title={t("assistance.progress.closed")}
+        message={t("assistance.conversation.reopenHint")}
+      />
+    );
+  }
+  if (!shouldSuggestCall(messages, now)) return null;
+
+  // Above a keyboard there is no room for the button, and the header has one.
+  const action = !isKeyboardVisible && {
+    label: t("assistance.conversation.callNow"),
+    icon: "phone",
+    variant: "filled",
+    tone: "assistance",
+    onPress: callAssistance,
+  };
+  return (
+    <Notice
+      icon="clock-alert-outline"
+      message={t("assistance.conversation.suggestCall")}
+      action={action}
+    />
+  );
+}

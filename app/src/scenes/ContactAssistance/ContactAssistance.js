@@ -1,0 +1,67 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { ActionButton } from "~/components/ActionButton";
+import { Card } from "~/components/Card";
+import { ListRow } from "~/components/ListRow";
+import { OwnPosition } from "~/containers/OwnPosition";
+import { useAssistancePhone } from "~/hooks/useAssistancePhone";
+import { useCurrentCase } from "~/hooks/useCurrentCase";
+import { usePosition } from "~/hooks/usePosition";
+import { Screen } from "~/layout/Screen";
+import { CallButton } from "./CallButton";
+import { CurrentCaseCard } from "./CurrentCaseCard";
+import { UnsentNotice } from "./UnsentNotice";
+
+function getMessageHint(t, currentCase, position) {
+  const count = currentCase?.unreadCount.traveller;
+  if (count > 0) return t("assistance.unread", { count });
+  if (currentCase) return t("assistance.contact.continue");
+  return t(
+    `assistance.contact.${position ? "withPosition" : "withoutPosition"}`,
+  );
+}
+
+export function ContactAssistance() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const assistancePhone = useAssistancePhone();
+  const currentCase = useCurrentCase();
+  const { position } = usePosition();
+  const isLocked = assistancePhone === null;
+
+  return (
+    <Screen title={t("assistance.contact.title")}>
+      {isLocked ? (
+        <ActionButton isLocked title={t("assistance.contact.call")} />
+      ) : (
+        <CallButton assistancePhone={assistancePhone} />
+      )}
+      <ActionButton
+        tone="message"
+        icon="message-text"
+        title={t("assistance.contact.message")}
+        subtitle={getMessageHint(t, currentCase, position)}
+        isLocked={isLocked}
+        onPress={() => navigation.navigate("AssistanceConversation")}
+      />
+      <UnsentNotice />
+      {currentCase && <CurrentCaseCard assistCase={currentCase} />}
+      <Card>
+        <ListRow
+          icon="phone-alert"
+          title={t("assistance.card.title")}
+          subtitle={t("assistance.card.hint")}
+          onPress={() => navigation.navigate("EmergencyCard")}
+        />
+      </Card>
+      <OwnPosition hasMap deniedMessage={t("assistance.contact.noLocation")} />
+      <Card>
+        <ListRow
+          icon="history"
+          title={t("assistance.past.title")}
+          onPress={() => navigation.navigate("PastCases")}
+        />
+      </Card>
+    </Screen>
+  );
+}

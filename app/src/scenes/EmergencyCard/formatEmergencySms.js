@@ -1,0 +1,27 @@
+import { formatCoordinates } from "@portolan/rules/geometry.js";
+import { formatPlusCode } from "~/geography/formatPlusCode";
+import { createFormat } from "~/i18n/createFormat";
+
+// The recipient's phone is unknown, so the link is one that any browser opens.
+const getMapLink = ({ lat, lng }) =>
+  `https://osm.org/?mlat=${lat.toFixed(5)}&mlon=${lng.toFixed(5)}`;
+
+/** The text of the emergency SMS. `position` may be null. */
+export function formatEmergencySms(i18n, position, now) {
+  if (!position) return i18n.t("assistance.sms.withoutPosition");
+
+  const { formatAge, formatDistance } = createFormat(i18n);
+  const { accuracyM, recordedAt } = position;
+  const quality = [
+    accuracyM !== null && `+/-${formatDistance(accuracyM)}`,
+    formatAge(recordedAt, now),
+  ];
+  const text = i18n.t("assistance.sms.withPosition", {
+    coordinates: formatCoordinates(position),
+    quality: quality.filter(Boolean).join(", "),
+    plusCode: formatPlusCode(position),
+    link: getMapLink(position),
+  });
+  // One character outside the GSM alphabet cuts a segment from 160 to 70 characters.
+  return text.replace(/\s/g, " ").replace(/’/g, "'");
+}

@@ -1,0 +1,147 @@
+import { createCompleteListQuery } from "../createCompleteListQuery";
+import {
+  getCaseKey,
+  getCaseQuery,
+  getMessagesKey,
+  getNotesKey,
+  LATEST_CASE_QUERY,
+  OVERVIEW_KEY,
+} from "./caseQueries";
+
+const NO_MESSAGES = [];
+const ZERO_BY_ROLE = { traveller: 0, operator: 0 };
+
+function mergeMessages(messages, newMessages) {
+  const entries = [...newMessages, ...messages].map((it) => [it.id, it]);
+  return [...new Map(entries).values()].sort((a, b) => a.sequence - b.sequence);
+}
+
+/** The sequence up to which `messages` has no gap. */
+const getCompleteSequence = (messages) =>
+  messages.filter(({ sequence }, index) => sequence === index + 1).length;
+
+/** What the acknowledgement of a first message proves about its case, until it is fetched. */
+const toOpenedCase = ({ caseId, receivedAt }) => ({
+  id: caseId,
+  status: "open",
+  openedAt: receivedAt,
+  readSequence: ZERO_BY_ROLE,
+  unreadCount: ZERO_BY_ROLE,
+});
+
+/**
+ * Keeps the cached cases, messages and notes current.
+ * @param {(assistCase: object) => Promise<void>} onCaseReceived
+ */
+export function createCaseCache(services, onCaseReceived) {
+  const { session, socket, serverCache, outbox, events, lifecycle } = services;
+  const { queryClient, toQueryOptions, refresh, load } = serverCache;
+
+  const getRole = () => session.getUser()?.role;
+  const readMessages = (caseId) =>
+    queryClient.getQueryData(getMessagesKey(caseId))?.items ?? NO_MESSAGES;
+  const readLatestCase = () =>
+    queryClient.getQueryData(LATEST_CASE_QUERY.queryKey)?.latestCase;
+
+  // setQueryData alone would create a missing query without its `isPersisted`.
+  function writeQuery(query, data) {
+    queryClient.getQueryCache().build(queryClient, toQueryOptions(query));
+    queryClient.setQueryData(query.queryKey, data);
+  }
+
+  /** An ApiQuery of all a case's messages. They never change, so only new ones are fetched. */
+  function getMessagesQuery(caseId) {
+    const { path, ...options } = getCaseQuery(caseId, getRole());
+    return {
+      ...options,
+      queryKey: getMessagesKey(caseId),
+      staleTime: 0,
+      async queryFn(context) {
+        const { items } = await createCompleteListQuery(services, {
+          path: `${path}/messages`,
+          params: { after: getCompleteSequence(readMessages(caseId)) },
+        }).queryFn(context);
+        return { items: mergeMessages(readMessages(caseId), items) };
+      },
+    };
+  }
+
+  function getNotesQuery(caseId) {
+    const query = createCompleteListQuery(services, {
+      queryKey: getNotesKey(caseId),
+      path: `${getCaseQuery(caseId).path}/notes`,
+    });
+    return { ...query, isPersisted: false, isLive: true };
+  }
+
+  function storeMessage(message) {
+    const { caseId } = message;
+    const cachedMessages = readMessages(caseId);
+    if (getRole() === "operator" && cachedMessages.length === 0) return;
+    const items = mergeMessages(cachedMessages, [message]);
+    writeQuery(getMessagesQuery(caseId), { items });
+    const hasGap = getCompleteSequence(items) < items.length;
+    if (hasGap) refresh(getMessagesKey(caseId));
+  }
+
+  function refreshCase(caseId) {
+    refresh(OVERVIEW_KEY);
+    refresh(getCaseQuery(caseId).queryKey);
+  }
+
+  /** Shows a case from a frame or a reply at once, then fetches what that record lacks. */
+  function storeCase(assistCase) {
+    const { id, status } = assistCase;
+    const isLatest = status !== "closed" || readLatestCase()?.id === id;
+    if (getRole() === "traveller" && isLatest) {
+      writeQuery(LATEST_CASE_QUERY, { latestCase: assistCase });
+    }
+    queryClient.setQueryData(
+      getCaseQuery(id).queryKey,
+      (details) => details && { ...details, ...assistCase },
+    );
+    refreshCase(id);
+    onCaseReceived(assistCase);
+  }
+
+  /** Fetches the traveller's latest case and its messages, so that they are readable offline. */
+  async function loadLatestCase() {
+    if (getRole() !== "traveller") return;
+    const { latestCase } = await load(LATEST_CASE_QUERY);
+    if (!latestCase) return;
+    await onCaseReceived(latestCase);
+    const { id, lastMessage } = latestCase;
+    if (getCompleteSequence(readMessages(id)) < lastMessage.sequence) {
+      await load(getMessagesQuery(id));
+    }
+  }
+
+  // A failure is the query's error, which the screens show.
+  const tryLoadLatestCase = () => loadLatestCase().catch(() => {});
+
+  outbox.onAcknowledged("message", (items, message) => {
+    const latestCase = readLatestCase();
+    storeMessage(message);
+    if (latestCase?.id !== message.caseId) {
+      writeQuery(LATEST_CASE_QUERY, { latestCase: toOpenedCase(message) });
+    }
+    refreshCase(message.caseId);
+  });
+  socket.onFrame("case.message", storeMessage);
+  socket.onFrame("case.status", storeCase);
+  socket.onFrame("case.note", ({ caseId }) => refresh(getNotesKey(caseId)));
+  events.on("socketOpened", tryLoadLatestCase);
+  events.on("socketFailed", tryLoadLatestCase);
+  lifecycle.addPeriodicTask(loadLatestCase);
+
+  return {
+    getMessagesQuery,
+    getNotesQuery,
+    storeCase,
+    /** Refetches a case with its messages and notes. */
+    refreshConversation(caseId) {
+      refresh(OVERVIEW_KEY);
+      refresh(getCaseKey(caseId));
+    },
+  };
+}
