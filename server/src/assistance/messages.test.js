@@ -4,6 +4,7 @@ import { after, beforeEach, test } from "node:test";
 import {
   createMessage,
   getCase,
+  insertMessages,
   listMessages,
   NAIROBI,
   openCase,
@@ -160,11 +161,7 @@ test("case frames reach no other role, traveller or organisation", async () => {
 
 test("messages are paged in order, starting after a given sequence", async () => {
   const caseId = await openCase(traveller);
-  await server.db.query(
-    `INSERT INTO case_messages (id, case_id, sequence, sender_role, kind, sent_at, received_at)
-     SELECT gen_random_uuid(), $1, generate_series(2, 600), 'traveller', 'call', $2, $2`,
-    [caseId, server.clock.now()],
-  );
+  await insertMessages(server, caseId, 599);
   const path = `/cases/${caseId}/messages?after=10`;
   const first = (await traveller.get(path)).body;
   const second = (await traveller.get(`${path}&cursor=${first.next}`)).body;

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ActionButton } from "~/components/ActionButton";
 import { Card } from "~/components/Card";
 import { ListRow } from "~/components/ListRow";
+import { NotificationNotice } from "~/containers/NotificationNotice";
 import { OwnPosition } from "~/containers/OwnPosition";
 import { useAssistancePhone } from "~/hooks/useAssistancePhone";
 import { useCurrentCase } from "~/hooks/useCurrentCase";
@@ -54,6 +55,9 @@ export function ContactAssistance() {
           onPress={() => navigation.navigate("EmergencyCard")}
         />
       </Card>
+      {currentCase && (
+        <NotificationNotice message={t("assistance.contact.noNotifications")} />
+      )}
       <OwnPosition hasMap deniedMessage={t("assistance.contact.noLocation")} />
       <Card>
         <ListRow

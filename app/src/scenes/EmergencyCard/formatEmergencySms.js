@@ -6,9 +6,12 @@ import { createFormat } from "~/i18n/createFormat";
 const getMapLink = ({ lat, lng }) =>
   `https://osm.org/?mlat=${lat.toFixed(5)}&mlon=${lng.toFixed(5)}`;
 
+// One character outside the GSM alphabet cuts a segment from 160 to 70 characters.
+const toGsmText = (text) => text.replace(/\s/g, " ").replace(/’/g, "'");
+
 /** The text of the emergency SMS. `position` may be null. */
 export function formatEmergencySms(i18n, position, now) {
-  if (!position) return i18n.t("assistance.sms.withoutPosition");
+  if (!position) return toGsmText(i18n.t("assistance.sms.withoutPosition"));
 
   const { formatAge, formatDistance } = createFormat(i18n);
   const { accuracyM, recordedAt } = position;
@@ -22,6 +25,5 @@ export function formatEmergencySms(i18n, position, now) {
     plusCode: formatPlusCode(position),
     link: getMapLink(position),
   });
-  // One character outside the GSM alphabet cuts a segment from 160 to 70 characters.
-  return text.replace(/\s/g, " ").replace(/’/g, "'");
+  return toGsmText(text);
 }

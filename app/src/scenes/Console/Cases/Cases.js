@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ChipGroup } from "~/components/ChipGroup";
 import { EmptyState } from "~/components/EmptyState";
+import { NotificationNotice } from "~/containers/NotificationNotice";
 import { useApiQuery } from "~/hooks/useApiQuery";
 import { useUser } from "~/hooks/useUser";
 import { CASE_COUNTS_QUERY } from "~/stores/assistance/caseQueries";
@@ -27,6 +28,7 @@ export function Cases() {
   return (
     <CasesScreen title={t("assistance.queue.title")}>
       <View style={styles.filters}>
+        <NotificationNotice message={t("assistance.queue.noNotifications")} />
         <ChipGroup
           label={t("assistance.queue.filter")}
           options={options}
