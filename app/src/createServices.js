@@ -18,10 +18,12 @@ import { createSession } from "~/session/createSession";
 import { createAlerts } from "~/stores/createAlerts";
 import { createAssistance } from "~/stores/createAssistance";
 import { createDeepLinks } from "~/stores/createDeepLinks";
+import { createEmergencyNumbers } from "~/stores/createEmergencyNumbers";
 import { createFeedback } from "~/stores/createFeedback";
 import { createPlaces } from "~/stores/createPlaces";
 import { createReports } from "~/stores/createReports";
 import { createRollCalls } from "~/stores/createRollCalls";
+import { createSheets } from "~/stores/createSheets";
 import { createTrips } from "~/stores/createTrips";
 import { createWatchedSessions } from "~/stores/createWatchedSessions";
 import { createTracker } from "~/tracking/createTracker";
@@ -50,6 +52,8 @@ const FACTORIES = {
   reports: createReports,
   alerts: createAlerts,
   trips: createTrips,
+  sheets: createSheets,
+  emergencyNumbers: createEmergencyNumbers,
   places: createPlaces,
   rollCalls: createRollCalls,
   watchedSessions: createWatchedSessions,

@@ -12,7 +12,7 @@ import { useServices } from "./useServices";
  *   `service` is a key under `sheets.services`, and null in the bundled data
  */
 export function useEmergencyNumbers(country) {
-  const { store } = useServices().trips.emergencyNumbers;
+  const { store } = useServices().emergencyNumbers;
   const { organisation, corrections } = useStore(store);
 
   const correction = corrections.find((item) => item.country === country);

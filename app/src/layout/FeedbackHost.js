@@ -31,6 +31,7 @@ export function FeedbackHost() {
       {confirmation && (
         <Dialog
           title={confirmation.title}
+          dismissLabel={confirmation.dismissLabel}
           onDismiss={() => feedback.answerConfirmation(false)}
           actions={
             <Button

@@ -46,6 +46,8 @@ export function createEmergencyNumbers({
     await initialLoad;
     const { organisation } = store.getState();
     if (organisation && organisation.id !== orgId) await saveState(EMPTY_STATE);
+    // Some networks never let the socket open.
+    if (platform.appState.isActive()) await refreshCorrections();
   });
   events.on("socketOpened", refreshCorrections);
   socket.onFrame("emergencyNumbers.changed", refreshCorrections);

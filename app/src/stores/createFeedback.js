@@ -30,7 +30,7 @@ export function createFeedback({ events }) {
 
     /**
      * Asks a yes-or-no question. iOS cannot show it above another open Dialog.
-     * @param {{title: string, message: string, confirmLabel: string, isDestructive?: boolean}} question
+     * @param {{title: string, message: string, confirmLabel: string, dismissLabel?: string, isDestructive?: boolean}} question
      * @returns {Promise<boolean>}
      */
     confirm(question) {

@@ -1,33 +1,25 @@
-import { getTripStatus, listTripCountries } from "@portolan/rules/trips.js";
+import { getTripStatus } from "@portolan/rules/trips.js";
 import { matchQuery } from "@tanstack/react-query";
 import { createCompleteListQuery } from "./createCompleteListQuery";
-import { createEmergencyNumbers } from "./createEmergencyNumbers";
-import { createSheets } from "./createSheets";
 
 /**
  * The traveller's trips. Each time the list is fetched or changed, `events` gets
  * "tripsChanged" with the current and upcoming ones.
  */
-export function createTrips(services) {
-  const { api, clock, serverCache, events } = services;
-  const sheets = createSheets(services);
-  const emergencyNumbers = createEmergencyNumbers(services);
+export function createTrips({ api, clock, serverCache, events }) {
   const { queryClient } = serverCache;
   const queryKey = ["trips"];
 
-  function handleTrips(trips) {
+  function emitChange(trips) {
     const unfinishedTrips = trips.filter(
       (trip) => getTripStatus(trip, clock.now()) !== "past",
     );
-    for (const country of new Set(unfinishedTrips.flatMap(listTripCountries))) {
-      sheets.prefetchCountry(country);
-    }
     events.emit("tripsChanged", unfinishedTrips);
   }
 
   queryClient.getQueryCache().subscribe(({ query, action }) => {
     if (action?.type === "success" && matchQuery({ queryKey }, query)) {
-      handleTrips(query.state.data.items);
+      emitChange(query.state.data.items);
     }
   });
 
@@ -43,8 +35,6 @@ export function createTrips(services) {
   }
 
   return {
-    sheets,
-    emergencyNumbers,
     query: createCompleteListQuery(
       { api, clock },
       { queryKey, path: "/trips" },

@@ -1,7 +1,43 @@
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
+import { ActionButton } from "~/components/ActionButton";
+import { LatestAlerts } from "~/containers/LatestAlerts";
+import { LocationNotice } from "~/containers/LocationNotice";
+import { useCurrentCountry } from "~/hooks/useCurrentCountry";
+import { useServices } from "~/hooks/useServices";
 import { Screen } from "~/layout/Screen";
+import { CountryHeader } from "./CountryHeader";
+import { TravelCard } from "./TravelCard";
 
 export function Home() {
   const { t } = useTranslation();
-  return <Screen title={t("common.appName")} />;
+  const navigation = useNavigation();
+  const { country, basis, chooseCountry } = useCurrentCountry();
+  const isPermissionUndetermined = useStore(
+    useServices().position.store,
+    (state) => state.permission?.status === "undetermined",
+  );
+
+  return (
+    <Screen title={t("common.appName")}>
+      <CountryHeader
+        country={country}
+        basis={basis}
+        onChooseCountry={chooseCountry}
+      />
+      <ActionButton
+        tone="report"
+        icon="alert"
+        title={t("home.report")}
+        subtitle={t("home.reportHint")}
+        onPress={() => navigation.navigate("ReportRisk")}
+      />
+      {(isPermissionUndetermined || !country) && (
+        <LocationNotice message={t("home.locationHint")} />
+      )}
+      {country && <LatestAlerts country={country} />}
+      <TravelCard country={country} />
+    </Screen>
+  );
 }

@@ -1,0 +1,41 @@
+import { localizeSheet } from "@portolan/rules/sheets.js";
+import { useQueries } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
+import { useServices } from "./useServices";
+
+/**
+ * The sheets of `countries` and the general ones, in the reader's language.
+ * @param {string[]} countries
+ * @returns {{sheets: object[]|null, fetchedAt?: string, error?: Error, refetch: () => void}}
+ *   `sheets` is null until one country has loaded; `error` is that of a country
+ *   with no offline copy; `fetchedAt` is that of the oldest copy
+ */
+export function useSheets(countries) {
+  const { i18n } = useTranslation();
+  const { serverCache, sheets } = useServices();
+  const queries = useQueries({
+    queries: countries.map((country) =>
+      serverCache.toQueryOptions(sheets.getQuery(country)),
+    ),
+  });
+
+  // Each list repeats the general sheets; the newest copy of one wins.
+  const lists = queries
+    .flatMap((query) => query.data ?? [])
+    .sort((a, b) => Date.parse(a.fetchedAt) - Date.parse(b.fetchedAt));
+  const sheetById = new Map(
+    lists
+      .flatMap((list) => list.items)
+      .map((sheet) => [sheet.id, localizeSheet(sheet, i18n.language)]),
+  );
+
+  return {
+    sheets: lists.length > 0 ? [...sheetById.values()] : null,
+    fetchedAt: lists[0]?.fetchedAt,
+    error: queries.find((query) => query.isLoadingError)?.error,
+    refetch: () => queries.forEach((query) => query.refetch()),
+  };
+}
+
+/** Like useSheets, for every country. */
+export const useAllSheets = () => useSheets([null]);

@@ -1,0 +1,77 @@
+import { getCountryName } from "@portolan/rules/countries/names.js";
+import { MINUTE_MS } from "@portolan/rules/durations.js";
+import {
+  groupTripsByStatus,
+  selectCurrentTrip,
+} from "@portolan/rules/trips.js";
+import { useNavigation } from "@react-navigation/native";
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { Card } from "~/components/Card";
+import { ListRow } from "~/components/ListRow";
+import { useTripLabels } from "~/containers/Trips/useTripLabels";
+import { useNow } from "~/hooks/useNow";
+import { useServices } from "~/hooks/useServices";
+import { useTrips } from "~/hooks/useTrips";
+
+function TripRow({ trip }) {
+  const navigation = useNavigation();
+  const { formatProgress, formatNextLeg } = useTripLabels();
+  return (
+    <ListRow
+      testID="home-trip"
+      icon="bag-suitcase"
+      title={trip.title}
+      subtitle={[formatProgress(trip), formatNextLeg(trip)]
+        .filter(Boolean)
+        .join(" · ")}
+      maxLines={2}
+      onPress={() => navigation.navigate("TripDetail", { id: trip.id })}
+    />
+  );
+}
+
+function AdviceRow({ country }) {
+  const { t, i18n } = useTranslation();
+  const navigation = useNavigation();
+  const { sheets } = useServices();
+
+  useEffect(() => {
+    sheets.prefetchCountry(country);
+  }, [sheets, country]);
+
+  return (
+    <ListRow
+      icon="book-open-variant"
+      title={t("home.advice")}
+      subtitle={getCountryName(country, i18n.language)}
+      onPress={() => navigation.navigate("CountryAdvice", { country })}
+    />
+  );
+}
+
+/** The current trip, or else the next one, and the way to `country`'s advice. */
+export function TravelCard({ country }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const now = useNow(MINUTE_MS);
+  const { trips, data } = useTrips();
+  if (!data && !country) return null;
+
+  const trip =
+    selectCurrentTrip(trips, now) ?? groupTripsByStatus(trips, now).upcoming[0];
+  return (
+    <Card>
+      {trip && <TripRow trip={trip} />}
+      {data && !trip && (
+        <ListRow
+          icon="bag-suitcase-outline"
+          title={t("home.planTrip")}
+          subtitle={t("home.planTripHint")}
+          onPress={() => navigation.navigate("TripEditor")}
+        />
+      )}
+      {country && <AdviceRow country={country} />}
+    </Card>
+  );
+}

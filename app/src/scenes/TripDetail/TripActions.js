@@ -1,0 +1,43 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { IconButton } from "~/components/IconButton";
+import { useAction } from "~/hooks/useAction";
+import { useServices } from "~/hooks/useServices";
+
+/** The header's Edit and Delete buttons. */
+export function TripActions({ trip }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { trips, feedback } = useServices();
+
+  const deletion = useAction(async () => {
+    const isConfirmed = await feedback.confirm({
+      title: t("trips.delete.title"),
+      message: t("trips.delete.message", { title: trip.title }),
+      confirmLabel: t("common.delete"),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await trips.deleteTrip(trip.id);
+    if (navigation.isFocused()) navigation.goBack();
+    feedback.showMessage(t("trips.delete.done"));
+  });
+
+  return (
+    <>
+      <IconButton
+        tone="header"
+        icon="pencil-outline"
+        label={t("trips.editor.editTitle")}
+        onPress={() => navigation.navigate("TripEditor", { id: trip.id })}
+      />
+      <IconButton
+        tone="header"
+        icon="trash-can-outline"
+        label={t("trips.delete.action")}
+        disabled={deletion.isBusy}
+        onPress={deletion.run}
+      />
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import { MAX_LEGS_PER_TRIP } from "@portolan/rules/trips.js";
+import { useTranslation } from "react-i18next";
+import { Button } from "~/components/Button";
+import { Notice } from "~/components/Notice";
+import { TextField } from "~/components/TextField";
+import { Screen } from "~/layout/Screen";
+import { LegFields } from "./LegFields";
+import { useTripForm } from "./useTripForm";
+
+export function TripForm({ trip }) {
+  const { t } = useTranslation();
+  const { form, legFields, addLeg, removeLeg } = useTripForm(trip);
+
+  // The invalid leg may be scrolled out of view, so the footer names it.
+  const invalidLegIndex = legFields.findIndex(
+    (_, index) => form.formState.errors.legs?.[index],
+  );
+  const errorMessage =
+    invalidLegIndex >= 0
+      ? t("trips.editor.checkLeg", { number: invalidLegIndex + 1 })
+      : form.submitError;
+
+  return (
+    <Screen
+      title={t(trip ? "trips.editor.editTitle" : "trips.editor.newTitle")}
+      footer={
+        <>
+          {errorMessage && <Notice tone="error" message={errorMessage} />}
+          <Button
+            label={t("trips.editor.save")}
+            isBusy={form.isBusy}
+            onPress={form.submit}
+          />
+        </>
+      }
+    >
+      <TextField
+        control={form.control}
+        name="title"
+        label={t("trips.editor.title")}
+        placeholder={t("trips.editor.titlePlaceholder")}
+      />
+      {legFields.map((field, index) => (
+        <LegFields
+          key={field.id}
+          form={form}
+          index={index}
+          onRemove={legFields.length > 1 ? () => removeLeg(index) : null}
+        />
+      ))}
+      {legFields.length < MAX_LEGS_PER_TRIP && (
+        <Button
+          variant="outlined"
+          icon="plus"
+          label={t("trips.editor.addLeg")}
+          onPress={addLeg}
+        />
+      )}
+      <Notice
+        tone="neutral"
+        icon="eye-outline"
+        message={t("trips.editor.visibility")}
+      />
+    </Screen>
+  );
+}
