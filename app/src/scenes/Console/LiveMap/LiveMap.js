@@ -17,12 +17,7 @@ export function LiveMap() {
   const selectedSession = sessions?.find(({ id }) => id === selectedId);
   const isMapAboveList = !isWide && !selectedId && sessions?.length > 0;
 
-  const mapPane = (
-    <MapPane
-      shownSessions={filter.matchingSessions}
-      selectedSession={selectedSession}
-    />
-  );
+  const mapPane = <MapPane filter={filter} selectedSession={selectedSession} />;
   return (
     <ListDetailScreen
       title={t("liveMap.title")}

@@ -10,7 +10,7 @@ import { SessionDetails } from "./SessionDetails";
 import { SessionMap } from "./SessionMap";
 
 /** The map, with the selected traveller's details under it so that they hide no track. */
-export function MapPane({ shownSessions, selectedSession }) {
+export function MapPane({ filter, selectedSession }) {
   const { t } = useTranslation();
   const [selectedId, setSelectedId] = useSelectedId();
   const { sessions, isCurrent } = useWatchedSessions();
@@ -24,7 +24,7 @@ export function MapPane({ shownSessions, selectedSession }) {
   return (
     <View style={styles.pane}>
       <SessionMap
-        sessions={shownSessions}
+        filter={filter}
         selectedSession={selectedSession}
         track={trackQuery.data?.items}
         isCurrent={isCurrent}

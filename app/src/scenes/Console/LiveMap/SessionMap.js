@@ -8,9 +8,9 @@ import { Map } from "~/containers/Map/Map";
 import { toTrackLines } from "~/geography/toTrackLines";
 import { useSessionMarkers } from "./useSessionMarkers";
 
-/** Fits every traveller, the selected one's track, or the marker being followed. */
+/** Fits the matching travellers, the selected one's track, or the marker being followed. */
 export function SessionMap({
-  sessions,
+  filter,
   selectedSession,
   track,
   isCurrent,
@@ -20,12 +20,19 @@ export function SessionMap({
   const [followedId, setFollowedId] = useState(null);
   // Counted so that the map fits when following starts, but not when it ends.
   const [followStartCount, setFollowStartCount] = useState(0);
-  const markers = useSessionMarkers(sessions, selectedSession, isCurrent);
+  const markers = useSessionMarkers(
+    filter.matchingSessions,
+    selectedSession,
+    isCurrent,
+  );
   const lines = useMemo(() => toTrackLines(track ?? []), [track]);
 
   const { id: selectedId, lastFix } = selectedSession ?? {};
   const isFollowing = followedId === selectedId;
   const fittedTrack = isFollowing ? [] : (track ?? []);
+  const fitInputs = selectedSession
+    ? [selectedId, track?.length > 0, followStartCount]
+    : [filter.category, filter.searchText];
 
   const stopFollowing = () => setFollowedId(null);
   function startFollowing() {
@@ -41,7 +48,7 @@ export function SessionMap({
       lines={lines}
       selectedMarkerId={selectedId}
       fitPositions={lastFix && [lastFix, ...fittedTrack]}
-      fitKey={[selectedId, track?.length > 0, followStartCount].join()}
+      fitKey={fitInputs.join()}
       followPosition={isFollowing ? lastFix : null}
       style={styles.map}
       onMarkerPress={onSelect}

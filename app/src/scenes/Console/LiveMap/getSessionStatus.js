@@ -15,7 +15,7 @@ const STATUSES = {
   unknown: {
     labelKey: "liveMap.status.unknown",
     icon: "cloud-off-outline",
-    tone: "locked",
+    tone: "primary",
     badgeTone: "neutral",
   },
 };
