@@ -41,7 +41,7 @@ export const staleMail = {
     const now = clock.now();
     const sessions = await listWatchedSessionsById(db, sessionIds, now);
     const staleSessions = sessions.filter((session) => session.stale);
-    if (staleSessions.length === 0) return null;
+    if (staleSessions.length === 0 || recipient.role !== "watcher") return null;
 
     const text = TEXT_BY_LOCALE[recipient.locale];
     const lines = staleSessions

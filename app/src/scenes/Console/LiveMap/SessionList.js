@@ -1,10 +1,11 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { ChipGroup } from "~/components/ChipGroup";
 import { EmptyState } from "~/components/EmptyState";
 import { PagedList } from "~/components/PagedList";
 import { QueryPlaceholder } from "~/components/QueryPlaceholder";
 import { SearchField } from "~/components/SearchField";
+import { useIsWide } from "~/hooks/useIsWide";
 import { useSelectedId } from "~/hooks/useSelectedId";
 import { useWatchedSessions } from "~/hooks/useWatchedSessions";
 import { getSessionStatus } from "./getSessionStatus";
@@ -13,6 +14,7 @@ import { PREDICATE_BY_CATEGORY } from "./useSessionFilter";
 
 export function SessionList({ filter }) {
   const { t } = useTranslation();
+  const isWide = useIsWide();
   const [selectedId, setSelectedId] = useSelectedId();
   const { sessions, isCurrent, ...query } = useWatchedSessions();
 
@@ -46,14 +48,21 @@ export function SessionList({ filter }) {
           value={filter.searchText}
           onChange={filter.setSearchText}
         />
-        <ChipGroup
-          label={t("liveMap.categories.label")}
-          options={categoryOptions}
-          value={filter.category}
-          onChange={filter.setCategory}
-        />
+        <ScrollView
+          horizontal={!isWide}
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+        >
+          <ChipGroup
+            label={t("liveMap.categories.label")}
+            options={categoryOptions}
+            value={filter.category}
+            onChange={filter.setCategory}
+          />
+        </ScrollView>
       </View>
       <PagedList
+        key={filter.category}
         query={{ data: filter.matchingSessions }}
         renderRow={(session) => (
           <SessionRow
