@@ -2,8 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { ActionButton } from "~/components/ActionButton";
+import { AssistanceButton } from "~/containers/AssistanceButton";
 import { LatestAlerts } from "~/containers/LatestAlerts";
 import { LocationNotice } from "~/containers/LocationNotice";
+import { SecureTripButton } from "~/containers/SecureTripButton";
 import { useCurrentCountry } from "~/hooks/useCurrentCountry";
 import { useServices } from "~/hooks/useServices";
 import { Screen } from "~/layout/Screen";
@@ -26,6 +28,7 @@ export function Home() {
         basis={basis}
         onChooseCountry={chooseCountry}
       />
+      <AssistanceButton />
       <ActionButton
         tone="report"
         icon="alert"
@@ -33,6 +36,7 @@ export function Home() {
         subtitle={t("home.reportHint")}
         onPress={() => navigation.navigate("ReportRisk")}
       />
+      <SecureTripButton />
       {(isPermissionUndetermined || !country) && (
         <LocationNotice message={t("home.locationHint")} />
       )}
