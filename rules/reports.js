@@ -1,9 +1,11 @@
 import * as z from "zod";
+import { MINUTE_MS } from "./durations.js";
 import {
   accuracySchema,
   allowBlank,
   countrySchema,
   createTextSchema,
+  describeViolation,
   idSchema,
   latitudeSchema,
   longitudeSchema,
@@ -27,8 +29,22 @@ export const MAX_UNREVIEWED_COUNT = 100;
 export const PHOTO_ENCODING = { maxEdgePx: 1600, quality: 0.7 };
 export const PHOTO_UPLOAD_LIMITS = { megabytes: 10, megapixels: 50 };
 
-/** Whether a new report is also mailed to the organisation's admins. */
-export const isReportMailed = ({ severity }) => severity === 3;
+/** A severe report is mailed to the admins, and sounds a chime in their Console. */
+export const isSevereReport = ({ severity }) => severity === 3;
+
+const MAX_POSITION_AGE_MS = 15 * MINUTE_MS;
+
+/**
+ * Where a report is made: at its pin, or else at the device's recent position.
+ * @returns {{lat, lng, accuracyM, isPinned}|null} null when a pin must be placed
+ */
+export function resolveReportPosition({ pin, devicePosition }, now) {
+  if (pin) return { ...pin, accuracyM: null, isPinned: true };
+  const isRecent =
+    devicePosition &&
+    now - new Date(devicePosition.recordedAt) <= MAX_POSITION_AGE_MS;
+  return isRecent ? { ...devicePosition, isPinned: false } : null;
+}
 
 const categorySchema = z.enum(REPORT_CATEGORIES);
 const severitySchema = z.literal(REPORT_SEVERITIES);
@@ -45,6 +61,19 @@ export const reportSchema = z.object({
   expectsPhoto: z.boolean().default(false),
   createdAt: timestampSchema,
 });
+
+/** The fields of reportSchema that the traveller fills in. */
+export const reportFormSchema = reportSchema
+  .pick({ category: true, severity: true, description: true })
+  .extend({
+    position: reportSchema
+      .pick({ lat: true, lng: true, accuracyM: true, isPinned: true })
+      .nullable()
+      .refine(
+        Boolean,
+        describeViolation("no_position", "Position is required"),
+      ),
+  });
 
 export const reviewSchema = z.object({
   note: allowBlank(createTextSchema(MAX_REPORT_TEXT_LENGTH)),

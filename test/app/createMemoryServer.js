@@ -71,7 +71,8 @@ export function createMemoryServer() {
       return createJsonResponse(createLoginReply(user));
     }
     if (request.method === "GET") {
-      return createJsonResponse({ items: [], next: null });
+      // An empty list. The alert inbox also names its countries.
+      return createJsonResponse({ items: [], next: null, countries: [] });
     }
     const reply = handleWrite(request);
     return reply ? createJsonResponse(reply) : createErrorResponse("not_found");

@@ -1,4 +1,5 @@
 import { getCountryName } from "@portolan/rules/countries/names.js";
+import { formatCoordinates } from "@portolan/rules/geometry.js";
 import { MAIL_PRIORITY } from "../mail/createMailQueue.js";
 import { findVisibleReport } from "./queries.js";
 import { REPORT_TEXT } from "./reportText.js";
@@ -7,7 +8,7 @@ function formatLocation({ lat, lng, country, vicinity: { town } }, locale) {
   return [
     town && REPORT_TEXT[locale].mail.formatNearTown(town.name),
     country && getCountryName(country, locale),
-    `${lat.toFixed(5)}, ${lng.toFixed(5)}`,
+    formatCoordinates({ lat, lng }),
   ]
     .filter(Boolean)
     .join("\n");

@@ -1,5 +1,5 @@
 import { clampToNow } from "@portolan/rules/fields.js";
-import { isReportMailed } from "@portolan/rules/reports.js";
+import { isSevereReport } from "@portolan/rules/reports.js";
 import { listUserIdsByRole } from "../accounts/queries.js";
 import { ApiError, requireFound } from "../http/ApiError.js";
 import { publishEvent } from "../realtime/publishEvent.js";
@@ -29,7 +29,7 @@ export async function createReport({ db, mail }, author, input, now) {
       receivedAt: now,
     });
     if (isNew) await publishEvent(tx, "report.new", { id: input.id });
-    if (isNew && isReportMailed(input)) {
+    if (isNew && isSevereReport(input)) {
       const adminIds = await listUserIdsByRole(tx, author.orgId, "admin");
       await mail.enqueue(tx, severeReportMail, adminIds, {
         reportId: input.id,

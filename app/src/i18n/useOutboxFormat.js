@@ -1,0 +1,48 @@
+import { useTranslation } from "react-i18next";
+
+function getSessionKey({ id, targetId, payload }) {
+  if (payload.stoppedAt) return "sessionStop";
+  return id === targetId ? "sessionStart" : "sessionChange";
+}
+
+/** Words for the items of the outbox store. */
+export function useOutboxFormat() {
+  const { t } = useTranslation();
+
+  function formatItemTitle(item) {
+    const { kind, payload, count } = item;
+    switch (kind) {
+      case "message":
+        return t(`outbox.items.${payload.kind ?? "text"}`);
+      case "session":
+        return t(`outbox.items.${getSessionKey(item)}`);
+      case "fix":
+        return t("outbox.count.fix", { count });
+      case "report":
+        return t("outbox.items.report", {
+          category: t(`reports.category.${payload.category}`),
+        });
+      default:
+        return t(`outbox.items.${kind}`);
+    }
+  }
+
+  /** "2 messages", or "3 items" for several kinds, where all fixes count as one. */
+  function formatItemCount(items) {
+    const [{ kind }] = items;
+    if (items.some((item) => item.kind !== kind)) {
+      return t("outbox.count.mixed", { count: items.length });
+    }
+    const count = items.reduce((sum, item) => sum + item.count, 0);
+    return t(`outbox.count.${kind}`, { count });
+  }
+
+  const formatRejection = ({ errorCode }) =>
+    t([
+      `outbox.rejections.${errorCode}`,
+      `common.errors.${errorCode}`,
+      "outbox.rejections.invalid",
+    ]);
+
+  return { formatItemTitle, formatItemCount, formatRejection };
+}

@@ -1,0 +1,80 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Divider } from "react-native-paper";
+import { EmptyState } from "~/components/EmptyState";
+import { IconButton } from "~/components/IconButton";
+import { PagedList } from "~/components/PagedList";
+import { ReportRow } from "~/containers/Report/ReportRow";
+import { useApiPages } from "~/hooks/useApiPages";
+import { useIsWide } from "~/hooks/useIsWide";
+import { useSelectedId } from "~/hooks/useSelectedId";
+import { getReportListQuery } from "~/stores/reportQueries";
+import { NO_FILTERS } from "./FiltersDialog";
+import { ReportsMap } from "./ReportsMap";
+import { ReportToolbar } from "./ReportToolbar";
+
+function NoReports({ filters, onFiltersChange }) {
+  const { t } = useTranslation();
+  return Object.values(filters).some(Boolean) ? (
+    <EmptyState
+      icon="filter-off-outline"
+      title={t("reports.console.noMatchTitle")}
+      message={t("reports.console.noMatchMessage")}
+      action={{
+        label: t("reports.console.clearFilters"),
+        variant: "outlined",
+        onPress: () => onFiltersChange(NO_FILTERS),
+      }}
+    />
+  ) : (
+    <EmptyState
+      icon="flag-outline"
+      title={t("reports.console.emptyTitle")}
+      message={t("reports.console.emptyMessage")}
+    />
+  );
+}
+
+/** The toolbar and the list. A phone has no room for both list and map, so it switches. */
+export function ReportList({ filters, onFiltersChange }) {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  const [selectedId, setSelectedId] = useSelectedId();
+  const [isMapChosen, setIsMapChosen] = useState(false);
+  const query = useApiPages(getReportListQuery(filters));
+
+  return (
+    <>
+      <ReportToolbar filters={filters} onFiltersChange={onFiltersChange}>
+        {!isWide && (
+          <IconButton
+            color="link"
+            icon={isMapChosen ? "format-list-bulleted" : "map-outline"}
+            label={t(`reports.console.${isMapChosen ? "showList" : "showMap"}`)}
+            onPress={() => setIsMapChosen(!isMapChosen)}
+          />
+        )}
+      </ReportToolbar>
+      <Divider />
+      {isMapChosen && !isWide ? (
+        <ReportsMap filters={filters} />
+      ) : (
+        <PagedList
+          query={query}
+          extraData={selectedId}
+          renderRow={(report) => (
+            <ReportRow
+              isForReviewer
+              report={report}
+              isSelected={report.id === selectedId}
+              onPress={() => setSelectedId(report.id)}
+            />
+          )}
+          emptyState={
+            <NoReports filters={filters} onFiltersChange={onFiltersChange} />
+          }
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { Badge } from "~/components/Badge";
+import {
+  formatReportTitle,
+  getReportAppearance,
+} from "~/components/ReportBadges";
+import { Map } from "~/containers/Map/Map";
+import { useApiQuery } from "~/hooks/useApiQuery";
+import { useSelectedId } from "~/hooks/useSelectedId";
+import { getReportMarkersQuery } from "~/stores/reportQueries";
+
+export function ReportsMap({ filters }) {
+  const { t } = useTranslation();
+  const [selectedId, setSelectedId] = useSelectedId();
+  const { data, error } = useApiQuery(getReportMarkersQuery(filters));
+
+  const markers = useMemo(
+    () =>
+      (data?.items ?? []).map((report) => ({
+        ...report,
+        ...getReportAppearance(report),
+        name: formatReportTitle(t, report),
+      })),
+    [data, t],
+  );
+
+  return (
+    <Map
+      isClustered
+      label={t("reports.console.map")}
+      markers={markers}
+      selectedMarkerId={selectedId}
+      followPosition={markers.find(({ id }) => id === selectedId)}
+      fitKey={filters}
+      style={styles.map}
+      onMarkerPress={setSelectedId}
+    >
+      {data?.isTruncated && (
+        <Badge
+          label={t("reports.console.mapTruncated", { count: markers.length })}
+          style={styles.badge}
+        />
+      )}
+      {error && !data && (
+        <Badge
+          tone="error"
+          label={t("common.loadFailed")}
+          style={styles.badge}
+        />
+      )}
+    </Map>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1 },
+  badge: { position: "absolute", top: 12, left: 12 },
+});

@@ -1,0 +1,80 @@
+import { toByteArray } from "base64-js";
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { Button } from "~/components/Button";
+import { Card } from "~/components/Card";
+import { Field } from "~/components/Field";
+import { ListRow } from "~/components/ListRow";
+import { Notice } from "~/components/Notice";
+import { Photo } from "~/components/Photo";
+import { Spinner } from "~/components/Spinner";
+import { useServices } from "~/hooks/useServices";
+import { useStoredValue } from "~/hooks/useStoredValue";
+import { toDataUri } from "~/images/toDataUri";
+import { DRAFT_KEYS } from "~/stores/createReportDraft";
+
+function CameraDeniedNotice() {
+  const { t } = useTranslation();
+  const { openSettings } = useServices().platform.links;
+  return (
+    <Notice
+      icon="camera-off-outline"
+      message={t("reports.photo.cameraDenied")}
+      action={
+        openSettings && {
+          label: t("common.openSettings"),
+          onPress: () => openSettings(),
+        }
+      }
+    />
+  );
+}
+
+/** @param props.picker from usePhotoPicker */
+export function PhotoField({ picker }) {
+  const { t } = useTranslation();
+  const [photo, setPhoto] = useStoredValue(DRAFT_KEYS.photo, null);
+  const uri = useMemo(() => photo && toDataUri(toByteArray(photo)), [photo]);
+  const { takePhoto, choosePhoto, isBusy, problem } = picker;
+
+  if (uri) {
+    return (
+      <Field label={t("reports.photo.label")}>
+        <Photo uri={uri} label={t("reports.photo.name")} />
+        <Button
+          variant="outlined"
+          icon="image-remove-outline"
+          label={t("reports.photo.remove")}
+          onPress={() => setPhoto(undefined)}
+        />
+      </Field>
+    );
+  }
+
+  return (
+    <Field
+      label={t("reports.photo.label")}
+      error={problem === "unreadable" && t("reports.photo.unreadable")}
+    >
+      {isBusy ? (
+        <Card isPadded>
+          <Spinner />
+        </Card>
+      ) : (
+        <Card>
+          <ListRow
+            icon="camera-plus-outline"
+            title={t("reports.photo.camera")}
+            onPress={takePhoto}
+          />
+          <ListRow
+            icon="image-outline"
+            title={t("reports.photo.library")}
+            onPress={choosePhoto}
+          />
+        </Card>
+      )}
+      {problem === "cameraDenied" && <CameraDeniedNotice />}
+    </Field>
+  );
+}
