@@ -1,7 +1,13 @@
 import { existsSync } from "node:fs";
 import path from "node:path";
 
-const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+// The headless shell has no browser interface to start, so pages open sooner.
+const EXECUTABLE_NAMES = [
+  "chromium-headless-shell",
+  "chromium",
+  "chromium-browser",
+  "google-chrome",
+];
 
 function findChromium() {
   const executablePath = process.env.PATH.split(path.delimiter)
@@ -23,5 +29,6 @@ export const CHROMIUM_LAUNCH_OPTIONS = {
     "--disable-gpu",
     "--disable-quic",
     "--use-fake-device-for-media-stream",
+    "--use-fake-ui-for-media-stream",
   ],
 };

@@ -64,6 +64,8 @@ export const test = base.extend({
         viewport: isConsole ? DESKTOP_VIEWPORT : PHONE_VIEWPORT,
         locale: member?.locale ?? "en",
         reducedMotion: "reduce",
+        // Spares the server compressing the bundle for every new context.
+        extraHTTPHeaders: { "Accept-Encoding": "identity" },
         ...options,
       });
       recordProblems(context, server.url, problems);
