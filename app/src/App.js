@@ -5,7 +5,7 @@ import { I18nextProvider, useTranslation } from "react-i18next";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { ServicesContext } from "~/hooks/useServices";
 import { FailureScreen } from "~/layout/FailureScreen";
-import { FeedbackHost } from "~/layout/FeedbackHost";
+import { ConfirmationDialog } from "~/layout/ConfirmationDialog";
 import { SessionGate } from "~/navigation/SessionGate";
 import { ThemeProvider } from "~/theme/ThemeProvider";
 
@@ -33,7 +33,7 @@ export function App({ services, Frame }) {
                 <ErrorBoundary FallbackComponent={RenderFailure}>
                   <SessionGate />
                 </ErrorBoundary>
-                <FeedbackHost />
+                <ConfirmationDialog />
               </Frame>
             </ThemeProvider>
           </SafeAreaProvider>

@@ -7,6 +7,7 @@ import { useAssistancePhone } from "~/hooks/useAssistancePhone";
 import { useDeviceActions } from "~/hooks/useDeviceActions";
 import { defineStyles } from "~/theme/defineStyles";
 import { ScrollColumn } from "./Column";
+import { MessageBar } from "./MessageBar";
 
 /** Replaces the whole app when it cannot run. It needs no navigator or database, and still offers Call. */
 export function FailureScreen({ icon, title, message, onRetry }) {
@@ -33,6 +34,7 @@ export function FailureScreen({ icon, title, message, onRetry }) {
           />
         )}
       </ScrollColumn>
+      <MessageBar />
     </SafeAreaView>
   );
 }

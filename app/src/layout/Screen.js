@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useContext, useEffect } from "react";
 import { KeyboardAvoidingView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -8,6 +8,7 @@ import { useIsWide } from "~/hooks/useIsWide";
 import { defineStyles } from "~/theme/defineStyles";
 import { Column, ScrollColumn } from "./Column";
 import { Header } from "./Header";
+import { MessageBar } from "./MessageBar";
 import { TabsContext } from "./TabsContext";
 
 const BODY_BY_LAYOUT = { scroll: ScrollColumn, column: Column, full: View };
@@ -31,6 +32,7 @@ export function Screen({
 }) {
   const styles = useStyles();
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
   const hasBottomTabs = useContext(TabsContext) !== null && !isWide;
@@ -48,9 +50,12 @@ export function Screen({
     >
       <Header title={title} actions={actions} onBack={onBack} />
       <ConnectivityStrip />
-      <Body role="main" style={styles.body}>
-        {children}
-      </Body>
+      <View style={styles.body}>
+        <Body role="main" style={styles.body}>
+          {children}
+        </Body>
+        {isFocused && <MessageBar />}
+      </View>
       <View style={[footer && styles.footer, bottomInset]}>
         {footer && <Column style={styles.footerContent}>{footer}</Column>}
       </View>

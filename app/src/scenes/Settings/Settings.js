@@ -6,6 +6,7 @@ import { ListRow } from "~/components/ListRow";
 import { SectionTitle } from "~/components/SectionTitle";
 import { SegmentedControl } from "~/components/SegmentedControl";
 import { Text } from "~/components/Text";
+import { ExportMyDataRow } from "~/containers/ExportMyDataRow";
 import { useServices } from "~/hooks/useServices";
 import { useUser } from "~/hooks/useUser";
 import { Screen } from "~/layout/Screen";
@@ -57,9 +58,10 @@ export function Settings({ navigation }) {
       <Card>
         <ListRow
           icon="key-outline"
-          title={t("settings.changePassword")}
+          title={t("passwords.change.title")}
           onPress={() => navigation.navigate("ChangePassword")}
         />
+        <ExportMyDataRow />
       </Card>
 
       <SectionTitle title={t("settings.about")} />

@@ -1,0 +1,42 @@
+import { StyleSheet, View } from "react-native";
+import { Snackbar } from "react-native-paper";
+import { useStore } from "zustand";
+import { useServices } from "~/hooks/useServices";
+import { RADIUS } from "~/theme/metrics";
+
+const MESSAGE_DURATION_MS = 5000;
+
+/** Draws the message of `feedback.showMessage` at the bottom of its parent. */
+export function MessageBar() {
+  const { store, dismissMessage } = useServices().feedback;
+  const message = useStore(store, (state) => state.message);
+  if (!message) return null;
+
+  return (
+    <View
+      style={[
+        StyleSheet.absoluteFill,
+        message.action ? styles.interactive : styles.passive,
+      ]}
+    >
+      <Snackbar
+        key={message.key}
+        visible
+        duration={MESSAGE_DURATION_MS}
+        action={message.action}
+        wrapperStyle={styles.wrapper}
+        style={styles.snackbar}
+        onDismiss={dismissMessage}
+      >
+        {message.text}
+      </Snackbar>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  interactive: { pointerEvents: "box-none" },
+  passive: { pointerEvents: "none" },
+  wrapper: { maxWidth: 520, alignSelf: "center", paddingBottom: 0 },
+  snackbar: { borderRadius: RADIUS.card },
+});
