@@ -29,6 +29,10 @@ defineScreens(
     await capture(page, "alerts-empty-denied");
 
     await page.phone.setState({ isAirplaneMode: true });
+    await page.goto("alerts?country=UG");
+    await page.getByText(t("alerts.markAllRead")).click();
+    await capture(page, "alerts-offline-cached");
+
     await page.goto("alerts?country=PE");
     await page.getByText(t("common.loadFailed")).waitFor();
     await capture(page, "alerts-offline");
