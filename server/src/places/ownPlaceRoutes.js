@@ -45,6 +45,11 @@ function toOwnPlace(id, fields) {
 export function addOwnPlaceRoutes({ router, access, db, clock }) {
   const allowAdmin = access.allowRoles("admin");
 
+  async function readPlace({ orgId, locale }, id) {
+    const row = requireFound(await findOwnPlace(db, orgId, id), "Place");
+    return presentPlace(row, { locale });
+  }
+
   router.get("/places", allowAdmin, async (req, res) => {
     const { cursor } = parseInput(pageQuerySchema, req.query);
     const rows = await listOwnPlaces(db, req.user.orgId, cursor);
@@ -57,13 +62,16 @@ export function addOwnPlaceRoutes({ router, access, db, clock }) {
     res.json({ items, next: null });
   });
 
+  router.get("/places/:id", allowAdmin, async (req, res) => {
+    res.json(await readPlace(req.user, req.params.id));
+  });
+
   router.put("/places/:id", allowAdmin, async (req, res) => {
     const { orgId } = req.user;
     const fields = parseInput(ownPlaceSchema, req.body);
     const place = toOwnPlace(req.params.id, fields);
     await upsertPlaces(db, orgId, [place], clock.now());
-    const row = requireFound(await findOwnPlace(db, orgId, place.id), "Place");
-    res.json(presentPlace(row, req.user));
+    res.json(await readPlace(req.user, place.id));
   });
 
   router.delete("/places/:id", allowAdmin, async (req, res) => {

@@ -35,6 +35,11 @@ export const rules = [
   },
   { route: "GET /places/coverage", roles: ["admin"], isolation: "none" },
   {
+    route: "GET /places/:id",
+    roles: ["admin"],
+    prepare: createPreparer((id) => `/places/${id}`),
+  },
+  {
     route: "PUT /places/:id",
     roles: ["admin"],
     prepare: createPreparer((id) => `/places/${id}`, OWN_PLACE),

@@ -49,6 +49,7 @@ function MeasuredMap({
     markers,
     lines,
     isInteractive,
+    selectedMarkerId,
   });
   const view = useMemo(() => {
     // Twice the view, so that markers are in place before a drag reveals them.

@@ -36,6 +36,7 @@ export function useCamera({
   markers,
   lines,
   isInteractive,
+  selectedMarkerId,
   fitBounds,
   fitPositions,
   fitKey,
@@ -72,7 +73,7 @@ export function useCamera({
   const isFollowing = Boolean(followPosition);
   useEffect(() => {
     if (isFollowing) isDraggedRef.current = false;
-  }, [isFollowing]);
+  }, [isFollowing, selectedMarkerId]);
 
   const followContent = useEffectEvent((lat, lng) => {
     if (lat === undefined || isDraggedRef.current) return;

@@ -1,0 +1,34 @@
+import { useTranslation } from "react-i18next";
+import { Notice } from "~/components/Notice";
+import { CountrySelect } from "~/containers/CountrySelect";
+import { LocationNotice } from "~/containers/LocationNotice";
+
+/** Without a position, says why and offers the country to centre on instead. */
+export function CountryFallback({ scope }) {
+  const { t } = useTranslation();
+  const { position, country, canLocate, isLocating, chooseCountry } = scope;
+  if (position) return null;
+
+  const message = t(
+    country ? "places.centredOnCountry" : "places.chooseCountry",
+  );
+  return (
+    <>
+      {canLocate ? (
+        <Notice
+          tone="neutral"
+          icon="crosshairs-question"
+          title={t(isLocating ? "places.locating" : "places.noPosition")}
+          message={message}
+        />
+      ) : (
+        <LocationNotice message={message} />
+      )}
+      <CountrySelect
+        label={t("places.country")}
+        value={country}
+        onChange={chooseCountry}
+      />
+    </>
+  );
+}
