@@ -65,6 +65,7 @@ export function createMemoryServer() {
   });
 
   function handleRequest(request) {
+    request.isHandled = true;
     const user = usersById.get(request.userId);
     if (request.path === "/me") return createJsonResponse(user);
     if (request.path.startsWith("/auth/")) {
@@ -107,7 +108,7 @@ export function createMemoryServer() {
 
   return {
     records,
-    /** Every request received, with the `behaviour` that it met. */
+    /** Every request received, with the `behaviour` that it met and whether it `isHandled`. */
     requests,
 
     setBehaviour(behaviour) {

@@ -42,8 +42,9 @@ export const advanceTime = (durationMs = 0) =>
 /**
  * The headless app on real SQLite, against the in-memory server, signed in as
  * the traveller "lea". It needs jest's fake timers.
+ * @param {(platform: object) => object} [options.wrapPlatform] applied at each launch
  */
-export async function createOutboxDriver() {
+export async function createOutboxDriver({ wrapPlatform = (it) => it } = {}) {
   const server = createMemoryServer();
   const device = createTestDevice({ fetch: server.fetch });
 
@@ -56,7 +57,7 @@ export async function createOutboxDriver() {
     async restart() {
       jest.clearAllTimers();
       const platform = device.createPlatform({ isForeground: false });
-      driver.services = createServices(platform);
+      driver.services = createServices(wrapPlatform(platform));
       await advanceTime();
     },
 

@@ -95,22 +95,26 @@ export const listBatch = (db, { ownerId, kind, stream }) =>
     )
     .then(parseRows);
 
-/** Lists the owner's items, each with a `count`. The oldest fix of each status stands for the others. */
-export function listItems(db, ownerId) {
+/**
+ * Lists the owner's items in the order of sending, each with a `count`. The oldest
+ * fix of each status stands for the others.
+ */
+export async function listItems(db, ownerId) {
   const otherKinds = Object.keys(KINDS).filter((kind) => kind !== "fix");
-  return db
-    .queryRows(
-      `SELECT ${ITEM_COLUMNS}, 1 AS count FROM outboxItems
-       WHERE ownerId = ? AND kind IN ${JSON_LIST}
-       UNION ALL
-       SELECT ${ITEM_COLUMNS}, count FROM outboxItems JOIN (
-         SELECT min(sequence) AS sequence, count(*) AS count FROM outboxItems
-         WHERE ownerId = ? AND kind = 'fix' GROUP BY status
-       ) USING (sequence)
-       ORDER BY priority, sequence`,
-      [ownerId, JSON.stringify(otherKinds), ownerId],
-    )
-    .then(parseRows);
+  const fixes =
+    "outboxItems WHERE ownerId = ? AND kind = 'fix' AND status = statuses.name";
+  const rows = await db.queryRows(
+    `WITH statuses (name) AS (VALUES ('queued'), ('rejected'))
+     SELECT ${ITEM_COLUMNS}, (SELECT count(*) FROM ${fixes}) AS count
+     FROM statuses JOIN outboxItems ON sequence = (SELECT min(sequence) FROM ${fixes})
+     UNION ALL
+     SELECT ${ITEM_COLUMNS}, 1 FROM outboxItems WHERE ownerId = ? AND kind IN ${JSON_LIST}`,
+    [ownerId, ownerId, ownerId, JSON.stringify(otherKinds)],
+  );
+  // With ORDER BY, SQLite would walk the priority index through every fix.
+  return parseRows(rows).sort(
+    (a, b) => a.priority - b.priority || a.sequence - b.sequence,
+  );
 }
 
 export async function listFixIds(db, ownerId, status) {
