@@ -4,7 +4,9 @@ import { ApiError } from "../http/ApiError.js";
 import { toLookupKey } from "./toLookupKey.js";
 
 const DELIMITERS = [",", ";", "\t", "|"];
+const DEFAULT_MAX_ROW_COUNT = 5_000_000;
 const HEADER_SEARCH_ROW_COUNT = 30;
+const HEADER_SEARCH_LENGTH = 64 * 1024;
 
 const PARSE_OPTIONS = {
   record_delimiter: ["\r\n", "\n", "\r"],
@@ -102,7 +104,7 @@ function validateHeader({ values, indexByColumn }, columns, required) {
  * @param {Record<string, string[]>} layout.columns accepted headings by column
  *   name, preferred first; case, accents, spaces and punctuation are ignored
  * @param {string[]} layout.required column names; at least one
- * @param {number} [layout.maxRowCount] more rows than this throw 413
+ * @param {number} [layout.maxRowCount] more rows than this, header included, throw 413
  * @returns {{columns: string[], ignoredHeadings: string[], rows: TableRow[]}}
  *
  * @typedef {object} TableRow
@@ -113,10 +115,10 @@ function validateHeader({ values, indexByColumn }, columns, required) {
  */
 export function readTable(
   bytes,
-  { columns, required, maxRowCount = Infinity },
+  { columns, required, maxRowCount = DEFAULT_MAX_ROW_COUNT },
 ) {
   const text = decodeText(bytes);
-  const header = findHeader(text, columns);
+  const header = findHeader(text.slice(0, HEADER_SEARCH_LENGTH), columns);
   validateHeader(header, columns, required);
 
   const { delimiter, indexByColumn } = header;
@@ -136,7 +138,7 @@ export function readTable(
     hasExtraCells: values.slice(header.values.length).some(Boolean),
   });
 
-  const records = parseRecords(text, { delimiter }).filter(isDataRecord);
+  const records = parseRecords(text, { delimiter, to: maxRowCount + 1 });
   if (records.length > maxRowCount) {
     throw new ApiError("too_large", `File has over ${maxRowCount} rows`);
   }
@@ -145,6 +147,6 @@ export function readTable(
     ignoredHeadings: header.values.filter(
       (heading, index) => heading && !usedIndexes.includes(index),
     ),
-    rows: records.map(toRow),
+    rows: records.filter(isDataRecord).map(toRow),
   };
 }

@@ -1,6 +1,9 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { Card } from "~/components/Card";
 import { EmptyState } from "~/components/EmptyState";
 import { PagedList } from "~/components/PagedList";
+import { QueryPlaceholder } from "~/components/QueryPlaceholder";
 import { AuditEntryRow } from "~/containers/AuditEntryRow";
 import { useApiPages } from "~/hooks/useApiPages";
 import { Screen } from "~/layout/Screen";
@@ -15,7 +18,16 @@ export function AuditLog({ route }) {
         query={query}
         // No row takes focus, so the list itself must, to scroll by keyboard.
         tabIndex={0}
-        renderRow={(entry) => <AuditEntryRow entry={entry} />}
+        contentContainerStyle={styles.content}
+        ItemSeparatorComponent={null}
+        ListFooterComponent={
+          query.hasNextPage ? <QueryPlaceholder query={query} /> : null
+        }
+        renderRow={(entry) => (
+          <Card style={styles.card}>
+            <AuditEntryRow entry={entry} />
+          </Card>
+        )}
         emptyState={
           <EmptyState
             icon="history"
@@ -27,3 +39,8 @@ export function AuditLog({ route }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { padding: 16 },
+  card: { marginBottom: 8 },
+});

@@ -35,6 +35,11 @@ export function ImportReport({ upload, isApplying, onChooseFile }) {
     value: formatNumber(report[name]),
     color: name === "errors" && report.errors > 0 ? "error" : "text",
   }));
+  const rowCounts = [
+    t("members.import.rows", { count: report.rows.length }),
+    report.unchanged > 0 &&
+      t("members.import.unchangedRows", { count: report.unchanged }),
+  ];
 
   const header = (
     <View style={styles.header}>
@@ -42,9 +47,7 @@ export function ImportReport({ upload, isApplying, onChooseFile }) {
         <ListRow
           icon="file-delimited-outline"
           title={file.name}
-          subtitle={t("members.import.unchangedRows", {
-            count: report.unchanged,
-          })}
+          subtitle={rowCounts.filter(Boolean).join(" · ")}
           maxLines={2}
           trailing={
             <Button

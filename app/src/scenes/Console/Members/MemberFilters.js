@@ -7,6 +7,7 @@ import { IconButton } from "~/components/IconButton";
 import { SearchField } from "~/components/SearchField";
 import { useFormat } from "~/i18n/useFormat";
 
+const ANY_ROLE = "any";
 const STATUS_CHOICES = ["total", "invited", "deactivated"];
 
 /** @param {object} [props.counts] by status, once loaded */
@@ -28,6 +29,10 @@ export function MemberFilters({ filter, counts, selection, onChange }) {
       label: counts ? `${name} ${formatNumber(counts[value])}` : name,
     };
   });
+  const roleOptions = [
+    { value: ANY_ROLE, label: t("members.list.anyRole") },
+    ...ROLES.map((value) => ({ value, label: t(`members.roles.${value}`) })),
+  ];
 
   return (
     <View style={styles.container}>
@@ -69,12 +74,11 @@ export function MemberFilters({ filter, counts, selection, onChange }) {
       {isRoleShown && (
         <ChipGroup
           label={t("members.fields.role")}
-          options={ROLES.map((value) => ({
-            value,
-            label: t(`members.roles.${value}`),
-          }))}
-          value={filter.role}
-          onChange={(role) => changeFilter({ role })}
+          options={roleOptions}
+          value={filter.role ?? ANY_ROLE}
+          onChange={(choice) =>
+            changeFilter({ role: choice === ANY_ROLE ? undefined : choice })
+          }
         />
       )}
     </View>

@@ -67,10 +67,10 @@ export function MemberList() {
       <Divider />
       <View style={styles.list}>
         <PagedList
+          // A new filter starts at the top.
+          key={JSON.stringify(filter)}
           query={query}
           renderRow={renderRow}
-          // A new filter has other rows, so there is no position to keep.
-          maintainVisibleContentPosition={{ disabled: true }}
           emptyState={
             <EmptyState
               icon="account-search-outline"
