@@ -44,6 +44,7 @@ export const isPlaceInReach = (place, country) =>
 export function parseDegrees(text) {
   const [, digits, hemisphere] =
     text
+      .normalize("NFKC")
       .toUpperCase()
       .replace(/\s/g, "")
       .replace(",", ".")

@@ -94,9 +94,4 @@ export function createPlaces(services) {
   events.on("tripsChanged", (trips) =>
     enqueueUpdate((fetchArea) => updateTownAreas(trips, fetchArea)),
   );
-
-  return {
-    /** Resolves when the updates that have started are done. */
-    waitUntilIdle: () => runExclusively(() => {}),
-  };
 }

@@ -9,7 +9,7 @@ import { toPrefixQuery } from "./searchWords.js";
 
 const TILE_SIZE_PX = 256;
 const CELL_SIZE_PX = 24;
-const CLUSTER_RADIUS_PX = 52;
+const CLUSTER_RADIUS_PX = 44;
 const MAX_VIEW_SIZE_PX = 4096;
 const WORLD_BBOX = [-180, -90, 180, 90];
 

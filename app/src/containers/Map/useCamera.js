@@ -9,7 +9,7 @@ import {
 import { useServices } from "~/hooks/useServices";
 
 const WORLD_BOUNDS = { west: -130, south: -45, east: 155, north: 65 };
-const FIT_PADDING = { horizontal: 72, vertical: 36 };
+const FIT_PADDING = { horizontal: 88, vertical: 36 };
 // A phone's map has streets; the browser's bundled one has only towns.
 const MAX_FIT_ZOOM_BY_DEVICE_KIND = { phone: 15, browser: 10 };
 // A native map settles near the zoom that it was given, not on it.

@@ -29,7 +29,7 @@ function useFitProps(
   const { query, places, isOffline } = results;
   const [fitKey, setFitKey] = useState(null);
   const originKey = origin?.kind === "user" ? "user" : origin;
-  const searchKey = JSON.stringify([originKey, filter]);
+  const searchKey = JSON.stringify([originKey, filter, isOffline]);
   const isSettled = isOffline || !(query.isPending || query.isPlaceholderData);
   if (isSettled && fitKey !== searchKey) setFitKey(searchKey);
 
@@ -49,7 +49,7 @@ export function PlaceMap({ scope, filter, results, selectedPlace, onSelect }) {
   const { places: placesInView, clusters } = usePlacesInView(
     view,
     filter,
-    isOffline,
+    results,
   );
 
   const places = placesInView

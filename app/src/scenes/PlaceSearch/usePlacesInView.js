@@ -2,17 +2,15 @@ import { keepPreviousData } from "@tanstack/react-query";
 import { APPEARANCE_BY_PLACE_TYPE } from "~/containers/Places/placeAppearance";
 import { clampZoom, toSnappedBbox } from "~/geography/camera";
 import { useApiQuery } from "~/hooks/useApiQuery";
-import { useSavedAreas } from "~/hooks/useSavedAreas";
 import { useUser } from "~/hooks/useUser";
 
 function toViewParams(view) {
-  const zoom = Math.floor(clampZoom(view.zoom));
+  const zoom = Math.round(clampZoom(view.zoom));
   return { bbox: toSnappedBbox(view.bounds, zoom), zoom };
 }
 
 /** The single places and clusters of a map `view`; offline, the saved places. */
-export function usePlacesInView(view, filter, isOffline) {
-  const savedAreas = useSavedAreas();
+export function usePlacesInView(view, filter, results) {
   const params = { ...filter, ...(view && toViewParams(view)) };
   const { data } = useApiQuery({
     queryKey: ["places", "clusters", params, useUser()?.locale],
@@ -22,13 +20,7 @@ export function usePlacesInView(view, filter, isOffline) {
     placeholderData: keepPreviousData,
   });
 
-  if (isOffline) {
-    const savedPlaces = savedAreas
-      .flatMap((area) => area.items)
-      .filter((place) => !filter.type || filter.type.includes(place.type));
-    const placeById = new Map(savedPlaces.map((place) => [place.id, place]));
-    return { places: [...placeById.values()], clusters: [] };
-  }
+  if (results.isOffline) return { places: results.places, clusters: [] };
   const groups = data?.clusters ?? [];
   const tone = APPEARANCE_BY_PLACE_TYPE[filter.type]?.tone ?? "stale";
   return {

@@ -80,6 +80,15 @@ test("each skipped row is counted under its reason", async () => {
   ]);
 });
 
+test("a date that can be read two ways is reported, not guessed", async () => {
+  const messages = [];
+  await importRows([`${HEADER},date`, `${HOSPITAL_ROW},01/02/2026`], {
+    reportProgress: (message) => messages.push(message),
+  });
+  assert.equal((await listPlaces())[0].sourceDate, null);
+  assert.match(messages[0], /^Line 2: .*YYYY-MM-DD/);
+});
+
 test("the type option applies only to rows without a type", async () => {
   const rows = [HEADER, "A,,1,1", "B,police,2,2", "C,pharmacy,3,3"];
   await importRows(rows, { type: "hospital" });

@@ -14,7 +14,7 @@ const LAYOUT = {
 
 /** @returns {AsyncIterable<import("./sourceFields.js").SourceRecord>} */
 export async function* readCsvRecords(filePath) {
-  const { rows } = readTable(await readWholeFile(filePath), LAYOUT);
+  const { rows } = await readTable(await readWholeFile(filePath), LAYOUT);
   for (const { line, cells, hasExtraCells } of rows) {
     if (hasExtraCells) {
       throw new Error(

@@ -3,7 +3,7 @@ import { classifyFields } from "./classifyFields.js";
 import { readCsvRecords } from "./readCsvRecords.js";
 import { readGeoJsonRecords } from "./readGeoJsonRecords.js";
 import { readOsmRecords } from "./readOsmRecords.js";
-import { toPlace } from "./toPlace.js";
+import { parseSourceDate, toPlace } from "./toPlace.js";
 
 const READER_BY_EXTENSION = {
   ".pbf": readOsmRecords,
@@ -16,7 +16,7 @@ const READER_BY_EXTENSION = {
 
 // A larger coordinate is a distance in metres, not a mistyped angle.
 const MAX_PLAUSIBLE_DEGREES = 1000;
-const MAX_LISTED_POSITION_ERRORS = 20;
+const MAX_WARNING_COUNT = 20;
 
 function getReader(filePath) {
   const reader = READER_BY_EXTENSION[path.extname(filePath).toLowerCase()];
@@ -39,6 +39,15 @@ function findPositionProblem({ location, position }) {
     );
   }
   return lat <= 90 && lng <= 180 ? null : "invalid_position";
+}
+
+function findWarning({ fields }, skipReason) {
+  if (skipReason === "invalid_position") {
+    return "skipped, as its latitude or longitude is not valid decimal degrees";
+  }
+  return fields.date && !skipReason && !parseSourceDate(fields.date)
+    ? `imported without its date ${JSON.stringify(fields.date)}, which is not YYYY-MM-DD`
+    : null;
 }
 
 /** Refuses a file in which a single fault makes every record unusable. */
@@ -68,6 +77,7 @@ export async function readPlaceFile(filePath, options) {
   const closedPlaces = [];
   const skipCounts = {};
   let recordCount = 0;
+  let warningCount = 0;
 
   /** Keeps `record`, or returns the reason to skip it. */
   function addRecord(record) {
@@ -86,16 +96,10 @@ export async function readPlaceFile(filePath, options) {
   for await (const record of getReader(filePath)(filePath, reportProgress)) {
     recordCount++;
     const reason = addRecord(record);
-    if (!reason) continue;
-    skipCounts[reason] = (skipCounts[reason] ?? 0) + 1;
-    if (
-      reason === "invalid_position" &&
-      skipCounts[reason] <= MAX_LISTED_POSITION_ERRORS
-    ) {
-      reportProgress(
-        `${record.location} skipped: latitude or longitude is not valid decimal degrees`,
-      );
-    }
+    const warning = findWarning(record, reason);
+    if (warning && warningCount++ < MAX_WARNING_COUNT)
+      reportProgress(`${record.location}: ${warning}`);
+    if (reason) skipCounts[reason] = (skipCounts[reason] ?? 0) + 1;
   }
   validateCounts(recordCount, skipCounts);
   return { places: [...placeById.values()], closedPlaces, skipCounts };

@@ -17,6 +17,10 @@ const cleanText = (text) =>
     .replace(/[\s\p{Cc}\p{Cs}]+/gu, " ")
     .trim() || null;
 
+/** Reads an ISO 8601 date or timestamp. Other spellings can be read two ways, so give null. */
+export const parseSourceDate = (text) =>
+  (text && dateSchema.safeParse(text.slice(0, 10)).data) || null;
+
 /** The public data set that a record comes from, and its key there. */
 function findPublicIdentity({ osmId, osmType, wikidataId, ourAirportsId }) {
   // Exporters write "node/1", "n1", or "1" beside the type "nodes".
@@ -77,7 +81,6 @@ export function toPlace({ fields, position }, options) {
   const identity = findPublicIdentity(fields);
   const country = findCountryAt(position);
   const hasIataCode = type === "airport" && IATA_CODE.test(fields.iata);
-  const ownDate = fields.date && dateSchema.safeParse(fields.date.slice(0, 10));
   const place = {
     ...position,
     type,
@@ -90,7 +93,7 @@ export function toPlace({ fields, position }, options) {
     phone: fields.phone ? parsePlacePhone(fields.phone, country) : null,
     airportCode: hasIataCode ? fields.iata.toUpperCase() : null,
     source: options.source ?? identity.source ?? options.fileName,
-    sourceDate: ownDate.data ?? options.date,
+    sourceDate: parseSourceDate(fields.date) ?? options.date,
     ...(type === "embassy" && describeMission(fields, country)),
   };
   // An IATA code identifies an airport across sources.

@@ -30,7 +30,9 @@ function listVisibleRings(shapes, viewBounds) {
     return shapes
       .filter(({ bounds }) => copyBounds.intersects(bounds))
       .map(({ rings }) =>
-        rings.map((ring) => ring.map(([lat, lng]) => [lat, lng + offset])),
+        rings.map(({ lats, lngs }) =>
+          Array.from(lats, (lat, index) => [lat, lngs[index] + offset]),
+        ),
       );
   });
 }

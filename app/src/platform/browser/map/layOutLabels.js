@@ -1,4 +1,4 @@
-import { MARKER_SIZE } from "~/components/MapMarker";
+import { TOUCH_SIZE as MARKER_SIZE } from "~/theme/metrics";
 
 // An upper estimate for the label font.
 const CHARACTER_WIDTH = 7.5;
@@ -7,6 +7,7 @@ const LABEL_MARGIN = 18;
 const AREA_PER_LABEL = 11_000;
 const MAX_LABEL_COUNT = 45;
 const SCALE_BAR_SIZE = { width: 96, height: 34 };
+const CONTROLS_SIZE = { width: 60, height: 158 };
 
 // The wider gaps let a town under a marker keep its name, beside the marker.
 const PLACEMENTS = [7, 26, 44].flatMap((gap) => [
@@ -43,9 +44,16 @@ function getNameBox({ x, y, name }, { side, gap }) {
  */
 export function layOutLabels(towns, markers, { width, height }) {
   const maxCount = Math.min((width * height) / AREA_PER_LABEL, MAX_LABEL_COUNT);
-  const scaleBar = createBox(0, height - SCALE_BAR_SIZE.height, SCALE_BAR_SIZE);
+  const overlays = [
+    createBox(0, height - SCALE_BAR_SIZE.height, SCALE_BAR_SIZE),
+    createBox(
+      width - CONTROLS_SIZE.width,
+      height - CONTROLS_SIZE.height,
+      CONTROLS_SIZE,
+    ),
+  ];
   const obstacles = [
-    scaleBar,
+    ...overlays,
     ...markers.map((marker) => createSquare(marker, MARKER_SIZE - 6)),
   ];
   const labels = [];
@@ -64,8 +72,8 @@ export function layOutLabels(towns, markers, { width, height }) {
   for (const town of towns) {
     if (labels.length >= maxCount) break;
     const dot = createSquare(town, 0);
-    if (!isInView(dot) || isCrowded(dot) || isOverlapping(dot, scaleBar))
-      continue;
+    const isUnderOverlay = overlays.some((box) => isOverlapping(dot, box));
+    if (!isInView(dot) || isCrowded(dot) || isUnderOverlay) continue;
     const placements = isCovered(dot) ? PLACEMENTS : PLACEMENTS.slice(0, 2);
     const placement = placements.find((candidate) => {
       const box = getNameBox(town, candidate);

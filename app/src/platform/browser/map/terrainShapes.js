@@ -2,21 +2,34 @@ import { unwrapLongitude } from "@portolan/rules/geometry.js";
 import { latLngBounds } from "leaflet";
 import { feature } from "topojson-client";
 
-/** @typedef {{rings: [number, number][][], bounds: import("leaflet").LatLngBounds}} Shape */
+/**
+ * @typedef {{lats: Float32Array, lngs: Float32Array}} Ring
+ * @typedef {{rings: Ring[], bounds: import("leaflet").LatLngBounds}} Shape
+ */
 
 /** Continues a ring past ±180°; wrapped, Russia and Fiji would draw bands across the map. */
-function unwrapRing(ring, startLng) {
-  let previousLng = startLng;
-  return ring.map(([lng, lat]) => {
-    previousLng = unwrapLongitude(lng, previousLng);
-    return [lat, previousLng];
+function toRing(coordinates, startLng) {
+  const lats = new Float32Array(coordinates.length);
+  const lngs = new Float32Array(coordinates.length);
+  coordinates.forEach((coordinate, index) => {
+    lngs[index] = unwrapLongitude(
+      coordinate[0],
+      index ? lngs[index - 1] : startLng,
+    );
+    lats[index] = coordinate[1];
   });
+  return { lats, lngs };
 }
 
-function toShape(sourceRings) {
-  const [startLng] = sourceRings[0][0];
-  const rings = sourceRings.map((ring) => unwrapRing(ring, startLng));
-  return { rings, bounds: latLngBounds(rings.flat()) };
+const listCorners = ({ lats, lngs }) =>
+  [Math.min, Math.max].map((pickExtreme) =>
+    [lats, lngs].map((values) => values.reduce((a, b) => pickExtreme(a, b))),
+  );
+
+function toShape(part) {
+  const [startLng] = part[0][0];
+  const rings = part.map((coordinates) => toRing(coordinates, startLng));
+  return { rings, bounds: latLngBounds(rings.flatMap(listCorners)) };
 }
 
 const PART_GETTERS = {
@@ -26,14 +39,14 @@ const PART_GETTERS = {
   MultiPolygon: (polygons) => polygons,
 };
 
+// One feature at a time, so that half a million decoded points are never held together.
 const listShapes = (topology, objectName) =>
-  feature(topology, objectName)
-    .features.filter(({ geometry }) => geometry)
-    .flatMap(({ geometry }) =>
-      PART_GETTERS[geometry.type](geometry.coordinates),
-    )
-    .filter((rings) => rings.length > 0)
-    .map(toShape);
+  topology.objects[objectName].geometries.flatMap((object) => {
+    const { type, coordinates } = feature(topology, object).geometry;
+    return PART_GETTERS[type](coordinates)
+      .filter((part) => part.length > 0)
+      .map(toShape);
+  });
 
 /** Natural Earth at 1:50 million, as lists of Shape. */
 export async function loadOverviewShapes() {

@@ -35,6 +35,9 @@ function CoverageRow({ country, missingTypes }) {
         </Text>
       }
       title={getCountryName(country, i18n.language)}
+      subtitle={
+        missingTypes.length > 0 ? t("places.admin.coverage.missing") : null
+      }
     >
       <Row style={styles.badges}>
         {missingTypes.length === 0 && (
@@ -48,7 +51,7 @@ function CoverageRow({ country, missingTypes }) {
           <Badge
             key={type}
             icon={APPEARANCE_BY_PLACE_TYPE[type].icon}
-            label={t(`places.admin.coverage.missing.${type}`)}
+            label={t(`places.typesPlural.${type}`)}
           />
         ))}
       </Row>
