@@ -3,7 +3,7 @@ import { addDays } from "@portolan/rules/calendarDates.js";
 import { getTodayRange } from "@portolan/rules/trips.js";
 
 // A trip is [memberKey, title, ...legs]; a leg is [country, city, startOffset,
-// endOffset], in days from today.
+// endOffset], in days from today in Kenya.
 const TRIPS = [
   [
     "traveller",
@@ -68,22 +68,20 @@ Si votre programme change, [appelez la permanence](tel:+33199001234).`,
 
 const SAMPLE_SUFFIX_BY_LOCALE = { en: "(sample)", fr: "(exemple)" };
 
-function toLeg([country, city, startOffset, endOffset], now) {
-  const today = getTodayRange(country, now).latestDate;
-  return {
-    country,
-    city,
-    startDate: addDays(today, startOffset),
-    endDate: addDays(today, endOffset),
-  };
-}
+const toLeg = ([country, city, startOffset, endOffset], today) => ({
+  country,
+  city,
+  startDate: addDays(today, startOffset),
+  endDate: addDays(today, endOffset),
+});
 
 export async function loadSampleTrips({ context: { clock }, members }) {
+  const today = getTodayRange("KE", clock.now()).latestDate;
   for (const [memberKey, title, ...legs] of TRIPS) {
     const member = members[memberKey];
     await member.request("PUT", `/trips/${randomUUID()}`, {
       title: `${title} ${SAMPLE_SUFFIX_BY_LOCALE[member.locale]}`,
-      legs: legs.map((leg) => toLeg(leg, clock.now())),
+      legs: legs.map((leg) => toLeg(leg, today)),
     });
   }
   await members.admin.request("PUT", `/sheets/${randomUUID()}`, SHEET);
