@@ -28,7 +28,8 @@ export function createMemoryRecords() {
     "PUT /sessions/:id"(id, body, userId) {
       if (records.session.get(id)?.status !== "stopped") {
         const status = body.stoppedAt ? "stopped" : "active";
-        records.session.set(id, { ...body, id, userId, status });
+        const shared = body.sharedAt !== null;
+        records.session.set(id, { ...body, id, userId, status, shared });
       }
       return records.session.get(id);
     },
@@ -36,10 +37,13 @@ export function createMemoryRecords() {
     "POST /sessions/:id/fixes"(sessionId, { fixes }, userId) {
       const session = records.session.get(sessionId);
       if (session?.userId !== userId) return null;
-      const reply = { accepted: [], rejected: [], status: session.status };
+      const { status, stopReason, shared } = session;
+      const reply = { accepted: [], rejected: [], status, stopReason };
       for (const fix of fixes) {
         if (Math.abs(fix.lat) > 90) {
           reply.rejected.push({ id: fix.id, code: "invalid" });
+        } else if (!shared) {
+          reply.rejected.push({ id: fix.id, code: "not_shared" });
         } else {
           insertOnce("fix", { ...fix, sessionId, userId });
           reply.accepted.push(fix.id);

@@ -36,14 +36,12 @@ export function createFixRecorder(
 
   /** Resolves to whether there may be something new to upload. */
   async function storeReadings(readings) {
-    // iOS can call every second, so a reading that is not due must cost nothing.
-    if (repository.getActive() && selectDueReadings(readings).length === 0) {
-      return false;
-    }
-    // This can stop the session or lengthen its interval.
-    await commands.reconcile();
     const dueReadings = selectDueReadings(readings);
-    if (dueReadings.length > 0) {
+    // iOS can call every second, so a reading that is not due must cost nothing.
+    if (repository.getActive() && dueReadings.length === 0) return false;
+    // Reads the battery, and stops a session or a task that must not run.
+    await commands.reconcile();
+    if (repository.getActive()) {
       const fixes = dueReadings.map(createFix);
       const changes = {
         lastFix: fixes.at(-1),

@@ -32,8 +32,9 @@ export const INITIAL_PHONE_STATE = {
   drivenDistanceM: 0,
 };
 
-// Changing one of these means a visit to the system settings and a return to the app.
-const SYSTEM_SETTINGS = [
+// These change while the user is away, so a change ends with a return to the app.
+const FIELDS_CHANGED_OUTSIDE_APP = [
+  "batteryPct",
   "locationPermission",
   "isLocationEnabled",
   "isLocationPrecise",
@@ -70,7 +71,7 @@ export function createSimulatedAdapters(phone, base) {
       subscribe: (listener) =>
         phone.subscribe((state, previous) => {
           const hasChanged = (key) => state[key] !== previous[key];
-          if (["isForeground", ...SYSTEM_SETTINGS].some(hasChanged))
+          if (["isForeground", ...FIELDS_CHANGED_OUTSIDE_APP].some(hasChanged))
             listener(state.isForeground);
         }),
     },

@@ -6,7 +6,6 @@ export function BatteryNotice({ isLow }) {
   const { t } = useTranslation();
   return isLow ? (
     <Notice
-      tone="error"
       icon="battery-alert-variant-outline"
       title={t("tracking.lowBattery.title")}
       message={t("tracking.lowBattery.message", {

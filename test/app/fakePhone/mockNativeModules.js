@@ -1,0 +1,55 @@
+// Import this file before any app module. Its fakes read and write `phoneState`.
+import "intl-pluralrules";
+import { AppState } from "react-native";
+import { openSqlite as mockOpenSqlite } from "../createTestDevice";
+import { phoneState as mockPhoneState } from "./phoneState";
+
+jest.mock("expo-battery", () => require("./battery"));
+jest.mock("expo-location", () => require("./location"));
+jest.mock("expo-notifications", () => require("./notifications"));
+jest.mock("expo-secure-store", () => require("./secureStore"));
+jest.mock("expo-task-manager", () => require("./taskManager"));
+jest.mock("@react-native-community/netinfo", () =>
+  require("@react-native-community/netinfo/jest/netinfo-mock"),
+);
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: "DateTimePicker",
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+jest.mock("expo-background-task", () => ({
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  registerTaskAsync: async () => {},
+}));
+jest.mock("expo-constants", () => ({
+  ...jest.requireActual("expo-constants"),
+  __esModule: true,
+  default: {
+    expoConfig: {
+      version: "1.0.0",
+      scheme: "portolan",
+      extra: { serverUrl: "https://portolan.test", hasAndroidMapsKey: true },
+    },
+  },
+}));
+jest.mock("expo-crypto", () => ({
+  getRandomValues: (array) => require("node:crypto").randomFillSync(array),
+}));
+jest.mock("expo-sqlite", () => ({
+  openDatabaseAsync: async () => (mockPhoneState.database ??= mockOpenSqlite()),
+}));
+jest.mock("expo-sqlite/kv-store", () => ({
+  getItem: async (key) => mockPhoneState.preferences.get(key) ?? null,
+  setItem: async (key, value) =>
+    void mockPhoneState.preferences.set(key, value),
+  removeItem: async (key) => void mockPhoneState.preferences.delete(key),
+}));
+jest.mock("react-native-maps", () => require("./maps"));
+
+Object.defineProperty(AppState, "currentState", {
+  get: () => mockPhoneState.appState,
+});
+AppState.addEventListener = (type, listener) => {
+  mockPhoneState.appStateListeners.add(listener);
+  return { remove: () => mockPhoneState.appStateListeners.delete(listener) };
+};
