@@ -28,6 +28,8 @@ CREATE TABLE risk_reports (
 
 CREATE INDEX risk_reports_org ON risk_reports (org_id, received_at, id);
 CREATE INDEX risk_reports_status ON risk_reports (org_id, status, received_at, id);
+CREATE INDEX risk_reports_category ON risk_reports (org_id, category, received_at, id);
+CREATE INDEX risk_reports_severity ON risk_reports (org_id, severity, received_at, id);
 CREATE INDEX risk_reports_country ON risk_reports (org_id, country, received_at, id);
 CREATE INDEX risk_reports_user ON risk_reports (user_id, received_at, id);
 CREATE INDEX risk_reports_reviewer ON risk_reports (reviewed_by);

@@ -132,7 +132,7 @@ test("Waiting to send says why a report waits, and discards it once confirmed", 
   await pressButton(page, "Send report");
   await expect(getReportRow(page)).toBeVisible();
   await pressButton(page, "Offline · 1 report waiting");
-  await expect(page.getByText(/No connection · next try in/)).toBeVisible();
+  await expect(page.getByText(/No connection\s+Next try in/)).toBeVisible();
 
   await pressButton(page, "Discard: Report: Unrest");
   await pressButton(page, "Discard");

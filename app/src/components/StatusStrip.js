@@ -23,7 +23,6 @@ export function StatusStrip({
     <View
       role="status"
       aria-live="polite"
-      testID="status-strip"
       style={[
         styles.strip,
         { backgroundColor: background, borderBottomColor: border },

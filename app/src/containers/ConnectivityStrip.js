@@ -17,7 +17,7 @@ const isDelayed = ({ attempts, createdAt }, now) =>
 
 function UnsentItemsStrip({ items, isOnline }) {
   const { t } = useTranslation();
-  const { formatItemCount } = useOutboxFormat();
+  const { formatUnsentItems } = useOutboxFormat();
   const navigation = useNavigation();
   const sendNow = useSendNow();
   const now = useNow();
@@ -30,9 +30,7 @@ function UnsentItemsStrip({ items, isOnline }) {
 
   const parts = [
     !isOnline && t("common.connection.offline"),
-    isWaiting && t("outbox.waiting", { items: formatItemCount(queuedItems) }),
-    hasRejections &&
-      t("outbox.notSent", { items: formatItemCount(rejectedItems) }),
+    formatUnsentItems(isWaiting ? queuedItems : [], rejectedItems),
   ];
   const connectionIcon = isOnline
     ? "cloud-upload-outline"

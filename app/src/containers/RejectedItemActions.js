@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { Button } from "~/components/Button";
 import { Row } from "~/components/Row";
 import { useOutboxItemActions } from "~/hooks/useOutboxItemActions";
@@ -14,23 +15,30 @@ export function RejectedItemActions({ item, onDiscarded, style }) {
           isCompact
           icon="pencil-outline"
           label={t("reports.mine.correct")}
+          style={styles.mainAction}
           onPress={actions.correctReport}
         />
       )}
-      <Row>
-        <Button
-          isCompact
-          variant="outlined"
-          label={t("common.retry")}
-          onPress={actions.retryItem}
-        />
-        <Button
-          isDestructive
-          variant="text"
-          label={t("outbox.discard.action")}
-          onPress={actions.discardItem}
-        />
-      </Row>
+      <Button
+        isCompact
+        variant="outlined"
+        label={t("common.retry")}
+        style={styles.action}
+        onPress={actions.retryItem}
+      />
+      <Button
+        isCompact
+        isDestructive
+        variant="outlined"
+        label={t("outbox.discard.action")}
+        style={styles.action}
+        onPress={actions.discardItem}
+      />
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  mainAction: { width: "100%" },
+  action: { flexGrow: 1 },
+});

@@ -37,6 +37,20 @@ export function useOutboxFormat() {
     return t(`outbox.count.${kind}`, { count });
   }
 
+  /** "1 message waiting", "Not sent: 1 report", or "2 waiting · 1 not sent". */
+  function formatUnsentItems(queuedItems, rejectedItems) {
+    if (rejectedItems.length === 0) {
+      return t("outbox.waiting", { items: formatItemCount(queuedItems) });
+    }
+    if (queuedItems.length === 0) {
+      return t("outbox.notSent", { items: formatItemCount(rejectedItems) });
+    }
+    return t("outbox.waitingAndNotSent", {
+      queuedCount: queuedItems.length,
+      count: rejectedItems.length,
+    });
+  }
+
   const formatRejection = ({ errorCode }) =>
     t([
       `outbox.rejections.${errorCode}`,
@@ -44,5 +58,5 @@ export function useOutboxFormat() {
       "outbox.rejections.invalid",
     ]);
 
-  return { formatItemTitle, formatItemCount, formatRejection };
+  return { formatItemTitle, formatUnsentItems, formatRejection };
 }

@@ -99,3 +99,12 @@ test("an item queued while the keychain throws is sent once it opens", async () 
   await advanceTime(MINUTE_MS);
   expect(server.records.report.has("report")).toBe(true);
 });
+
+test("the previous user's hung token renewal holds up no message", async () => {
+  const behaviours = ["unauthenticated", "timeout"];
+  server.setBehaviour(() => behaviours.shift() ?? "ok");
+  await driver.enqueue(buildItem.message("fromLea"));
+  await driver.signIn("tom");
+  await driver.enqueue(buildItem.message("fromTom"));
+  expect([...server.records.message.keys()]).toEqual(["fromTom"]);
+});

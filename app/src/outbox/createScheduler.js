@@ -17,12 +17,6 @@ import { clearRetryDelays, listBatch, listStreamHeads } from "./queries";
  * @property {Promise<void>} completion
  */
 
-// An abort says nothing about the network, so no wait follows it.
-function abortRequest(request) {
-  request.shouldRetryAtOnce = true;
-  request.controller.abort();
-}
-
 /**
  * Decides what is sent next. A request starts when it is due and more urgent
  * than every request in flight, so a message overtakes a slow photo and the
@@ -43,6 +37,14 @@ export function createScheduler({
   function setRetryTimer(delayMs) {
     clearTimeout(retryTimer);
     if (delayMs < Infinity) retryTimer = setTimeout(startSending, delayMs);
+  }
+
+  function abortRequest(request) {
+    // An abort says nothing about the network, so no wait follows it.
+    request.shouldRetryAtOnce = true;
+    request.controller.abort();
+    // It may be waiting for a token renewal, which the abort does not end.
+    activeRequests.delete(request);
   }
 
   // Timers stop while Android suspends the app, so a timeout may be overdue.

@@ -24,6 +24,7 @@ function upsertReport(data, report) {
 /** Keeps cached reports current, and holds the traveller's draft. */
 export function createReports(services) {
   const { platform, session, api, socket, serverCache, outbox } = services;
+  const { i18n, feedback, deepLinks } = services;
   const { queryClient } = serverCache;
   const { queryKey, meta, gcTime } =
     serverCache.toQueryOptions(OWN_REPORTS_QUERY);
@@ -53,6 +54,13 @@ export function createReports(services) {
   socket.onFrame("report.new", (report) => {
     const isAdmin = session.getUser().role === "admin";
     if (isAdmin && isSevereReport(report)) platform.playChime();
+  });
+  socket.onFrame("report.status", ({ id, userId }) => {
+    if (!session.isCurrentUser(userId)) return;
+    feedback.showMessage(i18n.t("reports.mine.reviewed"), {
+      label: i18n.t("reports.mine.view"),
+      onPress: () => deepLinks.setPendingPath(`reports/${id}`),
+    });
   });
 
   return {

@@ -1,3 +1,4 @@
+import { pipeline } from "node:stream/promises";
 import { idSchema, timestampSchema } from "@portolan/rules/fields.js";
 import {
   PHOTO_UPLOAD_LIMITS,
@@ -32,7 +33,7 @@ const readPhotoBody = express.raw({
 });
 
 export function addReportRoutes(context) {
-  const { router, access, db, clock } = context;
+  const { router, access, db, clock, log } = context;
   const allowTraveller = access.allowRoles("traveller");
   const allowAdmin = access.allowRoles("admin");
   const allowReaders = access.allowRoles("admin", "traveller");
@@ -71,8 +72,11 @@ export function addReportRoutes(context) {
 
   router.get("/reports/export", allowAdmin, async (req, res) => {
     const filters = parseInput(reportFiltersSchema, req.query);
-    const csv = await exportReports(db, req.user, filters);
-    res.attachment("reports.csv").send(csv);
+    res.attachment("reports.csv");
+    // A failure destroys the connection, so a partial file is never taken as whole.
+    await pipeline(exportReports(db, req.user, filters), res).catch((err) =>
+      log.warn({ err }, "report export interrupted"),
+    );
   });
 
   router.get("/reports/:id", allowReaders, loadReport, (req, res) => {

@@ -5,6 +5,8 @@ import { parse } from "csv-parse/sync";
 import { buildReport, postReport } from "../../../test/support/reports.js";
 import { startTestServer } from "../../../test/support/startTestServer.js";
 import { PAGE_SIZE } from "../http/pagination.js";
+import { EXPORT_CHUNK_SIZE } from "./exportReports.js";
+import { insertReport } from "./queries.js";
 
 const PARIS = { lat: 48.8566, lng: 2.3522 };
 
@@ -28,6 +30,24 @@ const exportRows = async (client, query = "") =>
     bom: true,
     columns: true,
   });
+
+/** Stores reports that all arrive at the same instant, and returns their sorted ids. */
+async function seedReports(count) {
+  const now = new Date();
+  const reports = Array.from({ length: count }, () =>
+    buildReport({
+      isPinned: false,
+      expectsPhoto: false,
+      vicinity: {},
+      createdAt: now,
+      receivedAt: now,
+    }),
+  );
+  await Promise.all(
+    reports.map((it) => insertReport(server.db, traveller, it)),
+  );
+  return reports.map(({ id }) => id).sort();
+}
 
 test("a report is stored with its country and nearest town", async () => {
   const report = await postReport(traveller);
@@ -96,14 +116,12 @@ test("a report delayed by a week offline tops the list", async () => {
 });
 
 test("pages hold every report once", async () => {
-  const reports = await Promise.all(
-    Array.from({ length: PAGE_SIZE + 2 }, () => postReport(traveller)),
-  );
+  const ids = await seedReports(PAGE_SIZE + 2);
   const { items, next } = (await admin.get("/reports")).body;
   const secondPageIds = await listIds(`/reports?cursor=${next}`);
   assert.deepEqual(
     [...items.map(({ id }) => id), ...secondPageIds].sort(),
-    reports.map(({ id }) => id).sort(),
+    ids,
   );
 });
 
@@ -171,4 +189,10 @@ test("an exported negative latitude stays a number", async () => {
   await postReport(traveller);
   const [row] = await exportRows(admin);
   assert.equal(row.Latitude, "-1.2864");
+});
+
+test("an export of several chunks has one row per report", async () => {
+  const ids = await seedReports(EXPORT_CHUNK_SIZE + 1);
+  const rows = await exportRows(admin);
+  assert.deepEqual(rows.map((row) => row.Reference).sort(), ids);
 });

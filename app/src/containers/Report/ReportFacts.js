@@ -5,18 +5,25 @@ import { ListRow } from "~/components/ListRow";
 import { getReportAppearance } from "~/components/ReportBadges";
 import { Map } from "~/containers/Map/Map";
 import { PositionDetails } from "~/containers/PositionDetails";
+import { describePosition } from "~/geography/describePosition";
 import { useNow } from "~/hooks/useNow";
 import { useFormat } from "~/i18n/useFormat";
 
-function TimeRow({ icon, titleKey, timestamp }) {
+/** @param {string} [props.timeZone] adds the time there, when it is not the reader's */
+function TimeRow({ icon, titleKey, timestamp, timeZone }) {
   const { t } = useTranslation();
-  const { formatAge, formatDateTime } = useFormat();
+  const { formatAge, formatDateTime, formatTime } = useFormat();
   const age = formatAge(timestamp, useNow());
+  const time = formatTime(timestamp, timeZone);
+  const times = [
+    formatDateTime(timestamp),
+    time !== formatTime(timestamp) && t("map.localTime", { time }),
+  ];
   return (
     <ListRow
       icon={icon}
       title={t(titleKey, { age })}
-      subtitle={formatDateTime(timestamp)}
+      subtitle={times.filter(Boolean).join(" · ")}
     />
   );
 }
@@ -25,6 +32,8 @@ function TimeRow({ icon, titleKey, timestamp }) {
 export function ReportFacts({ report, hasMap = true }) {
   const { t } = useTranslation();
   const { id, lat, lng, accuracyM } = report;
+  // The local time that matters is the report's, not the present one.
+  const { timeZone, ...vicinity } = report.vicinity ?? describePosition(report);
   const marker = {
     id,
     lat,
@@ -39,7 +48,7 @@ export function ReportFacts({ report, hasMap = true }) {
       {hasMap && (
         <Map isInteractive={false} markers={[marker]} style={styles.map} />
       )}
-      <PositionDetails position={report} vicinity={report.vicinity} />
+      <PositionDetails position={report} vicinity={vicinity} />
       {report.isPinned && (
         <ListRow
           icon="gesture-tap"
@@ -51,6 +60,7 @@ export function ReportFacts({ report, hasMap = true }) {
         icon="pencil-outline"
         titleKey="reports.detail.made"
         timestamp={report.createdAt}
+        timeZone={timeZone ?? undefined}
       />
       {report.receivedAt && (
         <TimeRow

@@ -34,7 +34,7 @@ export function OutboxItemCard({ item, queuedItems }) {
   const canDiscard = !isRejected && item.kind !== "session";
 
   return (
-    <Card testID={`outbox-${item.kind}`}>
+    <Card>
       <ListRow
         title={title}
         leading={<IconTile {...TILE_BY_KIND[item.kind]} />}

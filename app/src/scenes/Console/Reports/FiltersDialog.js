@@ -4,7 +4,6 @@ import {
 } from "@portolan/rules/reports.js";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Button } from "~/components/Button";
 import { ChipGroup } from "~/components/ChipGroup";
 import { Dialog } from "~/components/Dialog";
 import { Field } from "~/components/Field";
@@ -29,22 +28,10 @@ export function FiltersDialog({ filters, onChange, onDismiss }) {
   const setFilter = (name, value) => onChange({ ...filters, [name]: value });
   const countryLabel = t("reports.console.country");
 
-  function clearFilters() {
-    onChange({ ...NO_FILTERS, status: filters.status });
-    onDismiss();
-  }
-
   return (
     <Dialog
       title={t("reports.console.filters")}
       dismissLabel={t("common.done")}
-      actions={
-        <Button
-          variant="text"
-          label={t("reports.console.clearFilters")}
-          onPress={clearFilters}
-        />
-      }
       onDismiss={onDismiss}
     >
       {Object.entries(VALUES_BY_FILTER).map(([name, values]) => (

@@ -17,21 +17,26 @@ import { defineStyles } from "~/theme/defineStyles";
 import { ReviewDialog } from "./ReviewDialog";
 
 /** The selected report, with the admin's actions under it. */
-export function ReportDetail({ hasMap }) {
+export function ReportDetail({ listedReport, hasMap }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const isWide = useIsWide();
   const [reportId, setSelectedId] = useSelectedId();
   const [isReviewing, setIsReviewing] = useState(false);
-  const query = useApiQuery(getReportQuery(reportId));
+  const query = useApiQuery({
+    ...getReportQuery(reportId),
+    // The list's copy shows at once, and is refetched as stale.
+    initialData: listedReport,
+    initialDataUpdatedAt: 0,
+  });
   const report = query.data;
   if (!report) return <QueryPlaceholder query={query} />;
 
   const isReviewed = report.status === "reviewed";
   return (
     <>
-      <ScrollColumn testID="report-detail">
+      <ScrollColumn>
         <ReportContent
           isForReviewer
           report={report}

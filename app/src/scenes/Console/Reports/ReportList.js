@@ -5,10 +5,8 @@ import { EmptyState } from "~/components/EmptyState";
 import { IconButton } from "~/components/IconButton";
 import { PagedList } from "~/components/PagedList";
 import { ReportRow } from "~/containers/Report/ReportRow";
-import { useApiPages } from "~/hooks/useApiPages";
 import { useIsWide } from "~/hooks/useIsWide";
 import { useSelectedId } from "~/hooks/useSelectedId";
-import { getReportListQuery } from "~/stores/reportQueries";
 import { NO_FILTERS } from "./FiltersDialog";
 import { ReportsMap } from "./ReportsMap";
 import { ReportToolbar } from "./ReportToolbar";
@@ -36,12 +34,11 @@ function NoReports({ filters, onFiltersChange }) {
 }
 
 /** The toolbar and the list. A phone has no room for both list and map, so it switches. */
-export function ReportList({ filters, onFiltersChange }) {
+export function ReportList({ query, filters, onFiltersChange }) {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const [selectedId, setSelectedId] = useSelectedId();
   const [isMapChosen, setIsMapChosen] = useState(false);
-  const query = useApiPages(getReportListQuery(filters));
 
   return (
     <>

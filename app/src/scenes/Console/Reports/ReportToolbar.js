@@ -8,7 +8,6 @@ import { IconButton } from "~/components/IconButton";
 import { Row } from "~/components/Row";
 import { useAction } from "~/hooks/useAction";
 import { useServices } from "~/hooks/useServices";
-import { useFormat } from "~/i18n/useFormat";
 import { FiltersDialog } from "./FiltersDialog";
 
 const STATUSES = [null, "sent", "reviewed"];
@@ -16,8 +15,7 @@ const CSV_TYPE = "text/csv";
 
 function ExportButton({ filters }) {
   const { t } = useTranslation();
-  const { formatError } = useFormat();
-  const { api, platform, feedback } = useServices();
+  const { api, platform } = useServices();
 
   async function exportReports() {
     const bytes = await api.get("/reports/export", {
@@ -29,13 +27,7 @@ function ExportButton({ filters }) {
     await platform.fileExchange.saveFile({ name, mimeType: CSV_TYPE, bytes });
   }
 
-  const { run, isBusy } = useAction(exportReports, (error) =>
-    feedback.showMessage(
-      error.code === "too_large"
-        ? t("reports.console.exportTooLarge")
-        : formatError(error),
-    ),
-  );
+  const { run, isBusy } = useAction(exportReports);
   return (
     <IconButton
       color="link"

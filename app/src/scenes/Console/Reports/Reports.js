@@ -1,8 +1,10 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
+import { useApiPages } from "~/hooks/useApiPages";
 import { useSelectedId } from "~/hooks/useSelectedId";
 import { ListDetailScreen } from "~/layout/ListDetailScreen";
+import { getReportListQuery } from "~/stores/reportQueries";
 import { defineStyles } from "~/theme/defineStyles";
 import { NO_FILTERS } from "./FiltersDialog";
 import { ReportDetail } from "./ReportDetail";
@@ -18,18 +20,29 @@ export function Reports() {
   const { width } = useWindowDimensions();
   const [selectedId] = useSelectedId();
   const [filters, setFilters] = useState(NO_FILTERS);
+  const query = useApiPages(getReportListQuery(filters));
   const hasMapPane = !selectedId || width >= THREE_PANE_WIDTH;
 
   return (
     <ListDetailScreen
       title={t("reports.console.title")}
       detailTitle={t("reports.detail.title")}
-      list={<ReportList filters={filters} onFiltersChange={setFilters} />}
+      list={
+        <ReportList
+          query={query}
+          filters={filters}
+          onFiltersChange={setFilters}
+        />
+      }
       detail={
         <View style={styles.panes}>
           {Boolean(selectedId) && (
             <View style={hasMapPane ? styles.sideDetail : styles.fullDetail}>
-              <ReportDetail key={selectedId} hasMap={!hasMapPane} />
+              <ReportDetail
+                key={selectedId}
+                listedReport={query.data?.find(({ id }) => id === selectedId)}
+                hasMap={!hasMapPane}
+              />
             </View>
           )}
           {hasMapPane && <ReportsMap filters={filters} />}

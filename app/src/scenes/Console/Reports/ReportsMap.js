@@ -25,6 +25,7 @@ export function ReportsMap({ filters }) {
       })),
     [data, t],
   );
+  const selectedMarker = markers.find(({ id }) => id === selectedId);
 
   return (
     <Map
@@ -32,8 +33,8 @@ export function ReportsMap({ filters }) {
       label={t("reports.console.map")}
       markers={markers}
       selectedMarkerId={selectedId}
-      followPosition={markers.find(({ id }) => id === selectedId)}
-      fitKey={filters}
+      fitPositions={selectedMarker && [selectedMarker]}
+      fitKey={selectedMarker?.id ?? filters}
       style={styles.map}
       onMarkerPress={setSelectedId}
     >
