@@ -29,6 +29,9 @@ export function getAlertStatus({ expiresAt, withdrawnAt }, now) {
 export const isAlertCurrent = (alert, now) =>
   getAlertStatus(alert, now) === "current";
 
+export const getOtherLocale = (locale) =>
+  LOCALES.find((other) => other !== locale);
+
 /** Returns `alert` with its text in `locale` if it has that translation, else unchanged. */
 export const localiseAlert = (alert, locale) =>
   alert.translation?.locale === locale

@@ -19,7 +19,8 @@ defineScreens(
     await page.getByText(t("alerts.facts.issuer")).waitFor();
     await capture(page, "alert-detail");
 
-    await page.goto("alerts");
+    await page.getByRole("button", { name: t("common.back") }).click();
+    await page.getByRole("tab", { name: t("alerts.tab") }).click();
     await page.getByText(t("alerts.markAllRead")).waitFor();
     await capture(page, "alerts");
 
@@ -28,12 +29,17 @@ defineScreens(
     await page.getByText(t("alerts.empty.title")).waitFor();
     await capture(page, "alerts-empty-denied");
 
-    await page.phone.setState({ isAirplaneMode: true });
-    await page.goto("alerts?country=UG");
+    await page.phone.setState({
+      isAirplaneMode: true,
+      notificationPermission: "granted",
+    });
+    await page.reload();
+    await page.getByRole("radio").nth(1).click();
     await page.getByText(t("alerts.markAllRead")).click();
     await capture(page, "alerts-offline-cached");
 
-    await page.goto("alerts?country=PE");
+    await page.getByText(t("alerts.changeCountry")).click();
+    await page.getByRole("button", { name: "Afghanistan" }).click();
     await page.getByText(t("common.loadFailed")).waitFor();
     await capture(page, "alerts-offline");
   },
@@ -73,7 +79,7 @@ defineScreens(
 
     await page.getByRole("switch").click();
     await page.getByRole("radio", { name: t("alerts.expiry.onDate") }).click();
-    await page.getByText(t("alerts.expiry.neverHint")).scrollIntoViewIfNeeded();
+    await page.getByLabel(t("alerts.expiry.lastDay")).scrollIntoViewIfNeeded();
     await capture(page, "alert-composer-expiry");
   },
 );

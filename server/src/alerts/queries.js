@@ -69,10 +69,15 @@ export async function listPublishedAlerts(db, orgId, filter, now) {
 /** For each country, the most severe current alert that members of `orgId` see. */
 export const listWorstAlerts = (db, orgId, now) =>
   db.queryRows(
-    `SELECT ${ALERT_COLUMNS} FROM alerts WHERE id IN (
-       SELECT DISTINCT ON (country) id FROM alerts
+    `SELECT newest.* FROM (
+       SELECT country, max(severity) AS severity FROM alerts
+       WHERE ${IS_READABLE} AND visible_until > $2 GROUP BY country
+     ) worst, LATERAL (
+       SELECT ${ALERT_COLUMNS} FROM alerts
        WHERE ${IS_READABLE} AND visible_until > $2
-       ORDER BY country, severity DESC, published_at DESC)`,
+         AND country = worst.country AND severity = worst.severity
+       ORDER BY published_at DESC LIMIT 1
+     ) newest`,
     [orgId, now],
   );
 

@@ -1,20 +1,16 @@
-import {
-  getCountryFlag,
-  getCountryName,
-} from "@portolan/rules/countries/names.js";
+import { getCountryName } from "@portolan/rules/countries/names.js";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import { Card } from "~/components/Card";
+import { CountryFlag } from "~/components/CountryFlag";
 import { Icon } from "~/components/Icon";
 import { IconTile } from "~/components/IconTile";
 import { ListRow } from "~/components/ListRow";
 import { SwitchRow } from "~/components/SwitchRow";
-import { Text } from "~/components/Text";
+import { NotificationNotice } from "~/containers/NotificationNotice";
 import { useAction } from "~/hooks/useAction";
 import { useAlertInbox } from "~/hooks/useAlertInbox";
 import { useServices } from "~/hooks/useServices";
 import { useUser } from "~/hooks/useUser";
-import { NotificationNotice } from "./NotificationNotice";
 
 /** The country on screen, and whether the user is notified of its alerts. */
 export function CountryCard({ country, onChangeCountry }) {
@@ -39,11 +35,7 @@ export function CountryCard({ country, onChangeCountry }) {
         <ListRow
           title={getCountryName(country, i18n.language)}
           subtitle={t("alerts.changeCountry")}
-          leading={
-            <Text aria-hidden allowFontScaling={false} style={styles.flag}>
-              {getCountryFlag(country)}
-            </Text>
-          }
+          leading={<CountryFlag country={country} size={32} />}
           trailing={<Icon name="chevron-down" color="muted" />}
           onPress={onChangeCountry}
         />
@@ -60,11 +52,9 @@ export function CountryCard({ country, onChangeCountry }) {
           onChange={toggleFollowing.run}
         />
       </Card>
-      {isAlerted && <NotificationNotice />}
+      {isAlerted && (
+        <NotificationNotice message={t("alerts.notification.off")} />
+      )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  flag: { width: 40, fontSize: 30, lineHeight: 40, textAlign: "center" },
-});

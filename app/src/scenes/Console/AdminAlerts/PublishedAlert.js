@@ -1,4 +1,8 @@
-import { getAlertStatus } from "@portolan/rules/alerts.js";
+import {
+  getAlertStatus,
+  getOtherLocale,
+  localiseAlert,
+} from "@portolan/rules/alerts.js";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Button } from "~/components/Button";
@@ -54,7 +58,10 @@ function AlertActions({ alertId }) {
 
 /** An alert in each of its languages, with what its publisher can do to it. */
 export function PublishedAlert({ id }) {
-  const { t } = useTranslation();
+  const {
+    t,
+    i18n: { language },
+  } = useTranslation();
   const query = useAlert(id);
   const now = useNow();
   const alert = query.data;
@@ -62,19 +69,23 @@ export function PublishedAlert({ id }) {
 
   const status = getAlertStatus(alert, now);
   const isEnded = status !== "current";
-  const { translation } = alert;
+  const versions = alert.translation
+    ? [language, getOtherLocale(language)].map((locale) =>
+        localiseAlert(alert, locale),
+      )
+    : [alert];
   return (
     <ScrollColumn tabIndex={0}>
       {isEnded && <Notice message={t(`alerts.ended.${status}`)} />}
       {!isEnded && alert.orgId && <AlertActions alertId={id} />}
-      <AlertCard alert={alert} locale={alert.locale} isEnded={isEnded} />
-      {translation && (
+      {versions.map((version) => (
         <AlertCard
-          alert={{ ...alert, ...translation }}
-          locale={translation.locale}
+          key={version.locale}
+          alert={version}
+          locale={version.locale}
           isEnded={isEnded}
         />
-      )}
+      ))}
       <AlertFacts alert={alert} />
     </ScrollColumn>
   );

@@ -2,8 +2,10 @@ import { draftAlertFromReport } from "@portolan/rules/alerts.js";
 import { useTranslation } from "react-i18next";
 import { QueryPlaceholder } from "~/components/QueryPlaceholder";
 import { useApiQuery } from "~/hooks/useApiQuery";
+import { useVicinityFormatter } from "~/hooks/useVicinityFormatter";
 import { Screen } from "~/layout/Screen";
 import { getAlertQuery } from "~/stores/alerts/alertQueries";
+import { getReportQuery } from "~/stores/reportQueries";
 import { AlertForm } from "./AlertForm";
 
 function LoadingScreen({ title, query }) {
@@ -24,10 +26,8 @@ function CorrectionComposer({ alertId }) {
 
 function ReportComposer({ reportId }) {
   const { t } = useTranslation();
-  const query = useApiQuery({
-    queryKey: ["reports", reportId],
-    path: `/reports/${reportId}`,
-  });
+  const query = useApiQuery(getReportQuery(reportId));
+  const formatVicinity = useVicinityFormatter();
   const report = query.data;
   if (!report)
     return (
@@ -35,10 +35,8 @@ function ReportComposer({ reportId }) {
     );
 
   const subject = t(`alerts.composer.reportTitle.${report.category}`);
-  const town = report.vicinity?.town?.name;
-  const title = town
-    ? t("alerts.composer.nearTown", { subject, town })
-    : subject;
+  const { town } = report.vicinity;
+  const title = town ? `${subject} – ${formatVicinity({ town })}` : subject;
   return (
     <AlertForm
       mode="publication"

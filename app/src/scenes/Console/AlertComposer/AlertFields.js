@@ -1,5 +1,9 @@
 import { LOCALES } from "@portolan/rules/accounts.js";
-import { ALERT_CATEGORIES, ALERT_SEVERITIES } from "@portolan/rules/alerts.js";
+import {
+  ALERT_CATEGORIES,
+  ALERT_SEVERITIES,
+  getOtherLocale,
+} from "@portolan/rules/alerts.js";
 import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { ICON_BY_ALERT_SEVERITY } from "~/components/AlertSeverity";
@@ -11,7 +15,6 @@ import { SwitchRow } from "~/components/SwitchRow";
 import { TextField } from "~/components/TextField";
 import { CountryField } from "~/containers/CountryField";
 import { ExpiryField } from "./ExpiryField";
-import { getOtherLocale } from "./formValues";
 
 function TranslationFields({ control }) {
   const { t } = useTranslation();

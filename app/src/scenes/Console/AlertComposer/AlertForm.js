@@ -1,8 +1,9 @@
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Button } from "~/components/Button";
 import { Notice } from "~/components/Notice";
 import { useIsWide } from "~/hooks/useIsWide";
+import { ScrollColumn } from "~/layout/Column";
 import { Screen } from "~/layout/Screen";
 import { COLUMN_WIDTH } from "~/theme/metrics";
 import { AlertFields } from "./AlertFields";
@@ -18,7 +19,14 @@ export function AlertForm({ mode, draft, notice }) {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const form = useAlertForm(mode, draft);
-  const paneStyle = [styles.pane, isWide && styles.widePane];
+  const reachText =
+    mode === "correction" ? t("alerts.correction.reach") : form.reachText;
+  const preview = (
+    <>
+      <AlertPreview control={form.control} />
+      <Notice tone="info" icon="account-multiple-outline" message={reachText} />
+    </>
+  );
 
   return (
     <Screen
@@ -38,42 +46,32 @@ export function AlertForm({ mode, draft, notice }) {
         </>
       }
     >
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.panes, isWide && styles.widePanes]}
-      >
-        <View style={paneStyle}>
+      <View style={styles.panes}>
+        <ScrollColumn style={styles.pane}>
           {notice && <Notice tone="info" message={notice} />}
           <AlertFields
             control={form.control}
             isCountryFixed={mode === "correction"}
           />
-        </View>
-        <View style={paneStyle}>
-          <AlertPreview control={form.control} />
-          <Notice
-            tone="info"
-            icon="account-multiple-outline"
-            message={
-              mode === "correction"
-                ? t("alerts.correction.reach")
-                : form.reachText
-            }
-          />
-        </View>
-      </ScrollView>
+          {!isWide && preview}
+        </ScrollColumn>
+        {isWide && (
+          <ScrollColumn tabIndex={0} style={styles.pane}>
+            {preview}
+          </ScrollColumn>
+        )}
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  panes: { gap: 16, padding: 16 },
-  widePanes: {
+  panes: {
+    flex: 1,
     flexDirection: "row",
-    justifyContent: "center",
-    gap: 40,
-    padding: 24,
+    alignSelf: "center",
+    width: "100%",
+    maxWidth: 2 * COLUMN_WIDTH,
   },
-  pane: { gap: 16 },
-  widePane: { flex: 1, maxWidth: COLUMN_WIDTH },
+  pane: { flex: 1 },
 });

@@ -1,3 +1,4 @@
+import { addDays, getDateInTimeZone } from "@portolan/rules/calendarDates.js";
 import { DAY_MS } from "@portolan/rules/durations.js";
 import { dateSchema } from "@portolan/rules/fields.js";
 import { useState } from "react";
@@ -9,12 +10,10 @@ import { useServices } from "~/hooks/useServices";
 import { useFormat } from "~/i18n/useFormat";
 
 const DURATIONS_MS = [DAY_MS, 3 * DAY_MS, 7 * DAY_MS];
+const DEFAULT_DAY_COUNT = 14;
 
 /** A date and time without an offset is read in the device's time zone. */
-const toEndOfDay = (date) =>
-  dateSchema.safeParse(date).success
-    ? new Date(`${date}T23:59:59`).toISOString()
-    : null;
+const toEndOfDay = (date) => new Date(`${date}T23:59:59`).toISOString();
 
 /** Sets `expiresAt` from a duration, a last day, or no expiry. */
 export function ExpiryField({ control }) {
@@ -31,6 +30,10 @@ export function ExpiryField({ control }) {
   const savedExpiry = formState.defaultValues.expiresAt;
   const [choice, setChoice] = useState(savedExpiry ? "unchanged" : "never");
   const [lastDate, setLastDate] = useState(null);
+  const defaultLastDate = addDays(
+    getDateInTimeZone(clock.now(), "UTC"),
+    DEFAULT_DAY_COUNT,
+  );
 
   const options = [
     savedExpiry && {
@@ -48,12 +51,13 @@ export function ExpiryField({ control }) {
     {
       value: "date",
       label: t("alerts.expiry.onDate"),
-      getExpiry: () => toEndOfDay(lastDate),
+      getExpiry: () => toEndOfDay(defaultLastDate),
     },
   ].filter(Boolean);
 
   function selectChoice(value) {
     setChoice(value);
+    setLastDate(defaultLastDate);
     field.onChange(
       options.find((option) => option.value === value).getExpiry(),
     );
@@ -61,7 +65,8 @@ export function ExpiryField({ control }) {
 
   function selectLastDate(date) {
     setLastDate(date);
-    field.onChange(toEndOfDay(date));
+    // A date that is still being typed keeps the previous expiry.
+    if (dateSchema.safeParse(date).success) field.onChange(toEndOfDay(date));
   }
 
   return (

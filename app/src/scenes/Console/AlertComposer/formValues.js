@@ -1,7 +1,4 @@
-import { LOCALES } from "@portolan/rules/accounts.js";
-
-export const getOtherLocale = (locale) =>
-  LOCALES.find((other) => other !== locale);
+import { getOtherLocale } from "@portolan/rules/alerts.js";
 
 /** The form keeps a translation's text while its switch is off. */
 export const toFormValues = (draft, defaultLocale) => ({

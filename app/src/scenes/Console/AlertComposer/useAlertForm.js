@@ -55,7 +55,10 @@ export function useAlertForm(mode, draft) {
 
   async function submitAlert(input) {
     if (!isAlertCurrent(input, clock.now())) {
-      form.setError("expiresAt", { message: t("alerts.expiry.past") });
+      const error = { message: t("alerts.expiry.past") };
+      form.setError("expiresAt", error);
+      // The field may be scrolled out of view.
+      form.setError("root", error);
       return;
     }
     const isConfirmed =
