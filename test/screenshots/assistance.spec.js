@@ -66,6 +66,7 @@ defineScreens(
     await page.getByText(t("assistance.delivery.sent")).waitFor();
     await page.phone.setState({ isAirplaneMode: true });
     await sendText(page, "My passport was in the bag.");
+    await page.getByText(t("assistance.delivery.waiting")).waitFor();
     await advanceTime(3 * MINUTE_MS);
     await page.getByText(t("assistance.conversation.suggestCall")).waitFor();
     await capture(page, "assistance-conversation-offline");

@@ -1,26 +1,22 @@
 import { useTranslation } from "react-i18next";
-import { Button } from "~/components/Button";
-import { Row } from "~/components/Row";
-import { useServices } from "~/hooks/useServices";
-import { useFormat } from "~/i18n/useFormat";
+import { StyleSheet } from "react-native";
+import { useOutboxFormat } from "~/i18n/useOutboxFormat";
+import { RejectedItemActions } from "../RejectedItemActions";
 import { BubbleLabel } from "./Bubble";
 
-export function MessageRejection({ outboxItem: { id, errorCode } }) {
+export function MessageRejection({ outboxItem }) {
   const { t } = useTranslation();
-  const { formatError } = useFormat();
-  const { outbox } = useServices();
+  const { formatRejection } = useOutboxFormat();
   return (
     <>
       <BubbleLabel icon="alert-circle" color="error">
-        {t("assistance.delivery.rejected")} {formatError({ code: errorCode })}
+        {t("assistance.delivery.rejected", {
+          reason: formatRejection(outboxItem),
+        })}
       </BubbleLabel>
-      <Row>
-        <Button
-          variant="text"
-          label={t("common.retry")}
-          onPress={() => outbox.retry([id])}
-        />
-      </Row>
+      <RejectedItemActions item={outboxItem} style={styles.actions} />
     </>
   );
 }
+
+const styles = StyleSheet.create({ actions: { marginVertical: 4 } });

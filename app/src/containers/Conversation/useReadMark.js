@@ -24,24 +24,13 @@ export function useReadMark(assistCase, messages, role) {
       function markRead() {
         if (!platform.appState.isVisible()) return;
         // After a failure the messages stay unread, and reconnecting tries again.
-        api
-          .post(`/cases/${caseId}/read`, { sequence })
-          .then(assistance.storeCase, () => {});
+        api.post(`/cases/${caseId}/read`, { sequence }).catch(() => {});
       }
       markRead();
       events.on("foreground", markRead);
       return () => {
         events.off("foreground", markRead);
       };
-    }, [
-      api,
-      assistance,
-      events,
-      platform,
-      caseId,
-      sequence,
-      isUnread,
-      isOnline,
-    ]),
+    }, [api, events, platform, caseId, sequence, isUnread, isOnline]),
   );
 }

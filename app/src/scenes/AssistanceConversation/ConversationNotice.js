@@ -1,5 +1,6 @@
 import { shouldSuggestCall } from "@portolan/rules/assistance.js";
 import { useTranslation } from "react-i18next";
+import { ActionButton } from "~/components/ActionButton";
 import { Notice } from "~/components/Notice";
 import { useCallAssistance } from "~/hooks/useCallAssistance";
 import { useIsKeyboardVisible } from "~/hooks/useIsKeyboardVisible";
@@ -27,19 +28,18 @@ export function ConversationNotice({ assistCase, messages }) {
   }
   if (!shouldSuggestCall(messages, now)) return null;
 
+  const message = t("assistance.conversation.suggestCall");
   // Above a keyboard there is no room for the button, and the header has one.
-  const action = !isKeyboardVisible && {
-    label: t("assistance.conversation.callNow"),
-    icon: "phone",
-    variant: "filled",
-    tone: "assistance",
-    onPress: callAssistance,
-  };
-  return (
-    <Notice
-      icon="clock-alert-outline"
-      message={t("assistance.conversation.suggestCall")}
-      action={action}
+  return isKeyboardVisible ? (
+    <Notice icon="clock-alert-outline" message={message} />
+  ) : (
+    <ActionButton
+      aria-live="polite"
+      tone="assistance"
+      icon="phone"
+      title={t("assistance.conversation.callNow")}
+      subtitle={message}
+      onPress={callAssistance}
     />
   );
 }

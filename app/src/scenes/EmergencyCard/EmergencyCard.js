@@ -5,6 +5,7 @@ import { ActionButton } from "~/components/ActionButton";
 import { Field } from "~/components/Field";
 import { CountrySelect } from "~/containers/CountrySelect";
 import { OwnPosition } from "~/containers/OwnPosition";
+import { SavedPlaces } from "~/containers/SavedPlaces";
 import { useAssistancePhone } from "~/hooks/useAssistancePhone";
 import { useCurrentCountry } from "~/hooks/useCurrentCountry";
 import { useDeviceActions } from "~/hooks/useDeviceActions";
@@ -65,6 +66,7 @@ export function EmergencyCard() {
       )}
       <SmsButton />
       <OwnPosition deniedMessage={t("assistance.card.noLocation")} />
+      <SavedPlaces />
     </Screen>
   );
 }

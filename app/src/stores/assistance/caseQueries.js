@@ -39,6 +39,7 @@ export const getCaseKey = (caseId) => ["cases", caseId];
 export const getCaseQuery = (caseId, role) => ({
   queryKey: [...getCaseKey(caseId), "details"],
   path: `/cases/${encodeURIComponent(caseId)}`,
+  staleTime: 0,
   isPersisted: role === "traveller",
   isLive: true,
 });

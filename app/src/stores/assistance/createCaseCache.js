@@ -8,6 +8,9 @@ import {
   OVERVIEW_KEY,
 } from "./caseQueries";
 
+// A case's events and vicinity, which frames lack, depend on these.
+const DETAIL_SOURCE_FIELDS = ["status", "assignedTo", "recordedAt"];
+
 const NO_MESSAGES = [];
 const ZERO_BY_ROLE = { traveller: 0, operator: 0 };
 
@@ -55,7 +58,6 @@ export function createCaseCache(services, onCaseReceived) {
     return {
       ...options,
       queryKey: getMessagesKey(caseId),
-      staleTime: 0,
       async queryFn(context) {
         const { items } = await createCompleteListQuery(services, {
           path: `${path}/messages`,
@@ -84,23 +86,33 @@ export function createCaseCache(services, onCaseReceived) {
     if (hasGap) refresh(getMessagesKey(caseId));
   }
 
-  function refreshCase(caseId) {
-    refresh(OVERVIEW_KEY);
-    refresh(getCaseQuery(caseId).queryKey);
-  }
-
-  /** Shows a case from a frame or a reply at once, then fetches what that record lacks. */
-  function storeCase(assistCase) {
-    const { id, status } = assistCase;
-    const isLatest = status !== "closed" || readLatestCase()?.id === id;
-    if (getRole() === "traveller" && isLatest) {
+  function storeLatestCase(assistCase) {
+    if (
+      assistCase.status !== "closed" ||
+      readLatestCase()?.id === assistCase.id
+    ) {
       writeQuery(LATEST_CASE_QUERY, { latestCase: assistCase });
     }
-    queryClient.setQueryData(
-      getCaseQuery(id).queryKey,
-      (details) => details && { ...details, ...assistCase },
+  }
+
+  /** Shows a frame's case at once, then fetches what the frame lacks. */
+  function storeCase(assistCase) {
+    const { queryKey } = getCaseQuery(assistCase.id);
+    const details = queryClient.getQueryData(queryKey);
+    const isOperator = getRole() === "operator";
+    if (!isOperator) storeLatestCase(assistCase);
+    if (details)
+      queryClient.setQueryData(queryKey, { ...details, ...assistCase });
+
+    // A message or read mark alone costs a roaming traveller no request, unless
+    // one is in flight and would overwrite the newer record.
+    const hasChanged = DETAIL_SOURCE_FIELDS.some(
+      (field) => details?.[field] !== assistCase[field],
     );
-    refreshCase(id);
+    const isFetching = (key) => queryClient.isFetching({ queryKey: key }) > 0;
+    if (hasChanged || isFetching(queryKey)) refresh(queryKey);
+    if (hasChanged || isOperator || isFetching(OVERVIEW_KEY))
+      refresh(OVERVIEW_KEY);
     onCaseReceived(assistCase);
   }
 
@@ -120,12 +132,10 @@ export function createCaseCache(services, onCaseReceived) {
   const tryLoadLatestCase = () => loadLatestCase().catch(() => {});
 
   outbox.onAcknowledged("message", (items, message) => {
-    const latestCase = readLatestCase();
     storeMessage(message);
-    if (latestCase?.id !== message.caseId) {
-      writeQuery(LATEST_CASE_QUERY, { latestCase: toOpenedCase(message) });
-    }
-    refreshCase(message.caseId);
+    if (readLatestCase()?.id === message.caseId) return;
+    writeQuery(LATEST_CASE_QUERY, { latestCase: toOpenedCase(message) });
+    refresh(OVERVIEW_KEY);
   });
   socket.onFrame("case.message", storeMessage);
   socket.onFrame("case.status", storeCase);
@@ -137,7 +147,6 @@ export function createCaseCache(services, onCaseReceived) {
   return {
     getMessagesQuery,
     getNotesQuery,
-    storeCase,
     /** Refetches a case with its messages and notes. */
     refreshConversation(caseId) {
       refresh(OVERVIEW_KEY);

@@ -40,18 +40,13 @@ function CaseSummary({ assistCase, isOwn }) {
 
 function CaseActions({ assistCase, isOwn, lastSeenMessageId }) {
   const { t } = useTranslation();
-  const { assistance, feedback } = useServices();
+  const { feedback } = useServices();
   const isWide = useIsWide();
-  const postToCase = useCaseRequest(assistCase.id);
+  const change = useAction(useCaseRequest(assistCase.id));
   const [isHandingOver, setIsHandingOver] = useState(false);
   // Fixed when the dialog opens, since it hides the messages that arrive after.
   const [closingMessageId, setClosingMessageId] = useState(null);
   const { status, assignedTo, assigneeName } = assistCase;
-
-  const change = useAction(async (action, body) => {
-    const updatedCase = await postToCase(action, body);
-    if (updatedCase) assistance.storeCase(updatedCase);
-  });
 
   async function confirmTakeOver() {
     const isConfirmed = await feedback.confirm({

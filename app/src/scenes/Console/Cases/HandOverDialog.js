@@ -35,7 +35,7 @@ function ColleagueList({ onSelect }) {
             title={displayName}
             subtitle={[
               t("assistance.handOver.caseCount", { count: caseCount }),
-              t(`common.languages.${locale}`),
+              t(`assistance.details.speaks.${locale}`),
             ].join(" · ")}
             onPress={() => onSelect(id)}
           />

@@ -4,10 +4,11 @@ import { MINUTE_MS } from "@portolan/rules/durations.js";
 import { isBatteryLow } from "@portolan/rules/tracking.js";
 import { findCurrentLeg } from "@portolan/rules/trips.js";
 import { useTranslation } from "react-i18next";
-import { ScrollView } from "react-native";
+import { ScrollView, View } from "react-native";
 import { Badge } from "~/components/Badge";
 import { Card } from "~/components/Card";
 import { ListRow } from "~/components/ListRow";
+import { NearestPlaces } from "~/containers/NearestPlaces";
 import { PositionDetails } from "~/containers/PositionDetails";
 import { useDeviceActions } from "~/hooks/useDeviceActions";
 import { useNow } from "~/hooks/useNow";
@@ -105,11 +106,17 @@ export function TravellerDetails({ assistCase, messages }) {
         <BatteryRow messages={messages} />
         {currentTrip && <TripRow trip={currentTrip} />}
       </Card>
+      {hasPosition && (
+        <View style={styles.places}>
+          <NearestPlaces position={assistCase} />
+        </View>
+      )}
     </ScrollView>
   );
 }
 
 const useStyles = defineStyles(({ colors }) => ({
   pane: { backgroundColor: colors.card },
-  rows: { borderWidth: 0, borderRadius: 0 },
+  rows: { borderWidth: 0, borderBottomWidth: 1, borderRadius: 0 },
+  places: { gap: 12, padding: 14 },
 }));
