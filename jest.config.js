@@ -21,15 +21,16 @@ const shared = {
   modulePathIgnorePatterns: ["<rootDir>/app/dist"],
 };
 
-const createTransform = (platform) => ({
-  "\\.[jt]sx?$": [
+function createTransform(platform) {
+  const babelJest = [
     "babel-jest",
     {
       presets: ["babel-preset-expo"],
       caller: { name: "metro", bundler: "metro", platform },
     },
-  ],
-});
+  ];
+  return { "\\.[jt]sx?$": babelJest, "\\.mjs$": babelJest };
+}
 
 /** `*.phone.test.js` runs under both phone presets; other tests need no native module. */
 export default {

@@ -11,7 +11,13 @@ const SHOW_PREPENDED_ROWS = { autoscrollToTopThreshold: 80 };
  * @param {(item: object) => import("react").ReactElement} props.renderRow
  * @param {import("react").ReactElement} props.emptyState
  */
-export function PagedList({ query, renderRow, emptyState, ...props }) {
+export function PagedList({
+  query,
+  renderRow,
+  emptyState,
+  hasDividers = true,
+  ...props
+}) {
   if (!query.data) return <QueryPlaceholder query={query} />;
   if (query.data.length === 0) return emptyState;
 
@@ -23,10 +29,15 @@ export function PagedList({ query, renderRow, emptyState, ...props }) {
     <FlashList
       data={query.data}
       keyExtractor={(item) => item.id}
-      renderItem={({ item }) => renderRow(item)}
-      ItemSeparatorComponent={Divider}
+      // FlashList's own separators go missing when a row is prepended.
+      renderItem={({ item }) => (
+        <>
+          {renderRow(item)}
+          {hasDividers && <Divider />}
+        </>
+      )}
       ListFooterComponent={
-        query.hasNextPage ? <QueryPlaceholder query={query} /> : <Divider />
+        query.hasNextPage ? <QueryPlaceholder query={query} /> : null
       }
       maintainVisibleContentPosition={SHOW_PREPENDED_ROWS}
       keyboardShouldPersistTaps="handled"

@@ -1,3 +1,4 @@
+import pLimit from "p-limit";
 import { createStore } from "zustand/vanilla";
 
 const CLOSED = { ownerId: null, values: {}, error: null };
@@ -8,6 +9,10 @@ const CLOSED = { ownerId: null, values: {}, error: null };
  */
 export function createUserStorage({ platform, database, session }) {
   const store = createStore(() => CLOSED);
+  // One write at a time enters the database's queue, so that a call for help
+  // never waits behind a burst of cache updates.
+  const runWrite = pLimit(1);
+  const unwrittenValues = new Map();
 
   // One browser tab at a time can open SQLite, and the Console is used in several.
   const isDurable = (user) =>
@@ -36,13 +41,25 @@ export function createUserStorage({ platform, database, session }) {
           JSON.stringify(value),
         ]);
 
+  /** Writes the key's newest value, unless an earlier job has already done so. */
+  function scheduleWrite(ownerId, key, value) {
+    const writeKey = `${ownerId}/${key}`;
+    unwrittenValues.set(writeKey, value);
+    return runWrite(async () => {
+      if (!unwrittenValues.has(writeKey)) return;
+      const newestValue = unwrittenValues.get(writeKey);
+      unwrittenValues.delete(writeKey);
+      await writeValue(ownerId, key, newestValue);
+    });
+  }
+
   /** Never rejects: when the disk is full the value stays in memory. */
   async function set(key, value) {
     const { ownerId, values } = store.getState();
     if (!ownerId) return;
     store.setState({ values: { ...values, [key]: value } });
     if (isDurable(session.getUser())) {
-      await writeValue(ownerId, key, value).catch(console.warn);
+      await scheduleWrite(ownerId, key, value).catch(console.warn);
     }
   }
 
@@ -53,7 +70,9 @@ export function createUserStorage({ platform, database, session }) {
     // Closed first, so that a late reply cannot be written after the erasure.
     close();
     if (isDurable(user)) {
-      await database.run("DELETE FROM userValues WHERE ownerId = ?", [user.id]);
+      await runWrite(() =>
+        database.run("DELETE FROM userValues WHERE ownerId = ?", [user.id]),
+      );
     }
   });
 

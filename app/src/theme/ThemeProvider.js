@@ -7,8 +7,7 @@ import { useMemo } from "react";
 import { useColorScheme } from "react-native";
 import {
   configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
+  DefaultTheme,
   PaperProvider,
 } from "react-native-paper";
 import { FONTS } from "./metrics";
@@ -22,16 +21,17 @@ const FONT_FILES = {
   ...MaterialCommunityIcons.font,
 };
 
+// Importing MD3DarkTheme would bundle all of Paper: its Babel plugin cannot map that name.
 function toPaperTheme({ isDark, colors, tones }) {
-  const base = isDark ? MD3DarkTheme : MD3LightTheme;
   const inverse = (isDark ? lightTheme : darkTheme).colors;
   return {
-    ...base,
+    ...DefaultTheme,
+    dark: isDark,
     fonts: configureFonts({
       config: { fontFamily: FONTS.regular, letterSpacing: 0 },
     }),
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       primary: tones.primary.background,
       onPrimary: tones.primary.text,
       primaryContainer: tones.info.background,
@@ -50,7 +50,10 @@ function toPaperTheme({ isDark, colors, tones }) {
       inverseOnSurface: inverse.text,
       inversePrimary: inverse.link,
       elevation: Object.fromEntries(
-        Object.keys(base.colors.elevation).map((level) => [level, colors.card]),
+        Object.keys(DefaultTheme.colors.elevation).map((level) => [
+          level,
+          colors.card,
+        ]),
       ),
     },
   };

@@ -1,7 +1,7 @@
 import { openDatabaseAsync } from "expo-sqlite";
 
 // Long enough for a page that is being reloaded to release the lock.
-const LOCK_TIMEOUT_MS = 2000;
+const LOCK_TIMEOUT_MS = 4000;
 
 /** Takes a lock that is held until this tab closes. */
 const acquireTabLock = () =>

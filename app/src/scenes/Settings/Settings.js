@@ -61,6 +61,13 @@ export function Settings({ navigation }) {
           title={t("passwords.change.title")}
           onPress={() => navigation.navigate("ChangePassword")}
         />
+        {isTraveller && (
+          <ListRow
+            icon="alert-outline"
+            title={t("reports.mine.title")}
+            onPress={() => navigation.navigate("MyReports")}
+          />
+        )}
         <ExportMyDataRow />
       </Card>
 
