@@ -64,3 +64,13 @@ test("a filter narrows the list, the map and the export", async ({
     false,
   ]);
 });
+
+test("Draft an alert opens the composer with the report's text", async ({
+  organisation: { traveller, admin },
+  openApp,
+}) => {
+  const { id, description } = await postReport(traveller);
+  const page = await openApp(admin, { path: `reports/${id}` });
+  await pressButton(page, "Draft an alert");
+  await expect(page.locator("textarea").first()).toHaveValue(description);
+});

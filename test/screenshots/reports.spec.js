@@ -62,10 +62,7 @@ defineScreens("report form", async ({ organisation, openApp, capture, t }) => {
 });
 
 defineScreens("my reports", async ({ organisation, openApp, capture, t }) => {
-  const page = await openApp(organisation.traveller, { path: "outbox" });
-  await page.getByText(t("outbox.empty.title")).waitFor();
-  await capture(page, "outbox-empty");
-  await page.goto("reports");
+  const page = await openApp(organisation.traveller, { path: "reports" });
   await page.getByText(t("reports.mine.emptyTitle")).waitFor();
   await capture(page, "my-reports-empty");
 
@@ -95,7 +92,7 @@ defineScreens("my reports", async ({ organisation, openApp, capture, t }) => {
   await page
     .getByRole("button", { name: t("common.connection.offline") })
     .click();
-  await capture(page, "outbox");
+  await capture(page, "outbox-rejected");
 });
 
 defineScreens(
@@ -108,6 +105,12 @@ defineScreens(
     await seedReports(organisation);
     await page.getByTestId("report-row").nth(4).waitFor();
     await capture(page, "console-reports");
+
+    const viewport = page.viewportSize();
+    await page.setViewportSize({ width: 390, height: 800 });
+    await pressButton(page, t("reports.console.showMap"));
+    await capture(page, "console-reports-map");
+    await page.setViewportSize(viewport);
 
     await pressButton(page, t("reports.console.filters"));
     await capture(page, "console-reports-filters");

@@ -1,6 +1,7 @@
 import { act, renderHook } from "@testing-library/react-native";
 import { useCameraPermissions } from "expo-camera";
 import * as ImagePicker from "expo-image-picker";
+import { I18nextProvider } from "react-i18next";
 import { ServicesContext } from "~/hooks/useServices";
 import { encodeImage } from "~/images/encodeImage";
 import { DRAFT_KEYS } from "~/stores/createReportDraft";
@@ -40,7 +41,11 @@ beforeEach(async () => {
 });
 
 function ServicesProvider({ children }) {
-  return <ServicesContext value={driver.services}>{children}</ServicesContext>;
+  return (
+    <ServicesContext value={driver.services}>
+      <I18nextProvider i18n={driver.services.i18n}>{children}</I18nextProvider>
+    </ServicesContext>
+  );
 }
 
 const renderPicker = () =>
