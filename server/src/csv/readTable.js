@@ -1,24 +1,11 @@
 import { isUtf8 } from "node:buffer";
-import { parse } from "csv-parse/sync";
 import { ApiError } from "../http/ApiError.js";
+import { parseRecords } from "./parseRecords.js";
 import { toLookupKey } from "./toLookupKey.js";
 
 const DELIMITERS = [",", ";", "\t", "|"];
-const DEFAULT_MAX_ROW_COUNT = 5_000_000;
 const HEADER_SEARCH_ROW_COUNT = 30;
 const HEADER_SEARCH_LENGTH = 64 * 1024;
-
-const PARSE_OPTIONS = {
-  record_delimiter: ["\r\n", "\n", "\r"],
-  relax_column_count: true,
-  relax_quotes: true,
-  skip_empty_lines: true,
-  trim: true,
-  on_record: (values, info) => ({
-    line: info.records + info.empty_lines,
-    values: values.map((value) => value.trim()),
-  }),
-};
 
 function decodeText(bytes) {
   // UTF-16 without a byte order mark is valid UTF-8 that contains NUL.
@@ -30,18 +17,6 @@ function decodeText(bytes) {
     );
   }
   return new TextDecoder().decode(bytes).normalize("NFC");
-}
-
-function parseRecords(text, options) {
-  try {
-    return parse(text, { ...PARSE_OPTIONS, ...options });
-  } catch (error) {
-    const line = error.records + error.empty_lines + 1;
-    throw new ApiError("invalid", `Line ${line} has an unmatched quote (")`, {
-      reason: "unmatched_quote",
-      line,
-    });
-  }
 }
 
 /** Returns the index of each column that `headings` has, by column name. */
@@ -56,12 +31,12 @@ function matchColumns(headings, columns) {
 }
 
 /** Finds the delimiter and the row that name the most columns. */
-function findHeader(text, columns) {
+async function findHeader(text, columns) {
   let header = { indexByColumn: {}, matchCount: 0 };
   for (const delimiter of DELIMITERS) {
-    const records = parseRecords(text, {
+    const records = await parseRecords(text, {
       delimiter,
-      to: HEADER_SEARCH_ROW_COUNT,
+      limit: HEADER_SEARCH_ROW_COUNT,
       skip_records_with_error: true,
     });
     for (const record of records) {
@@ -105,7 +80,7 @@ function validateHeader({ values, indexByColumn }, columns, required) {
  *   name, preferred first; case, accents, spaces and punctuation are ignored
  * @param {string[]} layout.required column names; at least one
  * @param {number} [layout.maxRowCount] more rows than this, header included, throw 413
- * @returns {{columns: string[], ignoredHeadings: string[], rows: TableRow[]}}
+ * @returns {Promise<{ignoredHeadings: string[], rows: TableRow[]}>}
  *
  * @typedef {object} TableRow
  * @property {number} line the row's number in a spreadsheet, from 1
@@ -113,12 +88,12 @@ function validateHeader({ values, indexByColumn }, columns, required) {
  * @property {boolean} hasExtraCells it has values beyond the header's last
  *   column, so an unquoted delimiter has probably shifted its cells
  */
-export function readTable(
+export async function readTable(
   bytes,
-  { columns, required, maxRowCount = DEFAULT_MAX_ROW_COUNT },
+  { columns, required, maxRowCount = Infinity },
 ) {
   const text = decodeText(bytes);
-  const header = findHeader(text.slice(0, HEADER_SEARCH_LENGTH), columns);
+  const header = await findHeader(text.slice(0, HEADER_SEARCH_LENGTH), columns);
   validateHeader(header, columns, required);
 
   const { delimiter, indexByColumn } = header;
@@ -138,12 +113,14 @@ export function readTable(
     hasExtraCells: values.slice(header.values.length).some(Boolean),
   });
 
-  const records = parseRecords(text, { delimiter, to: maxRowCount + 1 });
+  const records = await parseRecords(text, {
+    delimiter,
+    limit: maxRowCount + 1,
+  });
   if (records.length > maxRowCount) {
     throw new ApiError("too_large", `File has over ${maxRowCount} rows`);
   }
   return {
-    columns: Object.keys(indexByColumn),
     ignoredHeadings: header.values.filter(
       (heading, index) => heading && !usedIndexes.includes(index),
     ),

@@ -28,38 +28,40 @@ for (const [description, text] of Object.entries({
   "a repeated header": "name,city\nLéa,Lyon\nname,city",
   "decomposed accents": "name,city\nLe\u0301a,Lyon",
 })) {
-  test(`a file with ${description} gives the clean file's cells`, () => {
+  test(`a file with ${description} gives the clean file's cells`, async () => {
     assert.deepEqual(
-      readText(text).rows.map((row) => row.cells),
+      (await readText(text)).rows.map((row) => row.cells),
       [{ name: "Léa", city: "Lyon", phone: "" }],
     );
   });
 }
 
-test("line numbers are a spreadsheet's row numbers", () => {
-  const { rows } = readText('Title\n\nname,city\n"A\nB",Lyon\n,\nC,Nice');
+test("line numbers are a spreadsheet's row numbers", async () => {
+  const { rows } = await readText('Title\n\nname,city\n"A\nB",Lyon\n,\nC,Nice');
   assert.deepEqual(
     rows.map((row) => row.line),
     [4, 6],
   );
 });
 
-test("a row with an unquoted delimiter is flagged", () => {
-  const { rows } = readText('name,city\nMartin, Léa,Lyon\n"Ruiz, Sam",Nice,');
+test("a row with an unquoted delimiter is flagged", async () => {
+  const { rows } = await readText(
+    'name,city\nMartin, Léa,Lyon\n"Ruiz, Sam",Nice,',
+  );
   assert.deepEqual(
     rows.map((row) => row.hasExtraCells),
     [true, false],
   );
 });
 
-test("unknown and less preferred headings are reported as ignored", () => {
-  const { ignoredHeadings } = readText("nom,name,city,team,\n");
+test("unknown and less preferred headings are reported as ignored", async () => {
+  const { ignoredHeadings } = await readText("nom,name,city,team,\n");
   assert.deepEqual(ignoredHeadings, ["nom", "team"]);
 });
 
 for (const encoding of ["latin1", "utf16le"]) {
-  test(`${encoding} text is refused with how to save it`, () => {
-    assert.throws(() => readText("name,city\nLéa,Lyon", encoding), {
+  test(`${encoding} text is refused with how to save it`, async () => {
+    await assert.rejects(readText("name,city\nLéa,Lyon", encoding), {
       message: /CSV UTF-8/,
     });
   });
@@ -71,7 +73,15 @@ for (const [text, details] of [
   ["name,city,City\n", { reason: "duplicate_column", heading: "city" }],
   ['name,city\n\n"Léa,Lyon\nSam,Nice', { reason: "unmatched_quote", line: 3 }],
 ]) {
-  test(`${JSON.stringify(text)} is refused as ${details.reason}`, () => {
-    assert.throws(() => readText(text), { code: "invalid", details });
+  test(`${JSON.stringify(text)} is refused as ${details.reason}`, async () => {
+    await assert.rejects(readText(text), { code: "invalid", details });
   });
 }
+
+test("a character that spans two chunks of a large file is intact", async () => {
+  const { rows } = await readText(`name,city${"\nÉéè,東京都".repeat(5000)}`);
+  assert.deepEqual(
+    new Set(rows.map(({ cells }) => cells.name + cells.city)),
+    new Set(["Ééè東京都"]),
+  );
+});

@@ -80,7 +80,7 @@ function parseRow({ line, cells, hasExtraCells }) {
  * @typedef {{code: string, column?: string, value?: string, line?: number}} RowError
  */
 export async function readMemberFile(bytes) {
-  const table = readTable(bytes, {
+  const table = await readTable(bytes, {
     columns: HEADINGS_BY_COLUMN,
     required: ["email"],
     maxRowCount: MAX_MEMBER_FILE_ROWS,
