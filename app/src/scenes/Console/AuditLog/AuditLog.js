@@ -3,7 +3,6 @@ import { StyleSheet } from "react-native";
 import { Card } from "~/components/Card";
 import { EmptyState } from "~/components/EmptyState";
 import { PagedList } from "~/components/PagedList";
-import { QueryPlaceholder } from "~/components/QueryPlaceholder";
 import { AuditEntryRow } from "~/containers/AuditEntryRow";
 import { useApiPages } from "~/hooks/useApiPages";
 import { Screen } from "~/layout/Screen";
@@ -19,10 +18,7 @@ export function AuditLog({ route }) {
         // No row takes focus, so the list itself must, to scroll by keyboard.
         tabIndex={0}
         contentContainerStyle={styles.content}
-        ItemSeparatorComponent={null}
-        ListFooterComponent={
-          query.hasNextPage ? <QueryPlaceholder query={query} /> : null
-        }
+        hasDividers={false}
         renderRow={(entry) => (
           <Card style={styles.card}>
             <AuditEntryRow entry={entry} />

@@ -12,7 +12,7 @@ import { MailStatus } from "./MailStatus";
 import { MissingRoleNotice } from "./MissingRoleNotice";
 import { OrganisationDialog } from "./OrganisationDialog";
 
-export function Organisation() {
+export function Organisation({ navigation }) {
   const { t } = useTranslation();
   const { organisation } = useUser();
   const [isEditing, setIsEditing] = useState(false);
@@ -35,6 +35,14 @@ export function Organisation() {
           leading={<IconTile icon="phone" tone="assistance" />}
           title={formatPhone(organisation.assistancePhone)}
           subtitle={t("organisation.assistancePhoneHint")}
+        />
+      </Card>
+      <Card>
+        <ListRow
+          leading={<IconTile icon="map-marker-multiple" />}
+          title={t("places.admin.title")}
+          subtitle={t("organisation.placesHint")}
+          onPress={() => navigation.navigate("Places")}
         />
       </Card>
       <SectionTitle title={t("organisation.mail.title")} />
