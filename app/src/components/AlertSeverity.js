@@ -1,5 +1,3 @@
-import { useTranslation } from "react-i18next";
-import { Badge } from "./Badge";
 import { IconTile } from "./IconTile";
 
 export const ICON_BY_ALERT_SEVERITY = {
@@ -9,21 +7,11 @@ export const ICON_BY_ALERT_SEVERITY = {
   4: "alert-octagon",
 };
 
-const getAppearance = (severity) => ({
-  icon: ICON_BY_ALERT_SEVERITY[severity],
-  tone: `severity${severity}`,
-});
-
 export function AlertSeverityTile({ severity }) {
-  return <IconTile {...getAppearance(severity)} />;
-}
-
-export function AlertSeverityBadge({ severity }) {
-  const { t } = useTranslation();
   return (
-    <Badge
-      label={t(`alerts.severity.${severity}`)}
-      {...getAppearance(severity)}
+    <IconTile
+      icon={ICON_BY_ALERT_SEVERITY[severity]}
+      tone={`severity${severity}`}
     />
   );
 }

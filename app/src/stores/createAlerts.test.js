@@ -101,6 +101,13 @@ describe("without a push gateway", () => {
     expect(listAlertRequests()).toEqual([]);
   });
 
+  test("alerts are fetched while the socket is down", async () => {
+    const alert = driver.saveAlert();
+    driver.services.platform.sockets.at(-1).onclose();
+    await jest.advanceTimersByTimeAsync(0);
+    expect(driver.services.alerts.findCachedAlert(alert.id)).toEqual(alert);
+  });
+
   test("the background check notifies of a new alert once", async () => {
     driver.saveAlert();
     await driver.runBackgroundCheck();

@@ -13,6 +13,7 @@ import {
 } from "../../../test/support/capDocuments.js";
 import { runAdminCommand } from "../../../test/support/processes.js";
 import { startTestServer } from "../../../test/support/startTestServer.js";
+import { saveFeed } from "../alerts/feeds/queries.js";
 
 const server = await startTestServer();
 after(server.stop);
@@ -80,4 +81,13 @@ test("import fails when no file is readable", async () => {
 test("a feed takes only Severe and Extreme unless told otherwise", async () => {
   const { result } = await runAlertCommand("feed", "add", `${server.url}/feed`);
   assert.equal(result.minSeverity, 3);
+});
+
+test("a poll fails with the error of a feed that cannot be read", async () => {
+  await saveFeed(server.db, { url: `${server.url}/feed`, minSeverity: 3 });
+  const { exitCode, stderr } = await runAlertCommand("feed", "poll");
+  assert.deepEqual(
+    [exitCode, stderr],
+    [1, `${server.url}/feed: download failed: HTTP status 404\n`],
+  );
 });

@@ -14,13 +14,16 @@ import { startTestServer } from "../../../../test/support/startTestServer.js";
 import { importCapItems } from "./importCapItems.js";
 import { parseCapItems } from "./parseCapItems.js";
 
+const START_TIME = "2031-05-10T12:00:00Z";
+
 const server = await startTestServer();
 after(server.stop);
+server.clock.setTime(START_TIME);
 const { traveller } = await server.createOrganisation();
 await followCountries(traveller, "KE");
 
 beforeEach(async () => {
-  server.clock.setTime("2031-05-10T12:00:00Z");
+  server.clock.setTime(START_TIME);
   await server.db.query("DELETE FROM alerts; DELETE FROM cap_messages");
 });
 
