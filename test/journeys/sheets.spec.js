@@ -31,6 +31,29 @@ test("an admin's new and hidden sheets change a traveller's open list", async ({
   await expect(getButton(phone, "Medicines and medical cover")).toBeHidden();
 });
 
+test("an admin translates a sheet, then deletes it", async ({
+  organisation: { admin },
+  openApp,
+}) => {
+  const sheet = await createSheet(admin);
+  const page = await openApp(admin, { path: `advice/${sheet.id}` });
+  await page.getByRole("button", { name: "Edit", exact: true }).click();
+  await getButton(page, "Add a French version").click();
+  const french = page.getByRole("group", { name: "Français" });
+  await french.getByLabel("Title").fill("Hôtels agréés");
+  await french.getByLabel("Text").fill("Passez par le service voyages.");
+  await getButton(page, "Publish sheet").click();
+  await expect(page.getByText("Sheet published")).toBeVisible();
+  await expect(
+    page.getByRole("heading", { name: "Hôtels agréés" }),
+  ).toBeVisible();
+
+  await getButton(page, "Delete").click();
+  await getButton(page.getByRole("dialog"), "Delete").click();
+  await expect(page.getByText("Sheet deleted")).toBeVisible();
+  await expect(getButton(page, sheet.title)).toBeHidden();
+});
+
 test("a sheet's HTML, images and unsafe links stay text", async ({
   organisation: { admin, traveller },
   openApp,
@@ -53,7 +76,7 @@ test("a sheet's HTML, images and unsafe links stay text", async ({
   ]);
 });
 
-test("a corrected emergency number replaces the one on Home", async ({
+test("Home shows a corrected emergency number until it is removed", async ({
   organisation: { admin, traveller },
   openApp,
 }) => {
@@ -66,4 +89,9 @@ test("a corrected emergency number replaces the one on Home", async ({
   await getButton(desktop, "Save numbers").click();
 
   await expect(getButton(phone, "Emergency card, 1199")).toBeVisible();
+
+  await desktop.goto("emergency-numbers/KE");
+  await getButton(desktop, "Use the public numbers").click();
+  await getButton(desktop.getByRole("dialog"), "Delete").click();
+  await expect(getButton(phone, "Emergency card, 999")).toBeVisible();
 });

@@ -117,6 +117,8 @@ test("a failed save keeps the form for another attempt", async ({
   const trip = await createTrip(traveller, [buildLeg(now), secondLeg]);
   const page = await openApp(traveller, { path: `trips/${trip.id}` });
   await getButton(page, "Edit trip").click();
+  await getButton(page, "Add a leg").click();
+  await getButton(page, "Remove leg 3").click();
   await getButton(page, "Remove leg 1").click();
 
   await page.phone.setState({ isAirplaneMode: true });

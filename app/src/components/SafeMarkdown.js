@@ -28,8 +28,13 @@ const RENDER_RULES = {
     <Text
       key={node.key}
       role="link"
+      // Lets a browser's keyboard activate the link.
+      href={node.attributes.href}
       style={styles.link}
-      onPress={() => onLinkPress(node.attributes.href)}
+      onPress={(event) => {
+        event.preventDefault();
+        onLinkPress(node.attributes.href);
+      }}
     >
       {children}
     </Text>

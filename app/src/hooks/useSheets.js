@@ -1,4 +1,4 @@
-import { localizeSheet } from "@portolan/rules/sheets.js";
+import { ALL_COUNTRIES, localizeSheet } from "@portolan/rules/sheets.js";
 import { useQueries } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { useServices } from "./useServices";
@@ -19,18 +19,21 @@ export function useSheets(countries) {
     ),
   });
 
-  // Each list repeats the general sheets; the newest copy of one wins.
   const lists = queries
     .flatMap((query) => query.data ?? [])
     .sort((a, b) => Date.parse(a.fetchedAt) - Date.parse(b.fetchedAt));
-  const sheetById = new Map(
-    lists
-      .flatMap((list) => list.items)
-      .map((sheet) => [sheet.id, localizeSheet(sheet, i18n.language)]),
-  );
+  // Every list repeats the general sheets, so only the newest list's are kept.
+  const newestList = lists.at(-1);
+  const items = lists
+    .flatMap((list) =>
+      list.items.filter(
+        (sheet) => list === newestList || sheet.country !== ALL_COUNTRIES,
+      ),
+    )
+    .map((sheet) => localizeSheet(sheet, i18n.language));
 
   return {
-    sheets: lists.length > 0 ? [...sheetById.values()] : null,
+    sheets: lists.length > 0 ? items : null,
     fetchedAt: lists[0]?.fetchedAt,
     error: queries.find((query) => query.isLoadingError)?.error,
     refetch: () => queries.forEach((query) => query.refetch()),

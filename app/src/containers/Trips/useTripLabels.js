@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useNow } from "~/hooks/useNow";
 import { useFormat } from "~/i18n/useFormat";
 
-const getYear = (date) => date.slice(0, 4);
+const splitDate = (date) => date.split("-").map(Number);
 
 export function useTripLabels() {
   const { t } = useTranslation();
@@ -12,12 +12,16 @@ export function useTripLabels() {
   const now = useNow(MINUTE_MS);
 
   return {
-    /** "10 May – 18 May 2027", for a trip or a leg. */
+    /** "10 – 18 May 2027", for a trip or a leg. */
     formatDateRange({ startDate, endDate }) {
-      if (startDate === endDate) return formatDate(endDate);
-      const isSameYear = getYear(startDate) === getYear(endDate);
-      const formatStart = isSameYear ? formatShortDate : formatDate;
-      return `${formatStart(startDate)} – ${formatDate(endDate)}`;
+      const [startYear, startMonth, startDay] = splitDate(startDate);
+      const [endYear, endMonth] = splitDate(endDate);
+      const endText = formatDate(endDate);
+      if (startDate === endDate) return endText;
+      if (startYear !== endYear) return `${formatDate(startDate)} – ${endText}`;
+      const startText =
+        startMonth === endMonth ? startDay : formatShortDate(startDate);
+      return `${startText} – ${endText}`;
     },
 
     /** "Starts tomorrow", "Day 3 of 9" or "Ended". */

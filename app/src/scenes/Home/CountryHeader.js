@@ -30,6 +30,7 @@ function EmergencyButton({ country }) {
       icon="phone-alert"
       label={label}
       aria-label={`${t("home.emergencyCard")}, ${label}`}
+      style={styles.emergencyButton}
       onPress={() => navigation.navigate("EmergencyCard")}
     />
   );
@@ -128,4 +129,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: 8 },
   summary: { flex: 1, minHeight: TOUCH_SIZE },
   labels: { flex: 1 },
+  emergencyButton: { gap: 4, paddingHorizontal: 12 },
 });

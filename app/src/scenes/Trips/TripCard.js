@@ -27,9 +27,7 @@ export function TripCard({ trip, status }) {
           {listTripCountries(trip).map((country) => (
             <CountryFlag key={country} country={country} size={22} />
           ))}
-          {status !== "past" && (
-            <TripProgressBadge trip={trip} status={status} />
-          )}
+          <TripProgressBadge trip={trip} status={status} />
         </Row>
       </ListRow>
     </Card>

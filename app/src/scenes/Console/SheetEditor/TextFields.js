@@ -58,7 +58,11 @@ export function TextFields({ form: { control, setValue } }) {
 
   return (
     <>
-      <FieldGroup title={t(`common.languages.${locale}`)}>
+      <FieldGroup
+        title={t(
+          translation ? `common.languages.${locale}` : "sheets.editor.content",
+        )}
+      >
         {!translation && (
           <FormField
             control={control}
