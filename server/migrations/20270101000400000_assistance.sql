@@ -36,6 +36,9 @@ CREATE UNIQUE INDEX cases_one_unclosed ON cases (user_id) WHERE status <> 'close
 CREATE INDEX cases_queue
   ON cases (org_id, (waiting_since IS NULL), coalesce(waiting_since, opened_at), id)
   WHERE status <> 'closed';
+CREATE INDEX cases_queue_status
+  ON cases (org_id, status, (waiting_since IS NULL), coalesce(waiting_since, opened_at), id)
+  WHERE status <> 'closed';
 CREATE INDEX cases_closed ON cases (org_id, closed_at, id) WHERE status = 'closed';
 CREATE INDEX cases_user ON cases (user_id, closed_at, id);
 CREATE INDEX cases_assignee ON cases (assigned_to, status);

@@ -1,3 +1,4 @@
+import { announceHandOvers } from "./assistance/announceHandOvers";
 import { createCaseCache } from "./assistance/createCaseCache";
 import { createMessageSender } from "./assistance/createMessageSender";
 import { createUnreadNotifier } from "./assistance/createUnreadNotifier";
@@ -7,6 +8,7 @@ import { monitorQueue } from "./assistance/monitorQueue";
 export function createAssistance(services) {
   const { notifyOfUnread, setFocusedCase } = createUnreadNotifier(services);
   monitorQueue(services);
+  announceHandOvers(services);
   return {
     ...createCaseCache(services, notifyOfUnread),
     ...createMessageSender(services),

@@ -1,4 +1,5 @@
 import { ApiError } from "../http/ApiError.js";
+import { publishHandOver } from "./caseFrames.js";
 import { findCase } from "./caseQueries.js";
 import {
   markCaseAssigned,
@@ -38,6 +39,11 @@ export async function assignCase(tx, { lockedCase, operator, now }, input) {
     throw await createAssignedConflict(tx, lockedCase.id);
   }
   await markCaseAssigned(tx, lockedCase.id, assigneeId, now);
+  if (assigneeId === operator.id) return;
+  await publishHandOver(tx, assigneeId, {
+    caseId: lockedCase.id,
+    operatorName: operator.displayName,
+  });
 }
 
 /** @type {CaseAction} */

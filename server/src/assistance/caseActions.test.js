@@ -58,6 +58,15 @@ test("the assignee hands the case over to a colleague", async () => {
   assert.deepEqual(await getAssignment(), ["in_progress", colleague.id]);
 });
 
+test("the colleague's socket is told who handed the case over", async () => {
+  const socket = await colleague.openSocket();
+  await postAction(operator, "assign", { assignedTo: colleague.id });
+  assert.deepEqual(await socket.waitForFrame("case.handover"), {
+    caseId,
+    operatorName: operator.displayName,
+  });
+});
+
 test("a colleague takes over by naming the assignee", async () => {
   await postAction(operator, "assign");
   await postAction(colleague, "assign", { takeOverFrom: operator.id });

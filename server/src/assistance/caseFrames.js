@@ -29,6 +29,10 @@ export function publishMessage(tx, { orgId, userId }, message) {
 export const publishNote = (tx, orgId, noteId) =>
   publishEvent(tx, "case.note", { orgId, noteId });
 
+/** @param {{caseId: string, operatorName: string}} handOver */
+export const publishHandOver = (tx, assigneeId, handOver) =>
+  publishEvent(tx, "case.handover", { assigneeId, handOver });
+
 /** Turns the case events of every process into frames for this process's sockets. */
 export function forwardCaseFrames({ db, events, sockets }) {
   const findParticipants = ({ orgId, userId }) => [
@@ -51,6 +55,10 @@ export function forwardCaseFrames({ db, events, sockets }) {
     if (!assistCase) return;
     sockets.send(findParticipants(assistCase), "case.status", assistCase);
   });
+
+  events.subscribe("case.handover", ({ assigneeId, handOver }) =>
+    sockets.send(sockets.findByUser(assigneeId), "case.handover", handOver),
+  );
 
   events.subscribe("case.note", async ({ orgId, noteId }) => {
     const note = await findNote(db, noteId);

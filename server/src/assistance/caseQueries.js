@@ -81,7 +81,7 @@ export function listUnclosedCases(db, user, { status, assignedTo, cursor }) {
        SELECT * FROM cases c
        WHERE ${scope.column} = $1 AND status <> 'closed'
          AND ($2::text IS NULL OR status = $2)
-         AND ($3::uuid IS NULL OR assigned_to = $3)
+         AND ($3::uuid IS NULL OR (assigned_to = $3 AND status = 'in_progress'))
          AND ($4::boolean IS NULL OR (${QUEUE_ORDER}) > ($4, $5::timestamptz, $6::uuid))
        ORDER BY ${QUEUE_ORDER} LIMIT ${PAGE_SIZE + 1})`)}
      ORDER BY ${QUEUE_ORDER}`,

@@ -79,7 +79,9 @@ export function createCaseCache(services, onCaseReceived) {
   function storeMessage(message) {
     const { caseId } = message;
     const cachedMessages = readMessages(caseId);
+    // An operator receives every case's messages, and keeps those of opened cases only.
     if (getRole() === "operator" && cachedMessages.length === 0) return;
+    if (cachedMessages.some(({ id }) => id === message.id)) return;
     const items = mergeMessages(cachedMessages, [message]);
     writeQuery(getMessagesQuery(caseId), { items });
     const hasGap = getCompleteSequence(items) < items.length;

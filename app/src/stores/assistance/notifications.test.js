@@ -77,6 +77,19 @@ describe("an operator", () => {
     expect(driver.listNotifications()).toMatchObject([{ path: "cases" }]);
   });
 
+  test("is told of a case that a colleague hands over, with a link to it", async () => {
+    const driver = await createAssistanceDriver({ role: "operator" });
+    const { feedback, deepLinks } = driver.services;
+    await driver.receiveFrame("case.handover", {
+      caseId: "case",
+      operatorName: "Marc",
+    });
+    const { text, action } = feedback.store.getState().message;
+    action.onPress();
+    expect(text).toBe("Marc handed you a case.");
+    expect(deepLinks.store.getState().pendingPath).toBe("cases/case");
+  });
+
   test("is notified of messages in their own cases only", async () => {
     const driver = await createAssistanceDriver({ role: "operator" });
     const unreadCount = { traveller: 0, operator: 1 };
