@@ -34,6 +34,11 @@ export function TripForm({ trip }) {
         </>
       }
     >
+      <Notice
+        tone="neutral"
+        icon="eye-outline"
+        message={t("trips.editor.visibility")}
+      />
       <TextField
         control={form.control}
         name="title"
@@ -56,11 +61,6 @@ export function TripForm({ trip }) {
           onPress={addLeg}
         />
       )}
-      <Notice
-        tone="neutral"
-        icon="eye-outline"
-        message={t("trips.editor.visibility")}
-      />
     </Screen>
   );
 }
