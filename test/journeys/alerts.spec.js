@@ -1,4 +1,5 @@
 import { HOUR_MS, SECOND_MS } from "../../rules/durations.js";
+import { PAGE_SIZE } from "../../server/src/http/pagination.js";
 import { followCountries, publishTestAlert } from "../support/alerts.js";
 import { postReport } from "../support/reports.js";
 import { expect, test } from "./support/fixtures.js";
@@ -136,6 +137,22 @@ test("the country on screen is polled when it is not followed", async ({
   await publishTestAlert(admin, { country: "PE" });
   await page.clock.fastForward(15 * SECOND_MS);
   await expect(getAlertRows(page)).toHaveCount(1);
+});
+
+test("scrolling loads the alerts beyond the first page", async ({
+  organisation: { admin, traveller },
+  openApp,
+}) => {
+  await publishTestAlert(admin, { title: "Oldest alert" });
+  await Promise.all(
+    Array.from({ length: PAGE_SIZE }, () => publishTestAlert(admin)),
+  );
+  const page = await openApp(traveller, { path: "alerts" });
+  await getAlertRows(page).first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 5000);
+    expect(await page.getByText("Oldest alert").isVisible()).toBe(true);
+  }).toPass();
 });
 
 test("a phone follows the admin's correction and withdrawal", async ({

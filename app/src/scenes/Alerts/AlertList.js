@@ -55,10 +55,7 @@ export function AlertList({ country, header }) {
         query={query}
         renderRow={renderRow}
         ListHeaderComponent={listHeader}
-        ItemSeparatorComponent={null}
-        ListFooterComponent={
-          query.hasNextPage ? <QueryPlaceholder query={query} /> : null
-        }
+        hasDividers={false}
         contentContainerStyle={styles.content}
       />
     );
