@@ -65,4 +65,10 @@ defineScreens("admin places", async ({ organisation, openApp, capture, t }) => {
   await page.getByLabel(t("places.editor.phone")).fill("020 123");
   await page.getByRole("button", { name: t("common.save") }).click();
   await capture(page, "place-editor-error");
+
+  await page.goto("places/edit");
+  await page
+    .getByRole("button", { name: t("map.zoomIn"), exact: true })
+    .waitFor();
+  await capture(page, "place-editor-new");
 });

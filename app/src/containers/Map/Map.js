@@ -49,6 +49,7 @@ function MeasuredMap({
     markers,
     lines,
     isInteractive,
+    isPinPlaceable: Boolean(onMapPress),
     selectedMarkerId,
   });
   const view = useMemo(() => {

@@ -36,6 +36,7 @@ export function useCamera({
   markers,
   lines,
   isInteractive,
+  isPinPlaceable,
   selectedMarkerId,
   fitBounds,
   fitPositions,
@@ -91,13 +92,22 @@ export function useCamera({
   const contentKey = isInteractive
     ? hasContent
     : JSON.stringify(getContentCamera());
-  const handleContentChange = useEffectEvent(fitContent);
-  useEffect(() => handleContentChange(), [fitKey, contentKey]);
+  const isMovedByUser = () =>
+    isInteractive &&
+    (isDraggedRef.current ||
+      Math.abs(camera.zoom - fittedZoomRef.current) > ZOOM_TOLERANCE);
+
+  const handleFitRequest = useEffectEvent(fitContent);
+  useEffect(() => handleFitRequest(), [fitKey]);
+
+  const handleContentChange = useEffectEvent(() => {
+    // A pin that the user has just placed is already where they are looking.
+    if (!(isPinPlaceable && isMovedByUser())) fitContent();
+  });
+  useEffect(() => handleContentChange(), [contentKey]);
 
   const handleResize = useEffectEvent(() => {
-    const isZoomed =
-      Math.abs(camera.zoom - fittedZoomRef.current) > ZOOM_TOLERANCE;
-    if (!isZoomed && !isDraggedRef.current && !isFollowing) fitContent();
+    if (!isMovedByUser() && !isFollowing) fitContent();
   });
   useEffect(() => handleResize(), [size.width]);
 

@@ -10,7 +10,7 @@ const SCALE_BAR_SIZE = { width: 96, height: 34 };
 const CONTROLS_SIZE = { width: 60, height: 158 };
 
 // The wider gaps let a town under a marker keep its name, beside the marker.
-const PLACEMENTS = [7, 26, 44].flatMap((gap) => [
+const PLACEMENTS = [7, 16, 26].flatMap((gap) => [
   { side: "right", gap },
   { side: "left", gap },
 ]);
