@@ -37,15 +37,15 @@ export function useOutboxFormat() {
     return t(`outbox.count.${kind}`, { count });
   }
 
-  /** "1 message waiting", "Not sent: 1 report", or "2 waiting · 1 not sent". */
+  /** "1 message waiting", "Rejected: 1 report", or "2 waiting · 1 rejected". */
   function formatUnsentItems(queuedItems, rejectedItems) {
     if (rejectedItems.length === 0) {
       return t("outbox.waiting", { items: formatItemCount(queuedItems) });
     }
     if (queuedItems.length === 0) {
-      return t("outbox.notSent", { items: formatItemCount(rejectedItems) });
+      return t("outbox.rejected", { items: formatItemCount(rejectedItems) });
     }
-    return t("outbox.waitingAndNotSent", {
+    return t("outbox.waitingAndRejected", {
       queuedCount: queuedItems.length,
       count: rejectedItems.length,
     });

@@ -48,7 +48,7 @@ export function MyReports() {
             message={t("reports.mine.emptyMessage")}
           />
         }
-        ItemSeparatorComponent={null}
+        hasDividers={false}
         ListFooterComponent={fetchedAt && <LastUpdated fetchedAt={fetchedAt} />}
         contentContainerStyle={styles.list}
       />

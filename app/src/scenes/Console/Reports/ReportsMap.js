@@ -11,6 +11,9 @@ import { useApiQuery } from "~/hooks/useApiQuery";
 import { useSelectedId } from "~/hooks/useSelectedId";
 import { getReportMarkersQuery } from "~/stores/reportQueries";
 
+// Wide enough to show other reports in the region of the selected one.
+const REGION_ZOOM = 8;
+
 export function ReportsMap({ filters }) {
   const { t } = useTranslation();
   const [selectedId, setSelectedId] = useSelectedId();
@@ -35,6 +38,7 @@ export function ReportsMap({ filters }) {
       selectedMarkerId={selectedId}
       fitPositions={selectedMarker && [selectedMarker]}
       fitKey={selectedMarker?.id ?? filters}
+      maxFitZoom={REGION_ZOOM}
       style={styles.map}
       onMarkerPress={setSelectedId}
     >
