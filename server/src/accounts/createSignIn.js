@@ -55,5 +55,5 @@ export function createSignIn({ db, clock, access }) {
     return issueTokens(device.id, refreshToken);
   }
 
-  return { signInWithPassword, registerDevice, renewToken };
+  return { signInWithPassword, renewToken };
 }

@@ -77,7 +77,11 @@ test("log entries are deleted after two years", async () => {
   for (const days of [729, 2]) {
     server.clock.advance(days * DAY_MS);
     await server.runSweeps();
-    entryCounts.push((await listEntries()).length);
+    const { rowCount } = await server.db.query(
+      "SELECT FROM audit_entries WHERE org_id = $1",
+      [admin.orgId],
+    );
+    entryCounts.push(rowCount);
   }
   assert.deepEqual(entryCounts, [1, 0]);
 });
