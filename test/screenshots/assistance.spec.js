@@ -63,7 +63,8 @@ defineScreens(
 
     await pressButton(page, operator.displayName);
     await sendText(page, "Not hurt. I am at reception.");
-    await page.getByText(t("assistance.delivery.sent")).waitFor();
+    const sentMarks = page.getByText(`${t("assistance.delivery.sent")} ·`);
+    await sentMarks.waitFor();
     await page.phone.setState({ isAirplaneMode: true });
     await sendText(page, "My passport was in the bag.");
     await page.getByText(t("assistance.delivery.waiting")).waitFor();
@@ -80,10 +81,7 @@ defineScreens(
 
     await setInPlan(true);
     await pressButton(page, t("common.retry"));
-    await page
-      .getByText(`${t("assistance.delivery.sent")} ·`)
-      .nth(1)
-      .waitFor();
+    await sentMarks.nth(1).waitFor();
     await operator.post(`/cases/${caseId}/close`, {
       outcome: "Emergency passport arranged with the consulate.",
     });

@@ -1,10 +1,7 @@
-import { resolveWithin } from "~/position/resolveWithin";
 import { useAction } from "./useAction";
 import { useAssistancePhone } from "./useAssistancePhone";
 import { useDeviceActions } from "./useDeviceActions";
 import { useServices } from "./useServices";
-
-const PING_TIMEOUT_MS = 600;
 
 /** Returns a function that stores a call ping and opens the dialer, within a second in any state. */
 export function useCallAssistance() {
@@ -14,7 +11,7 @@ export function useCallAssistance() {
 
   return useAction(async () => {
     // The dialer can suspend the app, so the ping is stored first.
-    await resolveWithin(assistance.sendCallPing(), PING_TIMEOUT_MS);
+    await assistance.sendCallPing();
     dialNumber(assistancePhone);
   }).run;
 }

@@ -3,6 +3,7 @@ import { MINUTE_MS } from "@portolan/rules/durations.js";
 import { resolveWithin } from "~/position/resolveWithin";
 
 const BATTERY_TIMEOUT_MS = 150;
+const PING_TIMEOUT_MS = 600;
 const FOLLOW_UP_WINDOW_MS = 5 * MINUTE_MS;
 
 /**
@@ -60,7 +61,12 @@ export function createMessageSender({
   });
 
   return {
-    sendCallPing: () => enqueueWithPosition(undefined, { kind: "call" }),
+    /** Resolves once the ping is stored, or after PING_TIMEOUT_MS. Never rejects. */
+    sendCallPing: () =>
+      resolveWithin(
+        enqueueWithPosition(undefined, { kind: "call" }),
+        PING_TIMEOUT_MS,
+      ),
 
     sendText(caseId, text, { hasPosition }) {
       const enqueue = hasPosition ? enqueueWithPosition : enqueueMessage;
@@ -69,9 +75,9 @@ export function createMessageSender({
 
     /** @returns {Promise<boolean>} false when the device has no position to share */
     async sharePosition(caseId) {
+      followUp = null;
       const currentPosition = await position.refresh();
       if (!currentPosition) return false;
-      followUp = null;
       await enqueuePosition(caseId, currentPosition);
       return true;
     },

@@ -47,6 +47,15 @@ test("a ping waits for neither GPS nor the battery sensor", async () => {
   ]);
 });
 
+test("a blocked database delays the call by less than a second", async () => {
+  const { database, assistance } = (await createAssistanceDriver()).services;
+  const dialNumber = jest.fn();
+  database.transaction(() => new Promise(() => {}));
+  assistance.sendCallPing().then(dialNumber);
+  await advanceTime(SECOND_MS - 1);
+  expect(dialNumber).toHaveBeenCalled();
+});
+
 test("one fresher position follows the ping", async () => {
   const driver = await createAssistanceDriver({ phone: { position: NAIROBI } });
   await advanceTime(SECOND_MS);
@@ -93,6 +102,24 @@ test("a text sent without hasPosition has no coordinates", async () => {
   expect(messages.map(({ text, lat }) => [text, lat])).toEqual([
     ["Hello", undefined],
   ]);
+});
+
+test("sharing a position sends a new reading", async () => {
+  const driver = await createAssistanceDriver({ phone: { position: NAIROBI } });
+  driver.platform.phone.setState({ position: THIKA });
+  await driver.services.assistance.sharePosition("case");
+  expect(await driver.listSentMessages()).toMatchObject([
+    { kind: "position", ...THIKA },
+  ]);
+});
+
+test("sharing a position replaces the one that would follow a ping", async () => {
+  const driver = await createAssistanceDriver({ phone: { position: null } });
+  await driver.services.assistance.sendCallPing();
+  await advanceTime(MINUTE_MS);
+  driver.platform.phone.setState({ position: THIKA });
+  await driver.services.assistance.sharePosition("case");
+  expect(await driver.listSentMessages()).toHaveLength(2);
 });
 
 test("sharing a position sends nothing when location is denied", async () => {
