@@ -29,6 +29,11 @@ defineScreens(
     await waitForText("tracking.batteryWarning");
     await capture(page, "secure-trip-setup");
 
+    await pressButton("tracking.history.title");
+    await waitForText("tracking.history.empty.title");
+    await capture(page, "past-sessions-empty");
+    await pressButton("common.back");
+
     await pressButton("tracking.setup.start");
     await capture(page, "secure-trip-location-off");
     await page.phone.setState({ isLocationEnabled: true });
@@ -71,6 +76,9 @@ defineScreens(
       ]);
     }
     await capture(page, "secure-trip-live");
+    await pressButton("common.back");
+    await capture(page, "home-tracking");
+    await page.getByTestId("secure-trip-button").click();
 
     await page.phone.setState({ isAirplaneMode: true, batteryPct: 14 });
     await advanceTime(20 * MINUTE_MS);
@@ -126,5 +134,11 @@ defineScreens(
     await pressButton("tracking.openings.title");
     await waitForText("tracking.openings.empty.title");
     await capture(page, "track-openings-empty");
+
+    await pressButton("common.back");
+    await page.phone.setState({ isAirplaneMode: true });
+    await pressButton("tracking.openings.title");
+    await waitForText("common.loadFailed");
+    await capture(page, "track-openings-offline");
   },
 );

@@ -9,6 +9,10 @@ import { findBlocker, readDeviceState } from "./deviceState";
 const getTargetIntervalMin = (chosenIntervalMin, isForced) =>
   isForced ? LOW_BATTERY_INTERVAL_MIN : chosenIntervalMin;
 
+// A task registered under a blocker delivers nothing once the blocker is gone.
+const getTaskSignature = ({ intervalMin, isShared }, device) =>
+  JSON.stringify([intervalMin, isShared, findBlocker(device)]);
+
 /** The changes to a session that involve the location task. Calls must not overlap. */
 export function createSessionCommands(services, { store, repository }) {
   const { platform, session, clock } = services;
@@ -47,6 +51,7 @@ export function createSessionCommands(services, { store, repository }) {
     const isShared = user.features.tracking;
     try {
       await task.start({ intervalMin, isShared });
+      taskSignature = getTaskSignature({ intervalMin, isShared }, device);
       await repository.insert({
         id: platform.createId(),
         ownerId: user.id,
@@ -103,8 +108,7 @@ export function createSessionCommands(services, { store, repository }) {
 
   /** Registers the task when its options changed. Resolves to whether they are in force. */
   async function updateTask(options, device) {
-    // A task registered under a blocker delivers nothing once the blocker is gone.
-    const signature = JSON.stringify([options, findBlocker(device)]);
+    const signature = getTaskSignature(options, device);
     if (signature === taskSignature) return true;
     if (!platform.backgroundLocation.canStart()) return false;
     const isStarted = await task.start(options).then(

@@ -118,7 +118,6 @@ const useStyles = defineStyles(({ colors, isDark }) => ({
     top: "45%",
     right: 0,
     paddingVertical: 16,
-    paddingHorizontal: 4,
     borderTopLeftRadius: 8,
     borderBottomLeftRadius: 8,
     backgroundColor: colors.muted,

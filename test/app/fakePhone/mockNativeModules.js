@@ -1,5 +1,6 @@
 // Import this file before any app module. Its fakes read and write `phoneState`.
 import "intl-pluralrules";
+import "react-native-gesture-handler/jestSetup";
 import { AppState } from "react-native";
 import { openSqlite as mockOpenSqlite } from "../createTestDevice";
 import { phoneState as mockPhoneState } from "./phoneState";
@@ -44,6 +45,10 @@ jest.mock("expo-sqlite/kv-store", () => ({
     void mockPhoneState.preferences.set(key, value),
   removeItem: async (key) => void mockPhoneState.preferences.delete(key),
 }));
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
 jest.mock("react-native-maps", () => require("./maps"));
 
 Object.defineProperty(AppState, "currentState", {

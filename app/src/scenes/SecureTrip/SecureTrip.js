@@ -1,7 +1,9 @@
+import { SECOND_MS } from "@portolan/rules/durations.js";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "~/components/EmptyState";
 import { Spinner } from "~/components/Spinner";
 import { TrackingStopNotice } from "~/containers/TrackingStopNotice";
+import { useForegroundPolling } from "~/hooks/useForegroundPolling";
 import { useServices } from "~/hooks/useServices";
 import { useTracking } from "~/hooks/useTracking";
 import { useUser } from "~/hooks/useUser";
@@ -9,7 +11,9 @@ import { Screen } from "~/layout/Screen";
 import { PrivacyLinks } from "./PrivacyLinks";
 import { RunningSession } from "./RunningSession";
 import { SessionSetup } from "./SessionSetup";
-import { useDeviceRefresh } from "./useDeviceRefresh";
+
+// Android's quick settings switch location and battery saver with no event.
+const DEVICE_POLL_INTERVAL_MS = 3 * SECOND_MS;
 
 function Unavailable({ children, ...emptyState }) {
   const { t } = useTranslation();
@@ -26,7 +30,10 @@ function SecureTripOnPhone() {
   const { t } = useTranslation();
   const user = useUser();
   const { isLoaded, device, activeSession } = useTracking();
-  useDeviceRefresh();
+  useForegroundPolling(
+    useServices().tracker.refreshDevice,
+    DEVICE_POLL_INTERVAL_MS,
+  );
 
   if (!isLoaded || !device) {
     return (

@@ -1,3 +1,4 @@
+import { formatCoordinates } from "@portolan/rules/geometry.js";
 import { useStore } from "zustand";
 import { Text } from "~/components/Text";
 import { phoneStore } from "../phoneStore";
@@ -11,9 +12,7 @@ function Coordinates() {
   const position = useStore(phoneStore, (state) => state.position);
   return (
     <Text variant="caption">
-      {position
-        ? `${position.lat.toFixed(4)}, ${position.lng.toFixed(4)}`
-        : "No GPS signal"}
+      {position ? formatCoordinates(position) : "No GPS signal"}
     </Text>
   );
 }

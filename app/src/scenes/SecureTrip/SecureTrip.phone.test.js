@@ -1,0 +1,63 @@
+import { createPhoneAppDriver } from "../../../../test/app/fakePhone/createPhoneAppDriver";
+import { phoneState } from "../../../../test/app/fakePhone/phoneState";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { Fragment } from "react";
+import { App } from "~/App";
+
+const waitForUpdates = () => act(() => jest.advanceTimersByTimeAsync(200));
+
+async function renderSecureTrip(services) {
+  services.deepLinks.setPendingPath("secure-trip");
+  render(<App services={services} Frame={Fragment} />);
+  await screen.findByText("Past journeys");
+  await waitForUpdates();
+}
+
+async function pressButtons(...names) {
+  for (const name of names) {
+    fireEvent.press(screen.getByRole("button", { name }));
+    await waitForUpdates();
+  }
+}
+
+beforeEach(() => jest.useFakeTimers());
+
+test("a first start prompts for foreground, background and notifications in order", async () => {
+  const { services } = await createPhoneAppDriver({
+    locationPermission: "undetermined",
+    notificationPermission: "undetermined",
+  });
+  await renderSecureTrip(services);
+
+  await pressButtons("Start", "Continue", "Continue", "Continue", "Start");
+
+  expect(phoneState.prompts).toEqual([
+    "foreground",
+    "background",
+    "notifications",
+  ]);
+  expect(screen.getByTestId("tracking-health")).toHaveTextContent(
+    "Your security team can see your position",
+  );
+});
+
+test("Allow once leads to the settings rather than to another prompt", async () => {
+  const { services } = await createPhoneAppDriver({
+    locationPermission: "undetermined",
+    locationPromptAnswer: "once",
+  });
+  await renderSecureTrip(services);
+
+  await pressButtons("Start", "Continue", "Continue");
+
+  expect(
+    screen.getByRole("button", { name: "Open settings" }),
+  ).toBeOnTheScreen();
+});
+
+test("a platform with no tracker points to the phone app", async () => {
+  const { services } = await createPhoneAppDriver();
+  await renderSecureTrip({ ...services, tracker: null });
+
+  expect(screen.getByText("Use Portolan on your phone")).toBeOnTheScreen();
+});
