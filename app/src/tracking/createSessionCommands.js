@@ -49,11 +49,13 @@ export function createSessionCommands(services, { store, repository }) {
     const isForced = isBatteryLow(device.batteryPct);
     const intervalMin = getTargetIntervalMin(chosenIntervalMin, isForced);
     const isShared = user.features.tracking;
+    const consent = createConsent(isShared);
     try {
       await task.start({ intervalMin, isShared });
       taskSignature = getTaskSignature({ intervalMin, isShared }, device);
       await repository.insert({
-        id: platform.createId(),
+        // The outbox knows a start by an item id equal to the session id.
+        id: consent.consentItemId,
         ownerId: user.id,
         startedAt: clock.now().toISOString(),
         stoppedAt: null,
@@ -66,7 +68,7 @@ export function createSessionCommands(services, { store, repository }) {
         isIntervalForced: isForced,
         lastFix: null,
         healthWarning: null,
-        ...createConsent(isShared),
+        ...consent,
       });
     } catch (error) {
       await stopTask();

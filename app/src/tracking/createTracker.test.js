@@ -91,6 +91,16 @@ describe("Start", () => {
     expect(driver.getSession()).toBeNull();
   });
 
+  test("is queued under the session's id while offline", async () => {
+    await driver.setPhoneState({ isAirplaneMode: true });
+    await driver.start(1);
+
+    expect(driver.services.outbox.store.getState().items[0]).toMatchObject({
+      kind: "session",
+      id: driver.getSession().id,
+    });
+  });
+
   test("leaves no task when the session cannot be stored", async () => {
     driver.device.database.sqlite.pragma("query_only = ON");
 
