@@ -1,38 +1,15 @@
 import assert from "node:assert/strict";
-import { readdirSync } from "node:fs";
 import { after, describe, test } from "node:test";
 import { FEATURES, ROLES } from "../../rules/accounts.js";
 import { startTestServer } from "../support/startTestServer.js";
-
-/**
- * @typedef {object} AccessRule One row of the table, exported in `rules` by a file of ./rules.
- * @property {string} route method and Express path, such as "GET /trips/:id"
- * @property {string[]|"anyone"} roles
- * @property {string[]} [features] plan features that a traveller needs
- * @property {"not_found"|"hidden"|"none"} [isolation] what another organisation, or
- *   another traveller, gets: 404, or a reply without `recordId`. "none" is for
- *   a route that addresses no existing record of an organisation.
- * @property {boolean} [isSharedByTravellers] the record is the whole organisation's
- * @property {(organisation, server) => Promise<{path?, body?, headers?, recordId?}>} [prepare]
- *   creates what the request needs, for `organisation.traveller` where it has an owner
- */
-
-const rulesDirectory = new URL("rules/", import.meta.url);
-const modules = await Promise.all(
-  readdirSync(rulesDirectory).map((file) => import(rulesDirectory + file)),
-);
-/** @type {AccessRule[]} */
-const rules = modules.flatMap((module) => module.rules);
+import { prepareRuleRequest, rules } from "./accessTable.js";
 
 const server = await startTestServer();
 after(server.stop);
 
-/** Prepares the rule's request in a new organisation. */
-async function prepareRequest({ route, prepare }) {
-  const [method, routePath] = route.split(" ");
-  const organisation = await server.createOrganisation();
-  const request = (await prepare?.(organisation, server)) ?? {};
-  const { path = routePath, body, headers, recordId } = request;
+async function prepareRequest(rule) {
+  const { organisation, method, path, body, headers, recordId } =
+    await prepareRuleRequest(server, rule);
   const sendAs = (client) => client.request(method, path, body, headers);
   return { organisation, sendAs, recordId };
 }
