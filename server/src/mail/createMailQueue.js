@@ -4,7 +4,13 @@ import { deleteWaitingMail, expireMail, insertMail } from "./queueQueries.js";
 import { MAIL_LIFETIME_MS } from "./retryPolicy.js";
 
 /** Higher priorities leave first. */
-export const MAIL_PRIORITY = { bulk: 0, account: 1, alert: 2, emergency: 3 };
+export const MAIL_PRIORITY = {
+  bulk: 0,
+  account: 1,
+  alert: 2,
+  rollCall: 3,
+  emergency: 4,
+};
 
 /**
  * @typedef {object} MailContent

@@ -38,6 +38,18 @@ export const OWN_RECORD_SECTIONS = {
     columns: "id, session_id, lat, lng, accuracy_m, battery_pct, recorded_at",
   },
   trackOpenings: { table: "track_openings" },
+  rollCalls: {
+    table: "roll_calls",
+    condition:
+      "id IN (SELECT roll_call_id FROM roll_call_people WHERE user_id = $1)",
+    columns: "id, country, message, translations, started_at, closed_at",
+  },
+  rollCallStatuses: {
+    table: "roll_call_people",
+    columns: "roll_call_id, status",
+  },
+  rollCallAnswers: { table: "roll_call_answers" },
+  rollCallLinks: { table: "roll_call_links", columns: "roll_call_id" },
 };
 
 /**
@@ -79,5 +91,20 @@ export const ACTION_SECTIONS = {
     table: "track_openings",
     condition: "watcher_id = $1",
     columns: "session_id, opened_at",
+  },
+  rollCallsStarted: {
+    table: "roll_calls",
+    condition: "started_by = $1",
+    columns: "id, started_at",
+  },
+  rollCallsClosed: {
+    table: "roll_calls",
+    condition: "closed_by = $1",
+    columns: "id, closed_at",
+  },
+  rollCallAnswersRecorded: {
+    table: "roll_call_answers",
+    condition: "marked_by = $1",
+    columns: "roll_call_id, answered_at",
   },
 };

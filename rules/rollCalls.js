@@ -1,0 +1,93 @@
+import * as z from "zod";
+import { LOCALES } from "./accounts.js";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "./durations.js";
+import {
+  accuracySchema,
+  allowBlank,
+  countrySchema,
+  createTextSchema,
+  describeViolation,
+  idSchema,
+  latitudeSchema,
+  longitudeSchema,
+  timestampSchema,
+} from "./fields.js";
+import { getTodayRange } from "./trips.js";
+
+export const ANSWER_STATUSES = ["safe", "need_help", "not_there"];
+
+/** In the board's order. */
+export const PERSON_STATUSES = ["need_help", "waiting", "safe", "not_there"];
+
+export const ANSWER_POSITION_RETENTION_MS = 30 * DAY_MS;
+
+const ARRIVAL_WINDOW_MS = 72 * HOUR_MS;
+const MIN_REMINDER_INTERVAL_MS = MINUTE_MS;
+const MAX_TEXT_LENGTH = 1000;
+const MAX_EDITED_USER_COUNT = 10_000;
+
+/**
+ * The dates that put a leg in a country's whereabouts: it ends on or after
+ * `earliestDate` and starts by `lastArrivalDate`. One that starts after
+ * `latestDate` is an arrival.
+ */
+export const getPresenceWindow = (country, now) => ({
+  ...getTodayRange(country, now),
+  lastArrivalDate: getTodayRange(country, Number(now) + ARRIVAL_WINDOW_MS)
+    .latestDate,
+});
+
+/** A repeated request, or two watchers acting together, sends one reminder. */
+export const isReminderAllowed = ({ remindedAt }, now) =>
+  !remindedAt || now - new Date(remindedAt) >= MIN_REMINDER_INTERVAL_MS;
+
+export const getRollCallMessage = ({ message, translations }, locale) =>
+  translations[locale] ?? message;
+
+const textSchema = createTextSchema(MAX_TEXT_LENGTH);
+const userIdsSchema = z.array(idSchema).max(MAX_EDITED_USER_COUNT).default([]);
+
+export const newRollCallSchema = z.object({
+  id: idSchema,
+  country: countrySchema,
+  message: textSchema,
+  translations: z
+    .partialRecord(z.enum(LOCALES), allowBlank(textSchema))
+    .default({}),
+  addedUserIds: userIdsSchema,
+  removedUserIds: userIdsSchema,
+});
+
+const statusSchema = z.enum(ANSWER_STATUSES);
+
+const ownAnswerSchema = z
+  .object({
+    id: idSchema,
+    status: statusSchema,
+    lat: allowBlank(latitudeSchema),
+    lng: allowBlank(longitudeSchema),
+    accuracyM: allowBlank(accuracySchema),
+    recordedAt: allowBlank(timestampSchema),
+  })
+  .refine(
+    ({ lat, lng }) => (lat === null) === (lng === null),
+    describeViolation("required", "lat and lng must be given together", [
+      "lat",
+    ]),
+  );
+
+export const appAnswerSchema = ownAnswerSchema.safeExtend({
+  answeredAt: timestampSchema,
+});
+
+export const linkSchema = z.object({ token: createTextSchema(200) });
+
+export const linkAnswerSchema = ownAnswerSchema.safeExtend(linkSchema.shape);
+
+/** An answer that a watcher records on someone's behalf. */
+export const markSchema = z.object({
+  id: idSchema,
+  userId: idSchema,
+  status: statusSchema,
+  note: textSchema,
+});
