@@ -14,7 +14,7 @@ import {
 import { getDistanceM } from "./geometry.js";
 
 export const CASE_STATUSES = ["open", "in_progress", "closed"];
-export const MAX_MESSAGE_LENGTH = 4000;
+const MAX_MESSAGE_LENGTH = 4000;
 const MAX_OUTCOME_LENGTH = 1000;
 
 /** How long a case stays open before each role is mailed. */

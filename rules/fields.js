@@ -50,6 +50,10 @@ export const allowBlank = (schema) =>
     )
     .default(null);
 
+/** Wraps a number schema so that it parses a query string value. Blank text is refused. */
+export const createNumberTextSchema = (numberSchema) =>
+  z.string().trim().min(1).transform(Number).pipe(numberSchema);
+
 const isSupportedYear = (value) => value >= "1900" && value < "3000";
 const YEAR_VIOLATION = describeViolation(
   "invalid_date",

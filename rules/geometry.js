@@ -1,6 +1,10 @@
 import { getDistance } from "geolib";
 import * as z from "zod";
-import { latitudeSchema, longitudeSchema } from "./fields.js";
+import {
+  createNumberTextSchema,
+  latitudeSchema,
+  longitudeSchema,
+} from "./fields.js";
 
 /**
  * @typedef {{lat: number, lng: number}} Position
@@ -95,10 +99,6 @@ export function splitAtAntimeridian(positions) {
   });
   return parts;
 }
-
-/** Wraps a number schema so that it parses a query string value. Blank text is refused. */
-export const createNumberTextSchema = (numberSchema) =>
-  z.string().trim().min(1).transform(Number).pipe(numberSchema);
 
 /** Parses a `bbox` query value, "west,south,east,north", to Bounds. */
 export const bboxSchema = z

@@ -20,7 +20,7 @@ export const REPORT_CATEGORIES = [
   "other",
 ];
 export const REPORT_SEVERITIES = [1, 2, 3];
-export const MAX_REPORT_TEXT_LENGTH = 4000;
+const MAX_REPORT_TEXT_LENGTH = 4000;
 
 /** The count of reports to review stops here, so that it stays cheap. */
 export const MAX_UNREVIEWED_COUNT = 100;

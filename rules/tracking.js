@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { MINUTE_MS } from "./durations.js";
+import { DAY_MS, MINUTE_MS } from "./durations.js";
 import {
   accuracySchema,
   batterySchema,
@@ -12,12 +12,16 @@ import {
 export const INTERVALS_MIN = [1, 5, 15];
 export const MAX_FIXES_PER_REQUEST = 500;
 export const RETENTION_DAYS = 30;
-export const LOW_BATTERY_PCT = 15;
+const LOW_BATTERY_PCT = 15;
 export const LOW_BATTERY_INTERVAL_MIN = 15;
 export const STALE_MAIL_DELAY_MS = 15 * MINUTE_MS;
 
 const RECOVERED_BATTERY_PCT = 20;
 const STALE_INTERVAL_COUNT = 3;
+
+/** Sessions stopped, and other positions recorded, at or before this time are purged. */
+export const getRetentionCutoff = (now) =>
+  new Date(now - RETENTION_DAYS * DAY_MS);
 
 /**
  * `sharedAt` is when the traveller agreed to be watched, or null for a private

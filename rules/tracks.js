@@ -20,7 +20,7 @@ const MAX_CHUNK_LENGTH = 100;
  */
 
 /** Whether the fix is a cell or approximate position rather than a GPS one. */
-export const isCoarseFix = (fix) => fix.accuracyM > COARSE_ACCURACY_M;
+const isCoarseFix = (fix) => fix.accuracyM > COARSE_ACCURACY_M;
 
 const getTime = (fix) => new Date(fix.recordedAt).getTime();
 

@@ -90,7 +90,7 @@ export function getTodayRange(country, now) {
 }
 
 /** @returns {"upcoming"|"current"|"past"} */
-export function getLegStatus(leg, now) {
+function getLegStatus(leg, now) {
   const { earliestDate, latestDate } = getTodayRange(leg.country, now);
   if (leg.startDate > latestDate) return "upcoming";
   return leg.endDate < earliestDate ? "past" : "current";

@@ -1,9 +1,7 @@
 import { newMemberSchema } from "@portolan/rules/accounts.js";
-import {
-  insertOrganisation,
-  insertUser,
-} from "../../server/src/accounts/queries.js";
+import { insertUsers } from "../../server/src/accounts/queries.js";
 import { hashPassword } from "../../server/src/accounts/secrets.js";
+import { insertOrganisation } from "../../server/src/organisations/queries.js";
 
 export const SAMPLE_PASSWORD = "portolan-sample";
 
@@ -44,6 +42,6 @@ export async function createSampleAccounts(db) {
       email: getSampleEmail(key),
       ...fields,
     });
-    await insertUser(db, organisation.id, { ...member, passwordHash });
+    await insertUsers(db, organisation.id, [{ ...member, passwordHash }]);
   }
 }

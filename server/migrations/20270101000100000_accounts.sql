@@ -27,8 +27,6 @@ CREATE TABLE users (
   active boolean NOT NULL DEFAULT true
 );
 
-CREATE INDEX users_org_role ON users (org_id, role);
-
 CREATE TABLE devices (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,

@@ -1,3 +1,11 @@
+CREATE EXTENSION IF NOT EXISTS cube;
+
+-- Straight-line distance between unit vectors sorts as great-circle distance
+-- does, so a GiST index on them gives nearest-first anywhere on the globe.
+CREATE FUNCTION to_unit_vector(lat double precision, lng double precision)
+RETURNS cube LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN cube(ARRAY[cosd(lat) * cosd(lng), cosd(lat) * sind(lng), sind(lat)]);
+
 CREATE TABLE places (
   -- For an imported place, a hash of its identity in the source.
   id uuid PRIMARY KEY,
@@ -36,6 +44,3 @@ CREATE INDEX places_search_words ON places USING gin (search_words)
 CREATE INDEX places_position ON places (lat, lng);
 CREATE INDEX places_country_type ON places (country, type, org_id);
 CREATE INDEX places_org_name ON places (org_id, name, id) WHERE org_id IS NOT NULL;
-
--- A row per bundled data set that has been loaded.
-CREATE TABLE loaded_place_sets (name text PRIMARY KEY);

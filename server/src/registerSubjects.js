@@ -1,6 +1,7 @@
 import { registerAccounts } from "./accounts/register.js";
 import { registerAlerts } from "./alerts/register.js";
 import { registerAssistance } from "./assistance/register.js";
+import { registerAudit } from "./audit/register.js";
 import { registerMembers } from "./members/register.js";
 import { registerOrganisations } from "./organisations/register.js";
 import { registerPlaces } from "./places/register.js";
@@ -25,6 +26,7 @@ const REGISTER_FUNCTIONS = [
   registerRollCalls,
   registerMembers,
   registerOrganisations,
+  registerAudit,
 ];
 
 /** Lets each subject add its routes, events, sweeps, mail templates and starter data. */

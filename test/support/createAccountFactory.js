@@ -1,11 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { newMemberSchema, ROLES } from "../../rules/accounts.js";
-import {
-  insertDevice,
-  insertOrganisation,
-  insertUser,
-} from "../../server/src/accounts/queries.js";
+import { insertDevice } from "../../server/src/accounts/deviceQueries.js";
+import { findUser, insertUsers } from "../../server/src/accounts/queries.js";
 import { hashPassword, hashSecret } from "../../server/src/accounts/secrets.js";
+import { insertOrganisation } from "../../server/src/organisations/queries.js";
 import { createTestClient } from "./clients.js";
 
 const password = randomUUID();
@@ -32,7 +30,10 @@ export function createAccountFactory(server) {
       role,
       ...fields,
     });
-    const user = await insertUser(db, orgId, { ...member, passwordHash });
+    const [{ id }] = await insertUsers(db, orgId, [
+      { ...member, passwordHash },
+    ]);
+    const user = await findUser(db, id);
     const refreshToken = randomUUID();
     const refreshTokenHash = hashSecret(refreshToken);
     const { id: deviceId } = await insertDevice(

@@ -2,7 +2,7 @@ import { ApiError } from "../http/ApiError.js";
 import { createRateLimit } from "../http/rateLimits.js";
 import { publishIds } from "../realtime/publishEvent.js";
 import { createTokens } from "./createTokens.js";
-import { findDeviceUser } from "./queries.js";
+import { findDeviceUser } from "./deviceQueries.js";
 
 const ACCOUNT_RATE_LIMIT = { limit: 6000, windowSeconds: 60 };
 

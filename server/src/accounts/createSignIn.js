@@ -2,12 +2,12 @@ import { isDeviceExpired } from "@portolan/rules/accounts.js";
 import { ApiError } from "../http/ApiError.js";
 import { createThrottle } from "../http/rateLimits.js";
 import {
-  findCredentials,
   findDevice,
   findDeviceUser,
   insertDevice,
   markDeviceUsed,
-} from "./queries.js";
+} from "./deviceQueries.js";
+import { findCredentials } from "./queries.js";
 import { generateSecret, hashSecret, verifyPassword } from "./secrets.js";
 import { FAILED_SIGN_IN_LIMIT, getThrottleKey } from "./throttleLimits.js";
 

@@ -1,5 +1,5 @@
 import { CLOSE_UNAUTHENTICATED } from "../realtime/closeCodes.js";
-import { listDeviceUsers } from "./queries.js";
+import { listDeviceUsers } from "./deviceQueries.js";
 
 /**
  * Keeps the user of each open socket current, closing sockets that lose access.

@@ -7,13 +7,14 @@ import {
 import { ApiError } from "../http/ApiError.js";
 import { parseInput } from "../http/parseInput.js";
 import { createThrottle } from "../http/rateLimits.js";
+import { revokeDevices } from "./deviceQueries.js";
 import { passwordChangedMail, passwordResetMail } from "./passwordMails.js";
 import {
   consumePasswordCode,
   deletePasswordCodes,
   updatePasswordHash,
 } from "./passwordQueries.js";
-import { findCredentials, revokeDevices } from "./queries.js";
+import { findCredentials } from "./queries.js";
 import { hashPassword, hashSecret, verifyPassword } from "./secrets.js";
 import {
   FAILED_CODE_LIMIT,

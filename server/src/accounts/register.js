@@ -1,5 +1,6 @@
 import { DAY_MS } from "@portolan/rules/durations.js";
 import { deleteExpiredThrottles } from "../http/rateLimits.js";
+import { deleteDevicesUnusedSince } from "./deviceQueries.js";
 import {
   invitationMail,
   passwordChangedMail,
@@ -7,7 +8,6 @@ import {
 } from "./passwordMails.js";
 import { deleteExpiredPasswordCodes } from "./passwordQueries.js";
 import { addPasswordRoutes } from "./passwordRoutes.js";
-import { deleteDevicesUnusedSince } from "./queries.js";
 import { addAccountRoutes } from "./routes.js";
 
 const DEVICE_RETENTION_MS = 365 * DAY_MS;

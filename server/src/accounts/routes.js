@@ -6,7 +6,8 @@ import {
 } from "@portolan/rules/accounts.js";
 import { parseInput } from "../http/parseInput.js";
 import { createSignIn } from "./createSignIn.js";
-import { findUser, revokeDevice, updateProfile } from "./queries.js";
+import { revokeDevice } from "./deviceQueries.js";
+import { findUser, updateProfile } from "./queries.js";
 
 export function addAccountRoutes(context) {
   const { router, access, db, clock } = context;

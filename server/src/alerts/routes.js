@@ -1,13 +1,9 @@
 import { ROLES } from "@portolan/rules/accounts.js";
 import { alertContentSchema, newAlertSchema } from "@portolan/rules/alerts.js";
-import {
-  countrySchema,
-  idSchema,
-  timestampSchema,
-} from "@portolan/rules/fields.js";
+import { countrySchema } from "@portolan/rules/fields.js";
 import * as z from "zod";
 import { requireFound } from "../http/ApiError.js";
-import { createCursorSchema } from "../http/pagination.js";
+import { timeCursorSchema } from "../http/pagination.js";
 import { parseInput } from "../http/parseInput.js";
 import { listAudience, listAudienceCountries } from "./audience.js";
 import { correctAlert, publishAlert, withdrawAlert } from "./publishing.js";
@@ -18,10 +14,7 @@ import {
 } from "./queries.js";
 
 const pageQuerySchema = z.object({
-  cursor: createCursorSchema([
-    timestampSchema.transform((timestamp) => new Date(timestamp)),
-    idSchema,
-  ]),
+  cursor: timeCursorSchema,
 });
 const currentQuerySchema = pageQuerySchema.extend({
   country: countrySchema.optional(),

@@ -1,19 +1,13 @@
 import { ESCALATION_DELAY_MS } from "@portolan/rules/assistance.js";
 import { clampToNow } from "@portolan/rules/fields.js";
 import { requireFeature } from "../accounts/requireFeature.js";
+import { acquireLock } from "../db/acquireLock.js";
 import { requireFound } from "../http/ApiError.js";
 import { insertSharedPosition } from "../tracking/insertSharedPosition.js";
 import { publishMessage } from "./caseFrames.js";
 import { getEscalationDueTimes, markCaseOpen } from "./caseTransitions.js";
 import { findRepeatedMessage } from "./findRepeatedMessage.js";
 import { applyTravellerMessage, insertMessage } from "./messageQueries.js";
-
-// A first message has no case row to lock, so a traveller's writes queue on this.
-const lockTraveller = (tx, userId) =>
-  tx.query(
-    "SELECT pg_advisory_xact_lock(hashtextextended('cases/' || $1, 0))",
-    [userId],
-  );
 
 /** Locks the traveller's unclosed case or, failing that, their closed case `caseId`. */
 const lockTargetCase = (tx, userId, caseId) =>
@@ -69,7 +63,8 @@ function normalizeMessage(message, now) {
  * @returns the stored message, with the real `caseId`
  */
 export async function addTravellerMessage(context, tx, user, caseId, message) {
-  await lockTraveller(tx, user.id);
+  // A first message has no case row to lock.
+  await acquireLock(tx, `cases/${user.id}`);
   const repeated = await findRepeatedMessage(tx, user, message.id);
   if (repeated) return repeated;
   requireFeature(user, "assistance");

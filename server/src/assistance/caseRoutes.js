@@ -6,7 +6,11 @@ import {
 import { idSchema, timestampSchema } from "@portolan/rules/fields.js";
 import * as z from "zod";
 import { requireFound } from "../http/ApiError.js";
-import { createCursorSchema, toPage } from "../http/pagination.js";
+import {
+  createCursorSchema,
+  timeCursorSchema,
+  toPage,
+} from "../http/pagination.js";
 import { parseInput } from "../http/parseInput.js";
 import { assignCase, closeCase, releaseCase } from "./caseActions.js";
 import {
@@ -28,7 +32,7 @@ const filterSchema = z.object({
   assignedTo: idSchema.optional(),
 });
 const closedListSchema = filterSchema.extend({
-  cursor: createCursorSchema([timestampSchema, idSchema]),
+  cursor: timeCursorSchema,
 });
 const queueSchema = filterSchema.extend({
   cursor: createCursorSchema([z.boolean(), timestampSchema, idSchema]),

@@ -1,7 +1,9 @@
 import { organisationSchema } from "@portolan/rules/accounts.js";
-import { insertOrganisation } from "../accounts/queries.js";
 import { parseInput } from "../http/parseInput.js";
-import { listOrganisations } from "../organisations/queries.js";
+import {
+  insertOrganisation,
+  listOrganisations,
+} from "../organisations/queries.js";
 import { runCommand } from "./runCommand.js";
 
 export function addOrganisationCommands(program) {

@@ -1,6 +1,4 @@
+import { toSearchWords } from "@portolan/rules/searchText.js";
+
 /** Reduces a header or an enumerated value to lower-case letters and digits, without accents. */
-export const toLookupKey = (text) =>
-  text
-    .normalize("NFKD")
-    .toLowerCase()
-    .replace(/[^\p{L}\p{N}]/gu, "");
+export const toLookupKey = (text) => toSearchWords(text).join("");

@@ -1,3 +1,4 @@
+import { idSchema, timestampSchema } from "@portolan/rules/fields.js";
 import * as z from "zod";
 
 export const PAGE_SIZE = 50;
@@ -20,6 +21,12 @@ export const createCursorSchema = (keySchemas) =>
     .transform(decodeCursor)
     .pipe(z.tuple(keySchemas, "Must be the `next` value of a previous page"))
     .optional();
+
+/** The cursor of a list that is sorted by a time, then by id. */
+export const timeCursorSchema = createCursorSchema([
+  timestampSchema.pipe(z.coerce.date()),
+  idSchema,
+]);
 
 /**
  * Builds `{items, next}` from rows selected with `LIMIT pageSize + 1`.

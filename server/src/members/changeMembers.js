@@ -2,8 +2,8 @@ import {
   listMemberDifferences,
   mergeMemberChanges,
 } from "@portolan/rules/members.js";
+import { revokeDevices } from "../accounts/deviceQueries.js";
 import { deletePasswordCodes } from "../accounts/passwordQueries.js";
-import { revokeDevices } from "../accounts/queries.js";
 import { insertAuditEntries } from "../audit/queries.js";
 import { ApiError } from "../http/ApiError.js";
 import { countMembers, updateMembers } from "./queries.js";

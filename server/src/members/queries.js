@@ -1,15 +1,9 @@
-import { MEMBER_RECORDS } from "../accounts/queries.js";
+import { ACCOUNT_COLUMNS, MEMBER_RECORDS } from "../accounts/queries.js";
+import { acquireLock } from "../db/acquireLock.js";
 import { PAGE_SIZE } from "../http/pagination.js";
 
 // Followed countries and the push token are the member's own, so they are left out.
-const MEMBER_COLUMNS = `
-  u.id, u.org_id, u.role, u.email, u.display_name, u.locale, u.phone, u.active,
-  u.member_status AS status,
-  json_build_object(
-    'assistance', u.feature_assistance,
-    'tracking', u.feature_tracking,
-    'secureTrip', u.feature_secure_trip
-  ) AS features`;
+const MEMBER_COLUMNS = `${ACCOUNT_COLUMNS}, u.member_status AS status`;
 
 const MAX_SEARCH_WORDS = 8;
 
@@ -71,13 +65,6 @@ export function countMembers(db, orgId, criteria) {
 export const findMember = async (db, orgId, id) =>
   (await listMembers(db, orgId, { ids: [id] }))[0] ?? null;
 
-export const listUnrevokedDevices = (db, userId) =>
-  db.queryRows(
-    `SELECT kind, last_used_at FROM devices
-     WHERE user_id = $1 AND revoked_at IS NULL`,
-    [userId],
-  );
-
 /** Returns those of `emails` that belong to another organisation than `orgId`. */
 export async function listForeignEmails(db, orgId, emails) {
   const rows = await db.queryRows(
@@ -88,10 +75,7 @@ export async function listForeignEmails(db, orgId, emails) {
 }
 
 /** Makes changes to one organisation's members run one at a time, until `tx` ends. */
-export const lockMembers = (tx, orgId) =>
-  tx.query("SELECT pg_advisory_xact_lock(hashtext('members'), hashtext($1))", [
-    orgId,
-  ]);
+export const lockMembers = (tx, orgId) => acquireLock(tx, `members/${orgId}`);
 
 export const updateMembers = (db, members) =>
   db.query(

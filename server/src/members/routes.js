@@ -5,7 +5,10 @@ import {
   memberChangesSchema,
   memberFilterSchema,
 } from "@portolan/rules/members.js";
-import { revokeDevices } from "../accounts/queries.js";
+import {
+  listUnrevokedDevices,
+  revokeDevices,
+} from "../accounts/deviceQueries.js";
 import { recordAuditEntry } from "../audit/recordAuditEntry.js";
 import { ApiError, requireFound } from "../http/ApiError.js";
 import { createCursorSchema, toPage } from "../http/pagination.js";
@@ -18,7 +21,6 @@ import {
   deleteMember,
   findMember,
   listMemberPage,
-  listUnrevokedDevices,
   lockMembers,
 } from "./queries.js";
 

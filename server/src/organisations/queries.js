@@ -1,3 +1,10 @@
+export const insertOrganisation = (db, { name, assistancePhone }) =>
+  db.queryRow(
+    `INSERT INTO organisations (name, assistance_phone) VALUES ($1, $2)
+     RETURNING id, name, assistance_phone`,
+    [name, assistancePhone],
+  );
+
 export const findOrganisation = (db, id) =>
   db.queryRow(
     "SELECT id, name, assistance_phone FROM organisations WHERE id = $1",

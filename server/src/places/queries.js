@@ -56,15 +56,6 @@ export async function deleteClosedPlaces(db, places) {
   return rowCount;
 }
 
-/** False when the set is already loaded. A concurrent caller waits for the commit. */
-export async function claimPlaceSet(tx, name) {
-  const { rowCount } = await tx.query(
-    "INSERT INTO loaded_place_sets VALUES ($1) ON CONFLICT DO NOTHING",
-    [name],
-  );
-  return rowCount === 1;
-}
-
 /** @returns {Promise<{country: string, missingTypes: string[]}[]>} */
 export const listCoverage = (db, orgId, countries) =>
   db.queryRows(

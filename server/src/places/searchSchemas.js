@@ -1,16 +1,14 @@
 import {
   allowBlank,
   countrySchema,
+  createNumberTextSchema,
   createStringSchema,
   createTextSchema,
   idSchema,
   latitudeSchema,
   longitudeSchema,
 } from "@portolan/rules/fields.js";
-import {
-  bboxSchema,
-  createNumberTextSchema,
-} from "@portolan/rules/geometry.js";
+import { bboxSchema } from "@portolan/rules/geometry.js";
 import { MAX_PLACE_QUERY_LENGTH, PLACE_TYPES } from "@portolan/rules/places.js";
 import * as z from "zod";
 import { createCursorSchema } from "../http/pagination.js";

@@ -1,5 +1,4 @@
 import { pipeline } from "node:stream/promises";
-import { idSchema, timestampSchema } from "@portolan/rules/fields.js";
 import {
   PHOTO_UPLOAD_LIMITS,
   reportFiltersSchema,
@@ -8,7 +7,7 @@ import {
 } from "@portolan/rules/reports.js";
 import express from "express";
 import { requireFound } from "../http/ApiError.js";
-import { createCursorSchema, PAGE_SIZE, toPage } from "../http/pagination.js";
+import { PAGE_SIZE, timeCursorSchema, toPage } from "../http/pagination.js";
 import { parseInput } from "../http/parseInput.js";
 import { exportReports } from "./exportReports.js";
 import {
@@ -24,7 +23,7 @@ import { attachPhoto, createReport, reviewReport } from "./writes.js";
 const MAX_MARKER_COUNT = 1000;
 
 const listQuerySchema = reportFiltersSchema.extend({
-  cursor: createCursorSchema([timestampSchema, idSchema]),
+  cursor: timeCursorSchema,
 });
 
 const readPhotoBody = express.raw({

@@ -4,9 +4,6 @@ import { normalizeSearchText } from "@portolan/rules/searchText.js";
 const TOWN_COLUMNS = "name, country, lat, lng, population";
 const NEARBY_CANDIDATE_COUNT = 8;
 
-export const hasTowns = async (db) =>
-  (await db.queryRow("SELECT 1 FROM towns LIMIT 1")) !== null;
-
 export const insertTowns = (db, towns) =>
   db.query(
     `INSERT INTO towns (name, search_name, country, lat, lng, population, is_district)
@@ -69,7 +66,7 @@ export const listNearbyTowns = (db, positions) =>
        WITH ORDINALITY AS origin (lat, lng, country, ordinal)
      LEFT JOIN LATERAL (
        SELECT * FROM (
-         SELECT *, to_unit_vector(lat, lng) <-> to_unit_vector(origin.lat, origin.lng) AS distance
+         SELECT *, to_polar_point(lat, lng) <-> to_polar_point(origin.lat, origin.lng) AS distance
          FROM towns WHERE NOT is_district
          ORDER BY distance LIMIT ${NEARBY_CANDIDATE_COUNT}
        ) candidate

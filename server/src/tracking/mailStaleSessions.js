@@ -3,6 +3,7 @@ import {
   STALE_MAIL_DELAY_MS,
 } from "@portolan/rules/tracking.js";
 import { listUserIdsByRole } from "../accounts/queries.js";
+import { acquireLock } from "../db/acquireLock.js";
 import { staleMail } from "./staleMail.js";
 
 async function listDueSessions(tx, now) {
@@ -20,9 +21,7 @@ async function listDueSessions(tx, now) {
 /** Queues one mail per watcher, for all the sessions whose silence is due for one. */
 export const mailStaleSessions = ({ db, mail }, now) =>
   db.transaction(async (tx) => {
-    await tx.query(
-      "SELECT pg_advisory_xact_lock(hashtext('mailStaleSessions'))",
-    );
+    await acquireLock(tx, "mailStaleSessions");
     const sessions = await listDueSessions(tx, now);
     for (const orgId of new Set(sessions.map((session) => session.orgId))) {
       const sessionIds = sessions

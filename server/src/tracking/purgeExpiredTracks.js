@@ -1,5 +1,4 @@
-import { DAY_MS } from "@portolan/rules/durations.js";
-import { RETENTION_DAYS } from "@portolan/rules/tracking.js";
+import { getRetentionCutoff } from "@portolan/rules/tracking.js";
 
 const BATCH_SIZE = 5000;
 
@@ -18,7 +17,7 @@ const DELETE_STATEMENTS = [
 
 /** Deletes sessions and fixes past their retention, one short transaction per batch. */
 export async function purgeExpiredTracks(db, now) {
-  const cutoff = new Date(now - RETENTION_DAYS * DAY_MS);
+  const cutoff = getRetentionCutoff(now);
   for (const statement of DELETE_STATEMENTS) {
     let result;
     do {

@@ -1,11 +1,11 @@
-import { idSchema, timestampSchema } from "@portolan/rules/fields.js";
+import { idSchema } from "@portolan/rules/fields.js";
 import {
   MAX_FIXES_PER_REQUEST,
   sessionSchema,
 } from "@portolan/rules/tracking.js";
 import * as z from "zod";
 import { ApiError, requireFound } from "../http/ApiError.js";
-import { createCursorSchema } from "../http/pagination.js";
+import { createCursorSchema, timeCursorSchema } from "../http/pagination.js";
 import { parseInput } from "../http/parseInput.js";
 import { describePositions } from "../towns/describePositions.js";
 import { endStaleSession } from "./endStaleSession.js";
@@ -22,7 +22,7 @@ import {
 const uploadSchema = z.object({ fixes: z.array(z.unknown()) });
 const idPageSchema = z.object({ cursor: createCursorSchema([idSchema]) });
 const timePageSchema = z.object({
-  cursor: createCursorSchema([timestampSchema.pipe(z.coerce.date()), idSchema]),
+  cursor: timeCursorSchema,
 });
 
 function addTravellerRoutes({ router, access, db, clock }, ingestFixes) {

@@ -1,5 +1,5 @@
 import { clampToNow } from "@portolan/rules/fields.js";
-import { findDeviceUser } from "../accounts/queries.js";
+import { findDeviceUser } from "../accounts/deviceQueries.js";
 import { requireFeature } from "../accounts/requireFeature.js";
 import { ApiError, requireFound } from "../http/ApiError.js";
 import { publishSessionChanges } from "./frames.js";

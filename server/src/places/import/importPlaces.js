@@ -1,3 +1,4 @@
+import { acquireLock } from "../../db/acquireLock.js";
 import { deleteClosedPlaces } from "../queries.js";
 import { readPlaceFile } from "./readPlaceFile.js";
 import { savePlaces } from "./savePlaces.js";
@@ -14,7 +15,7 @@ export async function importPlaces({ db, clock }, filePath, options) {
   );
   return db.transaction(async (tx) => {
     // Two imports that share places would otherwise deadlock.
-    await tx.query("SELECT pg_advisory_xact_lock(hashtext('places'))");
+    await acquireLock(tx, "places");
     const removed = await deleteClosedPlaces(tx, closedPlaces);
     const created = await savePlaces(
       tx,
