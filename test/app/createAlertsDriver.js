@@ -1,20 +1,14 @@
 import { randomUUID } from "node:crypto";
-import { createServices } from "~/createServices";
-import { createMemoryServer } from "./createMemoryServer";
-import { advanceTime } from "./createOutboxDriver";
-import { createTestDevice } from "./createTestDevice";
+import { createAppDriver } from "./createAppDriver";
+import { advanceTime } from "./fakeTimers";
 
-/**
- * The headless app with an open socket, signed in as a traveller who follows
- * Kenya, against the in-memory server with alert lists added. It needs fake timers.
- */
+/** An app driver with an open socket, as a traveller who follows Kenya. */
 export async function createAlertsDriver({ pushGateway = null } = {}) {
-  const server = createMemoryServer();
   const alertsById = new Map();
 
-  function listAlerts({ searchParams }) {
-    const countries = searchParams.has("country")
-      ? [searchParams.get("country")]
+  function listAlerts({ params: { country } }) {
+    const countries = country
+      ? [country]
       : driver.services.session.getUser().followedCountries;
     const items = [...alertsById.values()].filter(
       (alert) => !alert.withdrawnAt && countries.includes(alert.country),
@@ -22,23 +16,15 @@ export async function createAlertsDriver({ pushGateway = null } = {}) {
     return { items: items.reverse(), next: null, countries };
   }
 
-  async function fetchWithAlerts(address, options) {
-    const response = await server.fetch(address, options);
-    const url = new URL(address);
-    const isAlertList =
-      url.pathname.startsWith("/alerts") && "items" in (await response.json());
-    return isAlertList
-      ? { ...response, json: async () => listAlerts(url) }
-      : response;
-  }
+  const driver = await createAppDriver({
+    user: { followedCountries: ["KE"] },
+    phone: { isForeground: true },
+    replies: { "GET /alerts": listAlerts, "GET /alerts/inbox": listAlerts },
+    wrapPlatform: (platform) => ({ ...platform, pushGateway }),
+  });
+  await driver.openSocket();
 
-  const device = createTestDevice({ fetch: fetchWithAlerts });
-  const getSocket = () => driver.services.platform.sockets.at(-1);
-
-  const driver = {
-    server,
-    services: createServices({ ...device.createPlatform(), pushGateway }),
-
+  return Object.assign(driver, {
     /** Creates or replaces an alert on the server, without telling the app. */
     saveAlert(fields) {
       const alert = {
@@ -54,30 +40,10 @@ export async function createAlertsDriver({ pushGateway = null } = {}) {
       return alert;
     },
 
-    async sendFrame(type, data) {
-      getSocket().receiveFrame(type, data);
-      await advanceTime();
-    },
-
-    /** Kills the app, then launches it as the system does for a periodic check. */
+    /** Clears the notifications, then launches the app as the system does for a periodic check. */
     async runBackgroundCheck() {
-      jest.clearAllTimers();
-      const platform = device.createPlatform({ isForeground: false });
-      driver.services = createServices(platform);
-      await Promise.all([platform.runPeriodicTask(), advanceTime()]);
+      await driver.restart({ isForeground: false, notifications: [] });
+      await Promise.all([driver.platform.runPeriodicTask(), advanceTime()]);
     },
-
-    /** The notifications of the app's current launch. */
-    listNotifications: () =>
-      driver.services.platform.phone.getState().notifications,
-  };
-
-  await advanceTime();
-  await driver.services.session.begin(
-    server.signInTraveller("lea", { followedCountries: ["KE"] }),
-  );
-  await advanceTime();
-  getSocket().onopen();
-  await advanceTime();
-  return driver;
+  });
 }

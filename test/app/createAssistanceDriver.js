@@ -1,7 +1,5 @@
-import { createServices } from "~/createServices";
-import { createMemoryServer } from "./createMemoryServer";
-import { advanceTime } from "./createOutboxDriver";
-import { createTestDevice } from "./createTestDevice";
+import { createAppDriver } from "./createAppDriver";
+import { advanceTime } from "./fakeTimers";
 
 export const buildCase = (fields) => ({
   id: "case",
@@ -14,62 +12,25 @@ export const buildCase = (fields) => ({
   ...fields,
 });
 
-/**
- * The headless app with an open socket, against the in-memory server. `repliesByPath`
- * holds the replies to GET requests. It needs jest's fake timers.
- */
+/** An app driver with an open socket, as the traveller "lea" or the operator "ines". */
 export async function createAssistanceDriver({
   role = "traveller",
   phone,
 } = {}) {
-  const server = createMemoryServer();
-  const requestedUrls = [];
-  const repliesByPath = {
-    "/cases/latest": { latestCase: null },
-    "/cases/counts": { open: 0, lastQueuedAt: null },
-  };
-
-  async function fetch(url, options) {
-    requestedUrls.push(url);
-    const response = await server.fetch(url, options);
-    const reply =
-      options.method === "GET" && repliesByPath[new URL(url).pathname];
-    return reply ? { ...response, json: async () => reply } : response;
-  }
-  const device = createTestDevice({ fetch });
-
-  const driver = {
-    server,
-    repliesByPath,
-    requestedUrls,
-
-    /** Kills the app, with its timers, and launches it again. */
-    async restart(phoneState) {
-      jest.clearAllTimers();
-      driver.platform = device.createPlatform(phoneState);
-      driver.platform.playChime = jest.fn();
-      driver.services = createServices(driver.platform);
-      await advanceTime();
+  const driver = await createAppDriver({
+    user: { id: role === "operator" ? "ines" : "lea", role },
+    phone: { isForeground: true, ...phone },
+    replies: {
+      "GET /cases/latest": { latestCase: null },
+      "GET /cases/counts": { open: 0, lastQueuedAt: null },
     },
+  });
+  if (!phone?.isAirplaneMode) await driver.openSocket();
 
-    async receiveFrame(type, data) {
-      driver.platform.sockets.at(-1).receiveFrame(type, data);
-      await advanceTime();
-    },
-
-    listNotifications: () => driver.platform.phone.getState().notifications,
-
+  return Object.assign(driver, {
     async listSentMessages() {
       await advanceTime();
-      return [...server.records.message.values()];
+      return driver.server.listRecords("message");
     },
-  };
-
-  await driver.restart(phone);
-  const userId = role === "operator" ? "ines" : "lea";
-  await driver.services.session.begin(server.signInTraveller(userId, { role }));
-  await advanceTime();
-  driver.platform.sockets.at(-1)?.onopen();
-  await advanceTime();
-  return driver;
+  });
 }

@@ -37,12 +37,17 @@ const waitUnlessAborted = (signal, delayMs) =>
   });
 
 export const SLOW_REPLY_MS = 5000;
+export const ALL_FEATURES = {
+  assistance: true,
+  tracking: true,
+  secureTrip: true,
+};
 
 /**
  * An in-memory server for the outbox's routes, which fails on demand.
  *
  * `setBehaviour` takes one of the following, or a function from the request
- * `{method, path, body, userId}` to one of them:
+ * `{method, path, params, body, userId}` to one of them:
  * - "ok": stores the write and answers 200
  * - "slow": stores the write and answers after SLOW_REPLY_MS
  * - "lostReply": stores the write, and the connection fails
@@ -51,8 +56,10 @@ export const SLOW_REPLY_MS = 5000;
  * - "portal", "portalForbidden": an HTML page with status 200 or 403
  * - "portalJson": JSON that is not ours, with status 200
  * - an API error code, such as "not_in_plan" (403) or "unavailable" (503)
+ * @param {Record<string, object|Function>} [replies] the body for any other route, or
+ *   a function from the request to it, keyed like "GET /trips". Tests may change it.
  */
-export function createMemoryServer() {
+export function createMemoryServer(replies = {}) {
   const { records, handleWrite } = createMemoryRecords();
   const usersById = new Map();
   const requests = [];
@@ -66,6 +73,12 @@ export function createMemoryServer() {
 
   function handleRequest(request) {
     request.isHandled = true;
+    const cannedReply = replies[`${request.method} ${request.path}`];
+    if (cannedReply) {
+      return createJsonResponse(
+        typeof cannedReply === "function" ? cannedReply(request) : cannedReply,
+      );
+    }
     const user = usersById.get(request.userId);
     if (request.path === "/me") return createJsonResponse(user);
     if (request.path.startsWith("/auth/")) {
@@ -107,7 +120,9 @@ export function createMemoryServer() {
   }
 
   return {
+    replies,
     records,
+    listRecords: (kind) => [...records[kind].values()],
     /** Every request received, with the `behaviour` that it met and whether it `isHandled`. */
     requests,
 
@@ -116,15 +131,15 @@ export function createMemoryServer() {
         typeof behaviour === "function" ? behaviour : () => behaviour;
     },
 
-    /** Returns a traveller's `{token, refreshToken, user}`, for `session.begin`. */
-    signInTraveller(userId, fields) {
+    /** Returns `{token, refreshToken, user}` for `session.begin`; by default a traveller's. */
+    signInUser(userId, fields) {
       usersById.set(userId, {
         id: userId,
         role: "traveller",
         displayName: "Léa Martin",
         locale: "en",
         followedCountries: [],
-        features: { assistance: true, tracking: true, secureTrip: true },
+        features: ALL_FEATURES,
         organisation: { name: "Meridian", assistancePhone: "+33199001234" },
         ...fields,
       });
@@ -133,9 +148,11 @@ export function createMemoryServer() {
 
     async fetch(url, { method, headers, body, signal }) {
       if (signal.aborted) throw new Error("Aborted");
+      const { pathname, searchParams } = new URL(url);
       const request = {
         method,
-        path: new URL(url).pathname,
+        path: pathname,
+        params: Object.fromEntries(searchParams),
         body: typeof body === "string" ? JSON.parse(body) : body,
       };
       request.userId = request.body?.refreshToken ?? readUserId(headers);

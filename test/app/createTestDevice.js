@@ -56,6 +56,7 @@ export function createTestDevice({
       ...phoneState,
     }));
     const sockets = [];
+    let periodicTask;
 
     function openSocket(url, token) {
       const socket = {
@@ -71,7 +72,7 @@ export function createTestDevice({
       return socket;
     }
 
-    const platform = {
+    return {
       phone,
       sockets,
       serverUrl,
@@ -86,10 +87,10 @@ export function createTestDevice({
       openDatabase: async () => database,
       pushGateway: null,
       playChime() {},
-      definePeriodicTask: (task) => (platform.runPeriodicTask = task),
+      definePeriodicTask: (task) => (periodicTask = task),
+      runPeriodicTask: () => periodicTask(),
       ...createSimulatedAdapters(phone, { fetch, openSocket }),
     };
-    return platform;
   }
 
   return { database, keychain, preferences, files, createPlatform };

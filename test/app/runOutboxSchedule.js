@@ -1,9 +1,7 @@
+import { createAppDriver } from "./createAppDriver";
 import { createKillSwitch } from "./createKillSwitch";
-import {
-  advanceTime,
-  buildItem,
-  createOutboxDriver,
-} from "./createOutboxDriver";
+import { advanceTime } from "./fakeTimers";
+import { buildItem } from "./outboxItems";
 
 export const USER_IDS = ["lea", "tom"];
 
@@ -45,7 +43,7 @@ export async function runOutboxSchedule(steps) {
   const killSwitch = createKillSwitch(() => {
     if (sqlite.inTransaction) sqlite.exec("ROLLBACK");
   });
-  const driver = await createOutboxDriver(killSwitch);
+  const driver = await createAppDriver(killSwitch);
   const { sqlite } = driver.device.database;
   sqlite.exec(LOG_COMMITTED_ITEMS);
 
@@ -78,7 +76,7 @@ export async function runOutboxSchedule(steps) {
     async changeUser({ userId }) {
       const { session } = driver.services;
       await session.signOut();
-      await session.begin(driver.server.signInTraveller(userId));
+      await session.begin(driver.server.signInUser(userId));
     },
     injectFaults: ({ faults }) => pendingFaults.push(...faults),
     jumpClock: ({ clockOffsetMs }) =>

@@ -1,4 +1,4 @@
-import { createOutboxDriver } from "../../../test/app/createOutboxDriver";
+import { createAppDriver } from "../../../test/app/createAppDriver";
 
 jest.useFakeTimers();
 
@@ -26,7 +26,7 @@ async function loadState({ documents }) {
 
 let app;
 beforeEach(async () => {
-  app = await createOutboxDriver();
+  app = await createAppDriver();
 });
 
 test("a document and its image are readable after a restart", async () => {

@@ -1,7 +1,5 @@
-import {
-  advanceTime,
-  createOutboxDriver,
-} from "../../../test/app/createOutboxDriver";
+import { createAppDriver } from "../../../test/app/createAppDriver";
+import { advanceTime } from "../../../test/app/fakeTimers";
 
 jest.useFakeTimers();
 
@@ -12,7 +10,7 @@ const listOpenSockets = () =>
   app.services.platform.sockets.filter((socket) => !socket.isClosed);
 
 beforeEach(async () => {
-  app = await createOutboxDriver();
+  app = await createAppDriver();
   await app.setPhoneState({ isForeground: true });
   [firstSocket] = app.services.platform.sockets;
   firstSocket.onopen();

@@ -1,16 +1,14 @@
 import { HOUR_MS, MINUTE_MS } from "@portolan/rules/durations.js";
-import {
-  advanceTime,
-  buildItem,
-  createOutboxDriver,
-} from "../../../test/app/createOutboxDriver";
+import { createAppDriver } from "../../../test/app/createAppDriver";
+import { advanceTime } from "../../../test/app/fakeTimers";
+import { buildItem } from "../../../test/app/outboxItems";
 
 jest.useFakeTimers();
 
 let driver;
 let server;
 beforeEach(async () => {
-  driver = await createOutboxDriver();
+  driver = await createAppDriver();
   server = driver.server;
 });
 

@@ -1,17 +1,15 @@
 import { MINUTE_MS } from "@portolan/rules/durations.js";
+import { createAppDriver } from "../../../test/app/createAppDriver";
 import { SLOW_REPLY_MS } from "../../../test/app/createMemoryServer";
-import {
-  advanceTime,
-  buildItem,
-  createOutboxDriver,
-} from "../../../test/app/createOutboxDriver";
+import { advanceTime } from "../../../test/app/fakeTimers";
+import { buildItem } from "../../../test/app/outboxItems";
 
 jest.useFakeTimers();
 
 let driver;
 let server;
 beforeEach(async () => {
-  driver = await createOutboxDriver();
+  driver = await createAppDriver();
   server = driver.server;
   await driver.enqueue(buildItem.sessionStart("trip"));
   server.requests.length = 0;

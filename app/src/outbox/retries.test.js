@@ -4,19 +4,16 @@ import {
   MINUTE_MS,
   SECOND_MS,
 } from "@portolan/rules/durations.js";
-import {
-  advanceTime,
-  buildItem,
-  createOutboxDriver,
-  PHOTO_BYTES,
-} from "../../../test/app/createOutboxDriver";
+import { createAppDriver } from "../../../test/app/createAppDriver";
+import { advanceTime } from "../../../test/app/fakeTimers";
+import { buildItem, PHOTO_BYTES } from "../../../test/app/outboxItems";
 
 jest.useFakeTimers();
 
 let driver;
 let server;
 beforeEach(async () => {
-  driver = await createOutboxDriver();
+  driver = await createAppDriver();
   server = driver.server;
 });
 

@@ -1,9 +1,7 @@
-import {
-  advanceTime,
-  buildItem,
-  createOutboxDriver,
-} from "../../../test/app/createOutboxDriver";
+import { createAppDriver } from "../../../test/app/createAppDriver";
 import { SLOW_REPLY_MS } from "../../../test/app/createMemoryServer";
+import { advanceTime } from "../../../test/app/fakeTimers";
+import { buildItem } from "../../../test/app/outboxItems";
 
 jest.useFakeTimers();
 
@@ -15,7 +13,7 @@ const PERSISTED_QUERY = {
 
 let app;
 beforeEach(async () => {
-  app = await createOutboxDriver();
+  app = await createAppDriver();
 });
 
 const getUserId = () => app.services.session.getUser()?.id;
@@ -79,7 +77,7 @@ test("an offline sign-out reaches the server after a restart", async () => {
   await app.services.session.signOut();
   expect(getUserId()).toBeUndefined();
 
-  await app.restart();
+  await app.restart({ isAirplaneMode: false });
 
   expect(listRequests("/auth/logout")).toMatchObject([{ userId: "lea" }]);
   expect(await app.device.keychain.read("pendingLogouts")).toBe("[]");

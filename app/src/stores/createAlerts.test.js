@@ -61,7 +61,7 @@ describe("with a push gateway", () => {
   test("a withdrawal removes the alert and its notification", async () => {
     const alert = driver.saveAlert();
     await pushGateway.push(alert);
-    await driver.sendFrame(
+    await driver.receiveFrame(
       "alert.update",
       driver.saveAlert({ ...alert, withdrawnAt: new Date().toISOString() }),
     );
@@ -75,7 +75,7 @@ test("when registration is refused, no token is saved and alerts still arrive", 
     pushGateway: createTestPushGateway(null),
   });
   const alert = driver.saveAlert();
-  await driver.sendFrame("alert.new", alert);
+  await driver.receiveFrame("alert.new", alert);
   expect(listProfileChanges(driver)).toEqual([]);
   expect(driver.services.alerts.findCachedAlert(alert.id)).toEqual(alert);
 });
@@ -94,7 +94,7 @@ describe("without a push gateway", () => {
       .filter((path) => path.startsWith("/alerts"));
 
   test("a frame shows a snackbar and costs no request", async () => {
-    await driver.sendFrame("alert.new", driver.saveAlert());
+    await driver.receiveFrame("alert.new", driver.saveAlert());
     expect(driver.services.feedback.store.getState().message.text).toBe(
       "New alert: Curfew",
     );
@@ -126,14 +126,14 @@ describe("without a push gateway", () => {
   });
 
   test("a background check downloads no list when nothing changed", async () => {
-    await driver.sendFrame("alert.new", driver.saveAlert());
+    await driver.receiveFrame("alert.new", driver.saveAlert());
     await driver.runBackgroundCheck();
     expect(listAlertRequests()).toEqual(["/alerts/inbox"]);
   });
 
   test("a background check saves a correction for offline use", async () => {
     const alert = driver.saveAlert();
-    await driver.sendFrame("alert.new", alert);
+    await driver.receiveFrame("alert.new", alert);
     driver.saveAlert({
       ...alert,
       title: "Curfew lifted",
@@ -146,7 +146,7 @@ describe("without a push gateway", () => {
   });
 
   test("a captive portal's JSON does not replace the inbox", async () => {
-    await driver.sendFrame("alert.new", driver.saveAlert());
+    await driver.receiveFrame("alert.new", driver.saveAlert());
     driver.server.setBehaviour("portalJson");
     await driver.runBackgroundCheck();
     expect(driver.listNotifications()).toHaveLength(1);
@@ -164,7 +164,7 @@ describe("without a push gateway", () => {
       country: "FR",
       publishedAt: "2020-01-01T00:00:00.000Z",
     });
-    await driver.sendFrame("user.update", {
+    await driver.receiveFrame("user.update", {
       ...driver.services.session.getUser(),
       followedCountries: ["KE", "FR"],
     });

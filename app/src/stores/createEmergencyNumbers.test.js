@@ -1,30 +1,30 @@
-import { createCannedDevice } from "../../../test/app/createCannedDevice";
+import { createAppDriver } from "../../../test/app/createAppDriver";
 
 const CORRECTION = {
   country: "KE",
   numbers: [{ number: "1199", service: "ambulance" }],
 };
 
-let device;
-let services;
+const buildMembership = (orgId) => ({
+  orgId,
+  organisation: { id: orgId, name: orgId },
+});
+
+let driver;
 
 beforeEach(async () => {
   jest.useFakeTimers();
-  device = createCannedDevice({
-    "GET /emergency-numbers": { items: [CORRECTION], next: null },
+  driver = await createAppDriver({
+    user: buildMembership("meridian"),
+    phone: { isForeground: true },
+    replies: { "GET /emergency-numbers": { items: [CORRECTION], next: null } },
   });
-  services = await device.launchApp();
-  await device.signIn(services);
 });
 
-const expireSession = () =>
-  services.session.expire(services.session.getUser().id);
+const expireSession = () => driver.services.session.expire("lea");
+const restartOffline = () => driver.restart({ isAirplaneMode: true });
 const getCorrections = () =>
-  services.emergencyNumbers.store.getState().corrections;
-
-async function restartOffline() {
-  services = await device.launchApp({ isAirplaneMode: true });
-}
+  driver.services.emergencyNumbers.store.getState().corrections;
 
 test("corrections outlast a 401 and an offline restart", async () => {
   await expireSession();
@@ -33,7 +33,7 @@ test("corrections outlast a 401 and an offline restart", async () => {
 });
 
 test("sign-out erases the corrections", async () => {
-  await services.session.signOut();
+  await driver.signOut();
   await restartOffline();
   expect(getCorrections()).toEqual([]);
 });
@@ -41,6 +41,6 @@ test("sign-out erases the corrections", async () => {
 test("another organisation's member does not inherit the corrections", async () => {
   await expireSession();
   await restartOffline();
-  await device.signIn(services, "other");
+  await driver.signIn("tom", buildMembership("other"));
   expect(getCorrections()).toEqual([]);
 });

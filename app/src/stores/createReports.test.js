@@ -1,9 +1,7 @@
 import { HOUR_MS } from "@portolan/rules/durations.js";
-import {
-  advanceTime,
-  createOutboxDriver,
-  PHOTO_BYTES,
-} from "../../../test/app/createOutboxDriver";
+import { createAppDriver } from "../../../test/app/createAppDriver";
+import { advanceTime } from "../../../test/app/fakeTimers";
+import { PHOTO_BYTES } from "../../../test/app/outboxItems";
 import { DRAFT_KEYS } from "./createReportDraft";
 import { OWN_REPORTS_QUERY } from "./reportQueries";
 
@@ -15,7 +13,7 @@ const position = { lat: -1.2864, lng: 36.8172 };
 let driver;
 let server;
 beforeEach(async () => {
-  driver = await createOutboxDriver();
+  driver = await createAppDriver();
   server = driver.server;
 });
 

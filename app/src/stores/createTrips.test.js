@@ -1,7 +1,5 @@
-import {
-  createCannedDevice,
-  flushPromises,
-} from "../../../test/app/createCannedDevice";
+import { createAppDriver } from "../../../test/app/createAppDriver";
+import { advanceTime } from "../../../test/app/fakeTimers";
 
 const buildTrip = (id, country, date) => ({
   id,
@@ -13,61 +11,58 @@ const UPCOMING_TRIP = buildTrip("upcoming", "KE", "2099-05-10");
 const PAST_TRIP = buildTrip("past", "JP", "2020-05-10");
 const KENYA_SHEET = { id: "sheet", country: "KE" };
 
-let replies;
-let device;
-let services;
+let driver;
 
 beforeEach(async () => {
   jest.useFakeTimers();
-  replies = {
-    "GET /trips": toPage([UPCOMING_TRIP], "second"),
-    "GET /trips?cursor=second": toPage([PAST_TRIP]),
-    "GET /sheets?country=KE": toPage([KENYA_SHEET]),
-  };
-  device = createCannedDevice(replies);
-  services = await device.launchApp();
-  await device.signIn(services);
+  driver = await createAppDriver({
+    replies: {
+      "GET /trips": ({ params }) =>
+        params.cursor ? toPage([PAST_TRIP]) : toPage([UPCOMING_TRIP], "second"),
+      "GET /sheets": toPage([KENYA_SHEET]),
+    },
+  });
 });
 
 async function loadTrips() {
-  await services.serverCache.load(services.trips.query);
-  await flushPromises();
+  await driver.services.serverCache.load(driver.services.trips.query);
+  await advanceTime();
 }
 
-async function restartOffline() {
-  services = await device.launchApp({ isAirplaneMode: true });
-}
+const restartOffline = () => driver.restart({ isAirplaneMode: true });
 
 const getCachedItems = ({ queryKey }) =>
-  services.serverCache.queryClient.getQueryData(queryKey).items;
+  driver.services.serverCache.queryClient.getQueryData(queryKey).items;
 
 const listSheetRequests = () =>
-  device.requestKeys.filter((key) => key.startsWith("GET /sheets"));
+  driver.server.requests.filter(({ path }) => path === "/sheets");
 
 test("every page of trips is readable offline after a restart", async () => {
   await loadTrips();
   await restartOffline();
-  expect(getCachedItems(services.trips.query)).toEqual([
+  expect(getCachedItems(driver.services.trips.query)).toEqual([
     UPCOMING_TRIP,
     PAST_TRIP,
   ]);
 });
 
 test("saving a trip stores its sheets for offline use", async () => {
-  replies["GET /trips"] = toPage([]);
-  replies["PUT /trips/upcoming"] = UPCOMING_TRIP;
+  driver.server.replies["GET /trips"] = toPage([]);
+  driver.server.replies["PUT /trips/upcoming"] = UPCOMING_TRIP;
   await loadTrips();
 
-  await services.trips.saveTrip(UPCOMING_TRIP.id, UPCOMING_TRIP);
-  await flushPromises();
+  await driver.services.trips.saveTrip(UPCOMING_TRIP.id, UPCOMING_TRIP);
+  await advanceTime();
   await restartOffline();
 
-  expect(getCachedItems(services.sheets.getQuery("KE"))).toEqual([KENYA_SHEET]);
+  expect(getCachedItems(driver.services.sheets.getQuery("KE"))).toEqual([
+    KENYA_SHEET,
+  ]);
 });
 
 test("a past trip's sheets are not downloaded", async () => {
   await loadTrips();
-  expect(listSheetRequests()).toEqual(["GET /sheets?country=KE"]);
+  expect(listSheetRequests()).toMatchObject([{ params: { country: "KE" } }]);
 });
 
 test("recent sheets are not downloaded again", async () => {

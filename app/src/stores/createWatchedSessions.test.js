@@ -1,15 +1,6 @@
 import { MINUTE_MS, SECOND_MS } from "@portolan/rules/durations.js";
-import { createServices } from "~/createServices";
-import { createTestDevice } from "../../../test/app/createTestDevice";
-
-const WATCHER = {
-  id: "wanda",
-  role: "watcher",
-  locale: "en",
-  features: {},
-  organisation: {},
-};
-const TOKEN = `e30.${btoa(JSON.stringify({ exp: 9_999_999_999 }))}.x`;
+import { createAppDriver } from "../../../test/app/createAppDriver";
+import { advanceTime } from "../../../test/app/fakeTimers";
 
 const createFix = (fields) => ({
   lat: -1.28,
@@ -27,40 +18,26 @@ const createSession = (id, fixFields) => ({
 });
 const toPage = (...items) => ({ items, next: null });
 
-let services, platform, getSessionsPage;
-const getState = () => services.watchedSessions.store.getState();
+let driver, getSessionsPage;
+const getState = () => driver.services.watchedSessions.store.getState();
 const listIds = () => getState().sessions.map((session) => session.id);
 const receiveFrame = (type, data) =>
-  platform.sockets.at(-1).receiveFrame(type, data);
+  driver.platform.sockets.at(-1).receiveFrame(type, data);
 
 async function signIn(...sessions) {
   getSessionsPage = () => toPage(...sessions);
-  const device = createTestDevice({
-    async fetch(url) {
-      const { pathname, searchParams } = new URL(url);
-      if (pathname === "/sessions") {
-        return Response.json(await getSessionsPage(searchParams.get("cursor")));
-      }
-      return Response.json({ error: { code: "not_found" } }, { status: 404 });
+  driver = await createAppDriver({
+    user: { role: "watcher" },
+    phone: { isForeground: true },
+    replies: {
+      "GET /sessions": ({ params }) => getSessionsPage(params.cursor),
     },
   });
-  platform = { ...device.createPlatform(), playChime: jest.fn() };
-  services = createServices(platform);
-  await services.lifecycle.waitUntilReady();
-  await services.session.begin({
-    token: TOKEN,
-    refreshToken: "refresh",
-    user: WATCHER,
-  });
-  await jest.advanceTimersByTimeAsync(SECOND_MS);
-  platform.sockets.at(-1).onopen();
-  await jest.advanceTimersByTimeAsync(SECOND_MS);
+  await driver.openSocket();
+  await advanceTime(SECOND_MS);
 }
 
-beforeEach(() =>
-  jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask"] }),
-);
-afterEach(() => jest.useRealTimers());
+jest.useFakeTimers();
 
 test("stale travellers come first, then low batteries, then names", async () => {
   await signIn(
@@ -78,7 +55,7 @@ test("every page of sessions is loaded", async () => {
     cursor
       ? toPage(createSession("Tom"))
       : { items: [createSession("Ana")], next: "2" };
-  await services.watchedSessions.reload();
+  await driver.services.watchedSessions.reload();
   expect(listIds()).toEqual(["Ana", "Tom"]);
 });
 
@@ -86,14 +63,14 @@ test("a fix replaces only its own session", async () => {
   await signIn(createSession("Ana"), createSession("Tom"));
   const [ana] = getState().sessions;
   receiveFrame("fix.update", createFix({ sessionId: "Tom", lat: 5 }));
-  await jest.advanceTimersByTimeAsync(SECOND_MS);
+  await advanceTime(SECOND_MS);
   expect(getState().sessions[0]).toBe(ana);
   expect(getState().sessions[1].lastFix.lat).toBe(5);
 });
 
 test("a slow reply does not undo the frames that overtook it", async () => {
   await signIn(createSession("Ana"), createSession("Tom"));
-  const load = services.watchedSessions.reload();
+  const load = driver.services.watchedSessions.reload();
   receiveFrame("fix.update", createFix({ sessionId: "Ana", lat: 5 }));
   receiveFrame("session.remove", { id: "Tom" });
   receiveFrame("session.update", createSession("Sam"));
@@ -104,17 +81,17 @@ test("a slow reply does not undo the frames that overtook it", async () => {
 
 test("a session goes stale with no frame, and is announced once", async () => {
   await signIn(createSession("Ana"));
-  await jest.advanceTimersByTimeAsync(10 * MINUTE_MS);
-  expect(services.feedback.store.getState().message.text).toBe(
+  await advanceTime(10 * MINUTE_MS);
+  expect(driver.services.feedback.store.getState().message.text).toBe(
     "No recent position from Ana",
   );
-  expect(platform.playChime).toHaveBeenCalledTimes(1);
+  expect(driver.platform.playChime).toHaveBeenCalledTimes(1);
 });
 
 test("a Console that has lost its connection marks nobody as stale", async () => {
   await signIn(createSession("Ana"));
-  platform.phone.setState({ isAirplaneMode: true });
-  await jest.advanceTimersByTimeAsync(10 * MINUTE_MS);
+  driver.platform.phone.setState({ isAirplaneMode: true });
+  await advanceTime(10 * MINUTE_MS);
   expect(getState()).toMatchObject({
     isCurrent: false,
     sessions: [{ stale: false }],
@@ -125,15 +102,15 @@ test("a device that wakes from sleep asks the server before it announces anyone"
   await signIn(createSession("Ana"));
   getSessionsPage = () => toPage(createSession("Ana"));
   jest.setSystemTime(Date.now() + 60 * MINUTE_MS);
-  await jest.advanceTimersByTimeAsync(SECOND_MS);
+  await advanceTime(SECOND_MS);
   expect(getState().isCurrent).toBe(true);
-  expect(platform.playChime).not.toHaveBeenCalled();
+  expect(driver.platform.playChime).not.toHaveBeenCalled();
 });
 
 test("sessions are polled while the socket is down", async () => {
   await signIn();
-  platform.sockets.at(-1).onclose();
+  driver.platform.sockets.at(-1).onclose();
   getSessionsPage = () => toPage(createSession("Ana"));
-  await jest.advanceTimersByTimeAsync(9 * SECOND_MS);
+  await advanceTime(9 * SECOND_MS);
   expect(listIds()).toEqual(["Ana"]);
 });

@@ -1,8 +1,6 @@
 import { DAY_MS, HOUR_MS } from "@portolan/rules/durations.js";
-import {
-  advanceMinutes,
-  createTrackerDriver,
-} from "../../../test/app/createTrackerDriver";
+import { createTrackerDriver } from "../../../test/app/createTrackerDriver";
+import { advanceMinutes } from "../../../test/app/fakeTimers";
 
 let driver;
 

@@ -1,9 +1,6 @@
 import { MINUTE_MS } from "@portolan/rules/durations.js";
-import { advanceTime } from "../../../test/app/createOutboxDriver";
-import {
-  advanceMinutes,
-  createTrackerDriver,
-} from "../../../test/app/createTrackerDriver";
+import { createTrackerDriver } from "../../../test/app/createTrackerDriver";
+import { advanceMinutes, advanceTime } from "../../../test/app/fakeTimers";
 import { hasExternalData } from "../../../test/support/externalData";
 import {
   GPX_FILE_NAMES,

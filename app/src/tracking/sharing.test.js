@@ -1,7 +1,5 @@
-import {
-  advanceMinutes,
-  createTrackerDriver,
-} from "../../../test/app/createTrackerDriver";
+import { createTrackerDriver } from "../../../test/app/createTrackerDriver";
+import { advanceMinutes } from "../../../test/app/fakeTimers";
 
 let driver;
 

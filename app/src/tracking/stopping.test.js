@@ -1,7 +1,5 @@
-import {
-  advanceMinutes,
-  createTrackerDriver,
-} from "../../../test/app/createTrackerDriver";
+import { createTrackerDriver } from "../../../test/app/createTrackerDriver";
+import { advanceMinutes, advanceTime } from "../../../test/app/fakeTimers";
 
 let driver;
 
@@ -69,7 +67,10 @@ describe("a session stops and says why", () => {
     const { session } = driver.services;
     await session.updateUser({ ...session.getUser(), role: "watcher" });
     await advanceMinutes(0);
-    await driver.signIn("lea");
+    await driver.services.session.updateUser(
+      driver.server.signInUser("lea").user,
+    );
+    await advanceTime();
 
     expectStopWithReason("account_changed", "administrator");
   });

@@ -1,9 +1,8 @@
 import "./mockNativeModules";
 import { createServices } from "~/createServices";
 import { createPhonePlatform } from "~/platform/phone/createPhonePlatform";
-import { clearTimers } from "../clearTimers";
 import { createMemoryServer } from "../createMemoryServer";
-import { advanceTime } from "../createOutboxDriver";
+import { advanceTime, clearTimers } from "../fakeTimers";
 import { createLocation } from "./location";
 import { killProcess, phoneState, resetPhone, setAppState } from "./phoneState";
 import { runLocationTasks } from "./taskManager";
@@ -51,14 +50,12 @@ export async function createPhoneAppDriver(phoneOverrides, userFields) {
     },
 
     getTaskOptions: () => [...phoneState.optionsByTaskName.values()][0],
-    getServerSession: () => [...server.records.session.values()].at(-1),
-    listServerFixes: () => [...server.records.fix.values()],
+    getServerSession: () => server.listRecords("session").at(-1),
+    listServerFixes: () => server.listRecords("fix"),
   };
 
   await driver.restart("active");
-  await driver.services.session.begin(
-    server.signInTraveller("lea", userFields),
-  );
+  await driver.services.session.begin(server.signInUser("lea", userFields));
   await advanceTime();
   return driver;
 }

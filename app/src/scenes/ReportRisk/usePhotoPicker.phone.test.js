@@ -5,10 +5,8 @@ import { I18nextProvider } from "react-i18next";
 import { ServicesContext } from "~/hooks/useServices";
 import { encodeImage } from "~/images/encodeImage";
 import { DRAFT_KEYS } from "~/stores/createReportDraft";
-import {
-  advanceTime,
-  createOutboxDriver,
-} from "../../../../test/app/createOutboxDriver";
+import { createAppDriver } from "../../../../test/app/createAppDriver";
+import { advanceTime } from "../../../../test/app/fakeTimers";
 import { usePhotoPicker } from "./usePhotoPicker";
 
 jest.useFakeTimers();
@@ -37,7 +35,7 @@ beforeEach(async () => {
   encodeImage.mockResolvedValue({ bytes: Uint8Array.of(1, 2, 3) });
   ImagePicker.launchCameraAsync.mockResolvedValue(PICKER_RESULT);
   ImagePicker.getPendingResultAsync.mockResolvedValue(PICKER_RESULT);
-  driver = await createOutboxDriver();
+  driver = await createAppDriver();
 });
 
 function ServicesProvider({ children }) {

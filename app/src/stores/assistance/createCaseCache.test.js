@@ -2,7 +2,7 @@ import {
   buildCase,
   createAssistanceDriver,
 } from "../../../../test/app/createAssistanceDriver";
-import { advanceTime } from "../../../../test/app/createOutboxDriver";
+import { advanceTime } from "../../../../test/app/fakeTimers";
 import { getMessagesKey, LATEST_CASE_QUERY } from "./caseQueries";
 
 jest.useFakeTimers();
@@ -19,8 +19,8 @@ const readCache = ({ services }, queryKey) =>
 const readLatestCase = (driver) =>
   readCache(driver, LATEST_CASE_QUERY.queryKey).latestCase;
 
-function loadMessages({ services, repliesByPath }, sequences) {
-  repliesByPath[MESSAGES_PATH] = {
+function loadMessages({ services, server }, sequences) {
+  server.replies[`GET ${MESSAGES_PATH}`] = {
     items: sequences.map(buildMessage),
     next: null,
   };
@@ -43,7 +43,10 @@ test("a missed message is fetched from the gap on, and merged in order", async (
   await driver.receiveFrame("case.message", buildMessage(1));
   await driver.receiveFrame("case.message", buildMessage(3));
   const { items } = await loadMessages(driver, [2, 3]);
-  expect(driver.requestedUrls.at(-1)).toContain(`${MESSAGES_PATH}?after=1`);
+  expect(driver.server.requests.at(-1)).toMatchObject({
+    path: MESSAGES_PATH,
+    params: { after: "1" },
+  });
   expect(items).toEqual([1, 2, 3].map(buildMessage));
 });
 

@@ -3,7 +3,7 @@ import {
   buildCase,
   createAssistanceDriver,
 } from "../../../../test/app/createAssistanceDriver";
-import { advanceTime } from "../../../../test/app/createOutboxDriver";
+import { advanceTime } from "../../../../test/app/fakeTimers";
 
 jest.useFakeTimers();
 

@@ -32,9 +32,9 @@ describe("a traveller", () => {
 
   test("is notified by the first background check only", async () => {
     const driver = await createAssistanceDriver();
-    driver.repliesByPath["/cases/latest"] = { latestCase: REPLIED_CASE };
+    driver.server.replies["GET /cases/latest"] = { latestCase: REPLIED_CASE };
     for (const expectedCount of [1, 0]) {
-      await driver.restart({ isForeground: false });
+      await driver.restart({ isForeground: false, notifications: [] });
       await driver.platform.runPeriodicTask();
       expect(driver.listNotifications()).toHaveLength(expectedCount);
     }
@@ -44,7 +44,7 @@ describe("a traveller", () => {
 describe("an operator", () => {
   async function changeQueue(driver, open, minute) {
     const lastQueuedAt = `2027-01-08T10:0${minute}:00.000Z`;
-    driver.repliesByPath["/cases/counts"] = { open, lastQueuedAt };
+    driver.server.replies["GET /cases/counts"] = { open, lastQueuedAt };
     await driver.receiveFrame("case.status", buildCase());
   }
 
@@ -72,7 +72,7 @@ describe("an operator", () => {
   test("is notified of an open case by the background check", async () => {
     const driver = await createAssistanceDriver({ role: "operator" });
     await driver.restart({ isForeground: false });
-    driver.repliesByPath["/cases/counts"] = { open: 1 };
+    driver.server.replies["GET /cases/counts"] = { open: 1 };
     await driver.platform.runPeriodicTask();
     expect(driver.listNotifications()).toMatchObject([{ path: "cases" }]);
   });
