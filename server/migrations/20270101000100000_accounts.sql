@@ -24,6 +24,8 @@ CREATE TABLE users (
   feature_secure_trip boolean NOT NULL DEFAULT true,
   followed_countries text[] NOT NULL DEFAULT '{}',
   push_token text,
+  -- The device that registered push_token. Revoking it clears the token.
+  push_device_id uuid,
   active boolean NOT NULL DEFAULT true
 );
 

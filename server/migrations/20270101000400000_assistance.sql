@@ -42,6 +42,8 @@ CREATE INDEX cases_queue_status
 CREATE INDEX cases_closed ON cases (org_id, closed_at, id) WHERE status = 'closed';
 CREATE INDEX cases_user ON cases (user_id, closed_at, id);
 CREATE INDEX cases_assignee ON cases (assigned_to, status);
+CREATE INDEX cases_position_age ON cases (recorded_at)
+  WHERE status = 'closed' AND recorded_at IS NOT NULL;
 CREATE INDEX cases_operator_mail ON cases (operator_mail_due_at) WHERE operator_mail_due_at IS NOT NULL;
 CREATE INDEX cases_admin_mail ON cases (admin_mail_due_at) WHERE admin_mail_due_at IS NOT NULL;
 CREATE INDEX cases_traveller_mail ON cases (traveller_mail_due_at) WHERE traveller_mail_due_at IS NOT NULL;
@@ -68,6 +70,8 @@ CREATE TABLE case_messages (
 );
 
 CREATE INDEX case_messages_sender ON case_messages (sender_id);
+CREATE INDEX case_messages_position_age ON case_messages (recorded_at)
+  WHERE recorded_at IS NOT NULL;
 
 -- Status changes, which both sides see after message number after_sequence.
 CREATE TABLE case_events (

@@ -7,9 +7,12 @@ import {
   insertDevice,
   markDeviceUsed,
 } from "./deviceQueries.js";
-import { findCredentials } from "./queries.js";
+import { findCredentials, lockUser } from "./queries.js";
 import { generateSecret, hashSecret, verifyPassword } from "./secrets.js";
 import { FAILED_SIGN_IN_LIMIT, getThrottleKey } from "./throttleLimits.js";
+
+const createSignInError = () =>
+  new ApiError("unauthenticated", "Incorrect email or password");
 
 /** Exchanges a password or a refresh token for `{token, refreshToken, user}`. */
 export function createSignIn({ db, clock, access }) {
@@ -21,13 +24,16 @@ export function createSignIn({ db, clock, access }) {
     return { token: access.signToken(user, deviceId), refreshToken, user };
   }
 
-  async function registerDevice(userId, kind) {
+  async function registerDevice({ id: userId, passwordHash }, kind) {
     const refreshToken = generateSecret();
-    const device = await insertDevice(
-      db,
-      { userId, kind, refreshTokenHash: hashSecret(refreshToken) },
-      clock.now(),
-    );
+    const refreshTokenHash = hashSecret(refreshToken);
+    const device = await db.transaction(async (tx) => {
+      // A password change during the verification could not revoke this device.
+      if ((await lockUser(tx, userId))?.passwordHash !== passwordHash) {
+        throw createSignInError();
+      }
+      return insertDevice(tx, { userId, kind, refreshTokenHash }, clock.now());
+    });
     return issueTokens(device.id, refreshToken);
   }
 
@@ -36,10 +42,10 @@ export function createSignIn({ db, clock, access }) {
     await throttle.consume(throttleKey);
     const credentials = await findCredentials(db, email);
     if (!(await verifyPassword(credentials?.passwordHash, password))) {
-      throw new ApiError("unauthenticated", "Incorrect email or password");
+      throw createSignInError();
     }
     await throttle.reset(throttleKey);
-    return registerDevice(credentials.id, deviceKind);
+    return registerDevice(credentials, deviceKind);
   }
 
   async function renewToken(refreshToken) {

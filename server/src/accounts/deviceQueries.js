@@ -51,19 +51,21 @@ export const markDeviceUsed = (db, deviceId, now) =>
     now,
   ]);
 
+/** Revokes, at time $1, the devices that match `condition`. */
+const buildRevocationSql = (condition) => `
+  WITH revoked AS (
+    UPDATE devices SET revoked_at = $1 WHERE revoked_at IS NULL AND ${condition}
+    RETURNING user_id, id)
+  UPDATE users SET push_token = NULL WHERE (id, push_device_id) IN (TABLE revoked)`;
+
 export const revokeDevice = (db, deviceId, now) =>
-  db.query("UPDATE devices SET revoked_at = $2 WHERE id = $1", [deviceId, now]);
+  db.query(buildRevocationSql("id = $2"), [now, deviceId]);
 
 /** Signs `userIds` out of every device but `keptDeviceId`. */
 export const revokeDevices = (db, userIds, now, keptDeviceId = null) =>
   db.query(
-    `WITH revoked AS (
-       UPDATE devices SET revoked_at = $2
-       WHERE user_id = ANY ($1) AND revoked_at IS NULL AND id IS DISTINCT FROM $3
-       RETURNING user_id, kind)
-     UPDATE users SET push_token = NULL
-     WHERE id IN (SELECT user_id FROM revoked WHERE kind = 'phone')`,
-    [userIds, now, keptDeviceId],
+    buildRevocationSql("user_id = ANY ($2) AND id IS DISTINCT FROM $3"),
+    [now, userIds, keptDeviceId],
   );
 
 export const deleteDevicesUnusedSince = (db, cutoff) =>

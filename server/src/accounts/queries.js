@@ -30,6 +30,16 @@ export async function listUserIdsByRole(db, orgId, role) {
   return rows.map((row) => row.id);
 }
 
+/**
+ * Serialises `tx` with changes to the user's access.
+ * @returns {Promise<{passwordHash: string|null}|null>} the state after any that it waited for
+ */
+export const lockUser = (tx, userId) =>
+  tx.queryRow(
+    "SELECT password_hash FROM users WHERE id = $1 FOR NO KEY UPDATE",
+    [userId],
+  );
+
 export const findCredentials = (db, email) =>
   db.queryRow(
     "SELECT id, password_hash FROM users WHERE email = $1 AND active",
@@ -62,12 +72,13 @@ export const insertUsers = (db, orgId, members) =>
   );
 
 /** Applies the fields that `changes` has; `pushToken` and `phone` may be null. */
-export const updateProfile = (db, userId, changes) =>
+export const updateProfile = (db, { userId, deviceId }, changes) =>
   db.query(
     `UPDATE users SET
        locale = coalesce($2, locale),
        followed_countries = coalesce($3, followed_countries),
        push_token = CASE WHEN $4 THEN $5 ELSE push_token END,
+       push_device_id = CASE WHEN $4 THEN $8 ELSE push_device_id END,
        phone = CASE WHEN $6 THEN $7 ELSE phone END
      WHERE id = $1`,
     [
@@ -78,5 +89,6 @@ export const updateProfile = (db, userId, changes) =>
       changes.pushToken,
       changes.phone !== undefined,
       changes.phone,
+      deviceId,
     ],
   );

@@ -7,7 +7,7 @@ import {
 import { parseInput } from "../http/parseInput.js";
 import { createSignIn } from "./createSignIn.js";
 import { revokeDevice } from "./deviceQueries.js";
-import { findUser, updateProfile } from "./queries.js";
+import { findUser, lockUser, updateProfile } from "./queries.js";
 
 export function addAccountRoutes(context) {
   const { router, access, db, clock } = context;
@@ -26,7 +26,8 @@ export function addAccountRoutes(context) {
 
   router.post("/auth/logout", allowSignedIn, async (req, res) => {
     await db.transaction(async (tx) => {
-      await updateProfile(tx, req.user.id, { pushToken: null });
+      // Otherwise a session that is being started would outlive its device.
+      await lockUser(tx, req.user.id);
       await revokeDevice(tx, req.deviceId, clock.now());
       await access.applyUserChanges(tx, [req.user.id]);
     });
@@ -38,7 +39,11 @@ export function addAccountRoutes(context) {
   router.patch("/me", allowSignedIn, async (req, res) => {
     const changes = parseInput(profileSchema, req.body);
     const user = await db.transaction(async (tx) => {
-      await updateProfile(tx, req.user.id, changes);
+      await updateProfile(
+        tx,
+        { userId: req.user.id, deviceId: req.deviceId },
+        changes,
+      );
       await access.applyUserChanges(tx, [req.user.id]);
       return findUser(tx, req.user.id);
     });

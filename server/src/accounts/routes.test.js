@@ -3,6 +3,8 @@ import { after, beforeEach, test } from "node:test";
 import { DAY_MS, HOUR_MS } from "@portolan/rules/durations.js";
 import { createTestClient } from "../../../test/support/clients.js";
 import { startTestServer } from "../../../test/support/startTestServer.js";
+import { waitUntil } from "../../../test/support/waitUntil.js";
+import { updatePasswordHash } from "./passwordQueries.js";
 
 const server = await startTestServer();
 after(server.stop);
@@ -123,4 +125,31 @@ test("a device's record is deleted a year after its last use", async () => {
   server.clock.advance(366 * DAY_MS);
   await server.runSweeps();
   assert.deepEqual(await server.db.queryRows("SELECT id FROM devices"), []);
+});
+
+test("signing out of another device keeps the phone's push token", async () => {
+  await traveller.patch("/me", { pushToken: "phone-token" });
+  const { token } = (await logIn(traveller)).body;
+  await createTestClient(server.url, () => token).post("/auth/logout");
+  assert.equal((await traveller.get("/me")).body.pushToken, "phone-token");
+});
+
+test("signing out of the device that registered the push token clears it", async () => {
+  await traveller.patch("/me", { pushToken: "phone-token" });
+  await traveller.post("/auth/logout");
+  assert.equal((await logIn(traveller)).body.user.pushToken, null);
+});
+
+test("a sign-in with the old password fails during a password change", async () => {
+  let signIn;
+  await server.db.transaction(async (tx) => {
+    await updatePasswordHash(tx, traveller.id, "new-hash");
+    signIn = logIn(traveller);
+    await waitUntil(() =>
+      server.db.queryRow(
+        "SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'transactionid'",
+      ),
+    );
+  });
+  assert.equal((await signIn).status, 401);
 });

@@ -49,14 +49,21 @@ export const dispatchAlertMail = ({ db, mail }, now) =>
     ),
   );
 
-/** Calls `sendPush`, if the entry handed one in, for each pending alert. */
-export const dispatchAlertPushes = ({ db, sendPush }, now) =>
-  drainChannel(db, "push", now, async (tx, alert, audience) => {
+/** Calls `sendPush` for each pending alert, or discards them when the entry handed none in. */
+export function dispatchAlertPushes({ db, sendPush }, now) {
+  if (!sendPush) {
+    return db.query(
+      "UPDATE alert_dispatches SET dispatched_at = $1 WHERE channel = 'push' AND dispatched_at IS NULL",
+      [now],
+    );
+  }
+  return drainChannel(db, "push", now, async (tx, alert, audience) => {
     const tokens = new Set(audience.flatMap((user) => user.pushToken ?? []));
-    if (!sendPush || tokens.size === 0) return;
+    if (tokens.size === 0) return;
     const { id: alertId, country, severity } = alert;
     await Promise.race([
       sendPush([...tokens], { alertId, country, severity }),
       rejectAfterPushTimeout(),
     ]);
   });
+}

@@ -132,7 +132,7 @@ export const listOperators = (db, orgId) =>
     `SELECT u.id, u.display_name, u.locale,
        (SELECT count(*) FROM cases
         WHERE assigned_to = u.id AND status = 'in_progress') AS case_count
-     FROM users u WHERE u.org_id = $1 AND u.role = 'operator' AND u.active
+     FROM users u WHERE u.org_id = $1 AND u.role = 'operator' AND u.member_status = 'active'
      ORDER BY u.display_name, u.id`,
     [orgId],
   );

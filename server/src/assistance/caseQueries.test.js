@@ -131,3 +131,22 @@ test("a traveller's latest case is the unclosed one, else the last closed", asyn
   const unclosedCaseId = await openCase(traveller);
   assert.equal(await getLatestCaseId(), unclosedCaseId);
 });
+
+test("an operator who has not accepted their invitation cannot receive a case", async () => {
+  const { body: invited } = await organisation.admin.post("/members", {
+    email: "invited.operator@example.com",
+    displayName: "Omar Diallo",
+    role: "operator",
+  });
+  const caseId = await openCase(traveller);
+  const { items } = (await operator.get("/operators")).body;
+  const { status } = await operator.post(`/cases/${caseId}/assign`, {
+    assignedTo: invited.id,
+  });
+
+  assert.deepEqual(
+    items.map(({ id }) => id),
+    [operator.id],
+  );
+  assert.equal(status, 404);
+});

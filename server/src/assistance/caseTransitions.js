@@ -42,7 +42,8 @@ export async function markCaseAssigned(tx, caseId, operatorId, now) {
     `UPDATE cases SET status = 'in_progress', assigned_to = $2,
        operator_mail_due_at = NULL, admin_mail_due_at = NULL
      WHERE id = $1 AND org_id = (
-       SELECT org_id FROM users WHERE id = $2 AND role = 'operator' AND active FOR SHARE)
+       SELECT org_id FROM users
+       WHERE id = $2 AND role = 'operator' AND member_status = 'active' FOR SHARE)
      RETURNING id`,
     [caseId, operatorId],
   );

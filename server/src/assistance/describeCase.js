@@ -10,7 +10,10 @@ export async function describeCase(db, reader, assistCase, now) {
   const positions = assistCase.lat === null ? [] : [assistCase];
   const [[vicinity = null], currentTrip] = await Promise.all([
     describePositions(db, positions),
-    findCurrentTrip(db, assistCase.userId, now),
+    // An old case must not reveal where its traveller is today.
+    assistCase.status === "closed"
+      ? null
+      : findCurrentTrip(db, assistCase.userId, now),
   ]);
   return { ...assistCase, events, vicinity, currentTrip };
 }

@@ -35,7 +35,6 @@ export const REPORT_TEXT = {
         `Severe risk reported by ${author}: ${category}`,
       formatIntroduction: (author, time) =>
         `${author} reported a severe risk on ${time}, local time.`,
-      formatNearTown: (town) => `Near ${town}`,
       action: "Open the report",
     },
   },
@@ -74,7 +73,6 @@ export const REPORT_TEXT = {
         `Risque grave signalé par ${author}\u00a0: ${category}`,
       formatIntroduction: (author, time) =>
         `${author} a signalé un risque grave le ${time}, heure locale.`,
-      formatNearTown: (town) => `Ville la plus proche\u00a0: ${town}`,
       action: "Ouvrir le signalement",
     },
   },

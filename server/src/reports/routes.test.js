@@ -107,6 +107,12 @@ test("the mail is in the admin's language and links to the report", async () => 
   assert.ok(mail.text.includes(`${server.url}/app/reports/${report.id}`));
 });
 
+test("the mail holds neither the description nor the position", async () => {
+  const { description } = await postReport(traveller, { severity: 3 });
+  const { text } = await server.waitForMail(admin.email);
+  assert.doesNotMatch(text, new RegExp(`${description}|Nairobi|36[.]81`));
+});
+
 test("a report delayed by a week offline tops the list", async () => {
   const recent = await postReport(traveller);
   server.clock.advance(1);

@@ -1,20 +1,11 @@
-import { getCountryName } from "@portolan/rules/countries/names.js";
-import { formatCoordinates } from "@portolan/rules/geometry.js";
 import { MAIL_PRIORITY } from "../mail/createMailQueue.js";
 import { findVisibleReport } from "./queries.js";
 import { REPORT_TEXT } from "./reportText.js";
 
-function formatLocation({ lat, lng, country, vicinity: { town } }, locale) {
-  return [
-    town && REPORT_TEXT[locale].mail.formatNearTown(town.name),
-    country && getCountryName(country, locale),
-    formatCoordinates({ lat, lng }),
-  ]
-    .filter(Boolean)
-    .join("\n");
-}
-
-/** @type {import("../mail/createMailQueue.js").MailTemplate} */
+/**
+ * Mail leaves the product's control, so it carries no description or position.
+ * @type {import("../mail/createMailQueue.js").MailTemplate}
+ */
 export const severeReportMail = {
   name: "severeReport",
   priority: MAIL_PRIORITY.emergency,
@@ -34,11 +25,7 @@ export const severeReportMail = {
         categories[report.category],
         report.authorName,
       ),
-      paragraphs: [
-        mail.formatIntroduction(report.authorName, localTime),
-        report.description,
-        formatLocation(report, recipient.locale),
-      ],
+      paragraphs: [mail.formatIntroduction(report.authorName, localTime)],
       actions: [
         {
           label: mail.action,

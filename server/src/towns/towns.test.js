@@ -77,3 +77,8 @@ test("the map settings give the deployer's tile URL", async () => {
   const { body } = await traveller.get("/map-settings");
   assert.deepEqual(body, { tileUrl: TILE_URL });
 });
+
+test("a position at either pole has no town", async () => {
+  assert.equal((await describePosition(90, 0)).town, null);
+  assert.equal((await describePosition(-90, 0)).town, null);
+});

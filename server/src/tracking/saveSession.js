@@ -1,13 +1,14 @@
 import { clampToNow } from "@portolan/rules/fields.js";
 import { findDeviceUser } from "../accounts/deviceQueries.js";
+import { lockUser } from "../accounts/queries.js";
 import { requireFeature } from "../accounts/requireFeature.js";
 import { ApiError, requireFound } from "../http/ApiError.js";
 import { publishSessionChanges } from "./frames.js";
 import { SESSION_COLUMNS } from "./queries.js";
 
 /** Serialises the user's session changes with each other and with access changes. */
-async function lockUser(tx, userId, deviceId) {
-  await tx.query("SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE", [userId]);
+async function lockTraveller(tx, userId, deviceId) {
+  await lockUser(tx, userId);
   const user = await findDeviceUser(tx, deviceId);
   if (user?.role !== "traveller") {
     throw new ApiError("unauthenticated", "Access changed during the request");
@@ -110,7 +111,7 @@ function updateSession(tx, user, stored, input, now) {
  * @param input parsed by sessionSchema, with `id`, `userId` and `deviceId`
  */
 export async function saveSession(tx, input, now) {
-  const user = await lockUser(tx, input.userId, input.deviceId);
+  const user = await lockTraveller(tx, input.userId, input.deviceId);
   const stored = await tx.queryRow(
     "SELECT * FROM tracking_sessions WHERE user_id = $1 AND id = $2 FOR NO KEY UPDATE",
     [user.id, input.id],
