@@ -4,7 +4,7 @@ import {
   allowBlank,
   countrySchema,
   createTextSchema,
-  describeViolation,
+  distinctLocalesCheck,
   idSchema,
   timestampSchema,
 } from "./fields.js";
@@ -83,13 +83,7 @@ export const alertContentSchema = z
     ),
     expiresAt: allowBlank(timestampSchema),
   })
-  .refine(
-    ({ locale, translation }) => translation?.locale !== locale,
-    describeViolation("same_locale", "Must differ from locale", [
-      "translation",
-      "locale",
-    ]),
-  );
+  .check(distinctLocalesCheck);
 
 /** A client that sends `id` can repeat the request without publishing twice. */
 export const newAlertSchema = alertContentSchema.safeExtend({

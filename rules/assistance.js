@@ -1,14 +1,12 @@
 import * as z from "zod";
 import { MINUTE_MS } from "./durations.js";
 import {
-  accuracySchema,
   allowBlank,
   batterySchema,
   createTextSchema,
   describeViolation,
   idSchema,
-  latitudeSchema,
-  longitudeSchema,
+  optionalPositionSchema,
   timestampSchema,
 } from "./fields.js";
 import { getDistanceM } from "./geometry.js";
@@ -90,16 +88,12 @@ export const replySchema = noteSchema.extend({
   sentAt: timestampSchema,
 });
 
-export const travellerMessageSchema = z
-  .object({
+export const travellerMessageSchema = optionalPositionSchema
+  .safeExtend({
     id: idSchema,
     kind: z.enum(["text", "call", "position"]).default("text"),
     text: allowBlank(messageTextSchema),
-    lat: allowBlank(latitudeSchema),
-    lng: allowBlank(longitudeSchema),
-    accuracyM: allowBlank(accuracySchema),
     batteryPct: allowBlank(batterySchema),
-    recordedAt: allowBlank(timestampSchema),
     sentAt: timestampSchema,
   })
   .refine(
@@ -109,12 +103,6 @@ export const travellerMessageSchema = z
       "Required when kind is text, and not allowed for another kind",
       ["text"],
     ),
-  )
-  .refine(
-    ({ lat, lng }) => (lat === null) === (lng === null),
-    describeViolation("required", "lat and lng must be given together", [
-      "lat",
-    ]),
   )
   .refine(
     ({ kind, lat }) => kind !== "position" || lat !== null,

@@ -75,6 +75,31 @@ export const longitudeSchema = z.number().min(-180).max(180);
 export const accuracySchema = z.number().min(0).max(40_000_000);
 export const batterySchema = z.number().min(0).max(100).transform(Math.round);
 
+/** A check for an object whose `lat` and `lng` may be null. */
+export const coordinatePairCheck = z.refine(
+  ({ lat, lng }) => (lat === null) === (lng === null),
+  describeViolation("required", "lat and lng must be given together", ["lat"]),
+);
+
+/** The position that a traveller may attach to what they send. */
+export const optionalPositionSchema = z
+  .object({
+    lat: allowBlank(latitudeSchema),
+    lng: allowBlank(longitudeSchema),
+    accuracyM: allowBlank(accuracySchema),
+    recordedAt: allowBlank(timestampSchema),
+  })
+  .check(coordinatePairCheck);
+
+/** A check for a text with a `locale` and an optional `translation`. */
+export const distinctLocalesCheck = z.refine(
+  ({ locale, translation }) => translation?.locale !== locale,
+  describeViolation("same_locale", "Must differ from locale", [
+    "translation",
+    "locale",
+  ]),
+);
+
 export const countrySchema = z
   .string()
   .trim()

@@ -1,15 +1,12 @@
 import * as z from "zod";
 import { LOCALES } from "./accounts.js";
-import { DAY_MS, HOUR_MS, MINUTE_MS } from "./durations.js";
+import { HOUR_MS, MINUTE_MS } from "./durations.js";
 import {
-  accuracySchema,
   allowBlank,
   countrySchema,
   createTextSchema,
-  describeViolation,
   idSchema,
-  latitudeSchema,
-  longitudeSchema,
+  optionalPositionSchema,
   timestampSchema,
 } from "./fields.js";
 import { getTodayRange } from "./trips.js";
@@ -18,8 +15,6 @@ export const ANSWER_STATUSES = ["safe", "need_help", "not_there"];
 
 /** In the board's order. */
 export const PERSON_STATUSES = ["need_help", "waiting", "safe", "not_there"];
-
-export const ANSWER_POSITION_RETENTION_MS = 30 * DAY_MS;
 
 const ARRIVAL_WINDOW_MS = 72 * HOUR_MS;
 const MIN_REMINDER_INTERVAL_MS = MINUTE_MS;
@@ -60,21 +55,10 @@ export const newRollCallSchema = z.object({
 
 const statusSchema = z.enum(ANSWER_STATUSES);
 
-const ownAnswerSchema = z
-  .object({
-    id: idSchema,
-    status: statusSchema,
-    lat: allowBlank(latitudeSchema),
-    lng: allowBlank(longitudeSchema),
-    accuracyM: allowBlank(accuracySchema),
-    recordedAt: allowBlank(timestampSchema),
-  })
-  .refine(
-    ({ lat, lng }) => (lat === null) === (lng === null),
-    describeViolation("required", "lat and lng must be given together", [
-      "lat",
-    ]),
-  );
+const ownAnswerSchema = optionalPositionSchema.safeExtend({
+  id: idSchema,
+  status: statusSchema,
+});
 
 export const appAnswerSchema = ownAnswerSchema.safeExtend({
   answeredAt: timestampSchema,

@@ -3,7 +3,7 @@ import { LOCALES } from "./accounts.js";
 import {
   countrySchema,
   createTextSchema,
-  describeViolation,
+  distinctLocalesCheck,
 } from "./fields.js";
 import { getTripStatus } from "./trips.js";
 
@@ -31,13 +31,7 @@ export const sheetSchema = z
     ...sheetTextSchema.shape,
     translation: sheetTextSchema.nullable().default(null),
   })
-  .refine(
-    ({ locale, translation }) => translation?.locale !== locale,
-    describeViolation("same_locale", "Must differ from locale", [
-      "translation",
-      "locale",
-    ]),
-  );
+  .check(distinctLocalesCheck);
 
 /** Swaps the sheet's text with its translation when that one is in `locale`. */
 export function localizeSheet(sheet, locale) {

@@ -4,7 +4,7 @@ import {
   ROLES,
   setPasswordSchema,
 } from "@portolan/rules/accounts.js";
-import { ApiError } from "../http/ApiError.js";
+import { createFieldError } from "../http/ApiError.js";
 import { parseInput } from "../http/parseInput.js";
 import { createThrottle } from "../http/rateLimits.js";
 import { revokeDevices } from "./deviceQueries.js";
@@ -22,12 +22,6 @@ import {
   getThrottleKey,
   RESET_REQUEST_LIMIT,
 } from "./throttleLimits.js";
-
-// 400 rather than 401, which the app takes as the end of its session.
-const createFieldError = (field, problem) =>
-  new ApiError("invalid", `${field}: ${problem}`, {
-    fields: { [field]: problem },
-  });
 
 export function addPasswordRoutes({ router, access, db, clock, mail }) {
   const signInThrottle = createThrottle(db, FAILED_SIGN_IN_LIMIT);
@@ -88,6 +82,7 @@ export function addPasswordRoutes({ router, access, db, clock, mail }) {
     await signInThrottle.consume(throttleKey);
     const credentials = await findCredentials(db, email);
     if (!(await verifyPassword(credentials?.passwordHash, currentPassword))) {
+      // 400 rather than 401, which the app takes as the end of its session.
       throw createFieldError("currentPassword", "Incorrect password");
     }
     await signInThrottle.reset(throttleKey);

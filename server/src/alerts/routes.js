@@ -1,6 +1,6 @@
 import { ROLES } from "@portolan/rules/accounts.js";
 import { alertContentSchema, newAlertSchema } from "@portolan/rules/alerts.js";
-import { countrySchema } from "@portolan/rules/fields.js";
+import { allowBlank, countrySchema } from "@portolan/rules/fields.js";
 import * as z from "zod";
 import { requireFound } from "../http/ApiError.js";
 import { timeCursorSchema } from "../http/pagination.js";
@@ -17,7 +17,7 @@ const pageQuerySchema = z.object({
   cursor: timeCursorSchema,
 });
 const currentQuerySchema = pageQuerySchema.extend({
-  country: countrySchema.optional(),
+  country: allowBlank(countrySchema),
 });
 const publishedQuerySchema = pageQuerySchema.extend({
   status: z.enum(["current", "ended"]).default("current"),

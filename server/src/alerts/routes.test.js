@@ -173,3 +173,9 @@ for (const [field, value] of Object.entries(INVALID_VALUES)) {
     assert.deepEqual([status, Object.keys(body.error.fields)], [400, [field]]);
   });
 }
+
+test("a blank country is the same as none", async () => {
+  const { watcher } = await server.createOrganisation();
+  const expected = await watcher.get("/alerts");
+  assert.deepEqual((await watcher.get("/alerts?country=")).body, expected.body);
+});

@@ -26,3 +26,9 @@ export function requireFound(record, recordName) {
   if (!record) throw new ApiError("not_found", `${recordName} not found`);
   return record;
 }
+
+/** A 400 for one field, in the shape that parseInput gives. */
+export const createFieldError = (field, problem) =>
+  new ApiError("invalid", `${field}: ${problem}`, {
+    fields: { [field]: problem },
+  });

@@ -1,18 +1,16 @@
 import { ACCOUNT_COLUMNS, MEMBER_RECORDS } from "../accounts/queries.js";
 import { acquireLock } from "../db/acquireLock.js";
 import { PAGE_SIZE } from "../http/pagination.js";
+import { buildNameCondition, toNamePage } from "./nameSearch.js";
 
 // Followed countries and the push token are the member's own, so they are left out.
 const MEMBER_COLUMNS = `${ACCOUNT_COLUMNS}, u.member_status AS status`;
-
-const MAX_SEARCH_WORDS = 8;
 
 /** Builds the condition on `users u` for the criteria that are defined. */
 function buildCondition(orgId, criteria) {
   const { ids, excludedIds, emails, role, status, afterKey, q } = criteria;
   const values = [];
   const bind = (value) => `$${values.push(value)}`;
-  const words = q?.match(/\S+/g)?.slice(0, MAX_SEARCH_WORDS) ?? [];
   const conditions = [
     `u.org_id = ${bind(orgId)}`,
     ids && `u.id = ANY (${bind(ids)})`,
@@ -21,24 +19,21 @@ function buildCondition(orgId, criteria) {
     role && `u.role = ${bind(role)}`,
     status && `u.member_status = ${bind(status)}`,
     afterKey && `u.member_search_text > ${bind(afterKey)}`,
-    ...words.map((word) => {
-      const pattern = `%${word.replace(/[\\%_]/g, "\\$&")}%`;
-      return `u.member_search_text LIKE fold_member_text(${bind(pattern)})`;
-    }),
+    buildNameCondition(q, values),
   ];
   return { condition: conditions.filter(Boolean).join(" AND "), values };
 }
 
-/** Selects a page of members by name, each with its `sortKey`, and one more row for toPage. */
-export function listMemberPage(db, orgId, criteria) {
+export async function listMemberPage(db, orgId, criteria) {
   const { condition, values } = buildCondition(orgId, criteria);
-  return db.queryRows(
+  const rows = await db.queryRows(
     `SELECT ${MEMBER_COLUMNS}, u.member_search_text AS sort_key
      FROM users u WHERE ${condition}
      ORDER BY u.member_search_text
      LIMIT ${PAGE_SIZE + 1}`,
     values,
   );
+  return toNamePage(rows);
 }
 
 export function listMembers(db, orgId, criteria) {

@@ -1,5 +1,4 @@
 import { isDeviceExpired, newMemberSchema } from "@portolan/rules/accounts.js";
-import { createTextSchema } from "@portolan/rules/fields.js";
 import {
   canEraseMember,
   memberChangesSchema,
@@ -11,11 +10,11 @@ import {
 } from "../accounts/deviceQueries.js";
 import { recordAuditEntry } from "../audit/recordAuditEntry.js";
 import { ApiError, requireFound } from "../http/ApiError.js";
-import { createCursorSchema, toPage } from "../http/pagination.js";
 import { parseInput } from "../http/parseInput.js";
 import { findMailFailure } from "../mail/statusQueries.js";
 import { changeMembers } from "./changeMembers.js";
 import { addMember } from "./invitations.js";
+import { nameCursorSchema } from "./nameSearch.js";
 import {
   countMembers,
   deleteMember,
@@ -25,7 +24,7 @@ import {
 } from "./queries.js";
 
 const pageQuerySchema = memberFilterSchema.extend({
-  cursor: createCursorSchema([createTextSchema(4000)]),
+  cursor: nameCursorSchema,
 });
 
 const requireMember = async (db, { user, params }) =>
@@ -51,12 +50,8 @@ export function addMemberRoutes(context) {
 
   router.get("/members", allowAdmin, async (req, res) => {
     const { cursor, ...filter } = parseInput(pageQuerySchema, req.query);
-    const rows = await listMemberPage(db, req.user.orgId, {
-      ...filter,
-      afterKey: cursor?.[0],
-    });
-    const { items, next } = toPage(rows, ({ sortKey }) => [sortKey]);
-    res.json({ items: items.map(({ sortKey, ...member }) => member), next });
+    const criteria = { ...filter, afterKey: cursor?.[0] };
+    res.json(await listMemberPage(db, req.user.orgId, criteria));
   });
 
   router.get("/members/counts", allowAdmin, async (req, res) => {

@@ -1,5 +1,6 @@
 import {
   allowBlank,
+  coordinatePairCheck,
   countrySchema,
   createNumberTextSchema,
   createStringSchema,
@@ -34,10 +35,7 @@ export const searchQuerySchema = z
     zoom: allowBlank(createNumberTextSchema(z.number().min(0).max(MAX_ZOOM))),
     cursor: createCursorSchema([z.number().min(0), idSchema]),
   })
-  .refine(({ lat, lng }) => (lat === null) === (lng === null), {
-    message: "lat and lng must be given together",
-    path: ["lat"],
-  })
+  .check(coordinatePairCheck)
   .refine(({ bbox, zoom }) => (bbox === null) === (zoom === null), {
     message: "bbox and zoom must be given together",
     path: ["bbox"],

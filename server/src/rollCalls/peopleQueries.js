@@ -1,3 +1,5 @@
+import { buildNameCondition } from "../members/nameSearch.js";
+
 const JOIN_CURRENT_ANSWER = `
   LEFT JOIN roll_call_answers a
     ON (a.user_id, a.roll_call_id, a.id) = (p.user_id, p.roll_call_id, p.answer_id)`;
@@ -44,12 +46,13 @@ export const listStatuses = (db, rollCallId) =>
 export const getPersonSortKey = ({ status, nameIndex }) => [status, nameIndex];
 
 /** Selects people with their current answer, in the board's order; all of them by default. */
-export const listPeople = (
+export function listPeople(
   db,
   rollCallId,
   { status = null, searchText = "", cursor = [null, null], limit = null } = {},
-) =>
-  db.queryRows(
+) {
+  const values = [rollCallId, status, ...cursor, limit];
+  return db.queryRows(
     `SELECT p.user_id, u.display_name, u.email, u.phone, p.status, p.name_index,
        a.source, a.answered_at, a.lat, a.lng, a.accuracy_m, a.recorded_at, a.note,
        a.case_id IS NOT NULL AS has_case,
@@ -58,11 +61,12 @@ export const listPeople = (
      FROM roll_call_people p JOIN users u ON u.id = p.user_id ${JOIN_CURRENT_ANSWER}
      WHERE p.roll_call_id = $1
        AND ($2::roll_call_status IS NULL OR p.status = $2)
-       AND ($3 = '' OR strpos(u.member_search_text, fold_member_text($3)) > 0)
-       AND ($4::roll_call_status IS NULL OR (p.status, p.name_index) > ($4, $5))
-     ORDER BY p.status, p.name_index LIMIT $6`,
-    [rollCallId, status, searchText, ...cursor, limit],
+       AND ${buildNameCondition(searchText, values)}
+       AND ($3::roll_call_status IS NULL OR (p.status, p.name_index) > ($3, $4))
+     ORDER BY p.status, p.name_index LIMIT $5`,
+    values,
   );
+}
 
 /** The ids of people who have not answered and whose previous mail has left the queue. */
 export const listUserIdsToRemind = (db, rollCallId) =>

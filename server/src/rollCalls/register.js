@@ -1,4 +1,4 @@
-import { ANSWER_POSITION_RETENTION_MS } from "@portolan/rules/rollCalls.js";
+import { getRetentionCutoff } from "@portolan/rules/tracking.js";
 import { deletePositionsReceivedBefore } from "./answerQueries.js";
 import { addAnswerRoutes } from "./answerRoutes.js";
 import { addRollCallFrames } from "./frames.js";
@@ -16,9 +16,6 @@ export function registerRollCalls(context) {
   mail.addTemplate(rollCallMail);
   mail.addTemplate(helpRequestMail);
   sweeps.add("hourly", (now) =>
-    deletePositionsReceivedBefore(
-      db,
-      new Date(now - ANSWER_POSITION_RETENTION_MS),
-    ),
+    deletePositionsReceivedBefore(db, getRetentionCutoff(now)),
   );
 }

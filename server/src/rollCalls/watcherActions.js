@@ -1,6 +1,6 @@
 import { isReminderAllowed } from "@portolan/rules/rollCalls.js";
 import { findUser } from "../accounts/queries.js";
-import { ApiError, requireFound } from "../http/ApiError.js";
+import { ApiError, createFieldError, requireFound } from "../http/ApiError.js";
 import { publishRollCallChange } from "./frames.js";
 import { rollCallMail } from "./mailTemplates.js";
 import { insertPeople, listUserIdsToRemind } from "./peopleQueries.js";
@@ -12,11 +12,6 @@ import {
 } from "./queries.js";
 import { recordAnswer } from "./recordAnswer.js";
 import { listUserIdsInCountry } from "./whereabouts.js";
-
-const createFieldError = (field, problem) =>
-  new ApiError("invalid", `${field}: ${problem}`, {
-    fields: { [field]: problem },
-  });
 
 async function lockOpenRollCall(tx, { orgId }, id) {
   const rollCall = requireFound(await lockRollCall(tx, orgId, id), "Roll call");

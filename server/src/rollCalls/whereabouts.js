@@ -7,30 +7,36 @@ import { describePositions } from "../towns/describePositions.js";
 import {
   countTravellersByCountry,
   listLegsInWindow,
-  listTravellersInCountry,
+  listTravellersByIds,
+  listTravellersWithLeg,
   listWatchedPositions,
 } from "./whereaboutsQueries.js";
 
 const indexByUserId = (rows) => new Map(rows.map((row) => [row.userId, row]));
 
-async function listTrackedPositions(db, orgId) {
-  const positions = await listWatchedPositions(db, orgId);
+async function listTrackedPositions(db, orgId, page) {
+  const positions = await listWatchedPositions(db, orgId, page);
   return positions
     .map((position) => ({ ...position, country: findCountryAt(position) }))
     .filter(({ country }) => country !== null);
 }
 
-/** Returns the presence window of `country`, with who is tracked there. */
-async function getCountryCriteria(db, orgId, country, now) {
-  const positions = (await listTrackedPositions(db, orgId)).filter(
-    (position) => position.country === country,
+/** Finds who has a leg in `criteria.country` or is tracked there; everyone, without a `page`. */
+async function findPresence(db, orgId, criteria, page = {}) {
+  const legTravellers = await listTravellersWithLeg(db, orgId, criteria, page);
+  // Locating a position is costly, so only those that can be on the page are read.
+  const lastKey =
+    legTravellers.length === page.limit ? legTravellers.at(-1).sortKey : null;
+  const candidates = await listTrackedPositions(db, orgId, {
+    ...page,
+    lastKey,
+  });
+  const positions = candidates.filter(
+    ({ country }) => country === criteria.country,
   );
-  return {
-    country,
-    positions,
-    trackedUserIds: positions.map(({ userId }) => userId),
-    ...getPresenceWindow(country, now),
-  };
+  const userIds = [...legTravellers, ...positions].map(({ userId }) => userId);
+  const travellers = await listTravellersByIds(db, userIds, page.limit);
+  return { travellers, positions };
 }
 
 async function addTownNames(db, positions) {
@@ -82,10 +88,11 @@ export async function listCountries(db, orgId, now) {
  * @param {{searchText: string, afterKey: string, limit: number}} page
  */
 export async function listPeopleInCountry(db, orgId, country, page, now) {
-  const criteria = await getCountryCriteria(db, orgId, country, now);
-  const travellers = await listTravellersInCountry(db, orgId, criteria, page);
+  const criteria = { country, ...getPresenceWindow(country, now) };
+  const presence = await findPresence(db, orgId, criteria, page);
+  const { travellers } = presence;
   const userIds = travellers.map(({ userId }) => userId);
-  const pagePositions = criteria.positions.filter(({ userId }) =>
+  const pagePositions = presence.positions.filter(({ userId }) =>
     userIds.includes(userId),
   );
   const positions = indexByUserId(await addTownNames(db, pagePositions));
@@ -104,7 +111,7 @@ export async function listPeopleInCountry(db, orgId, country, page, now) {
 
 /** The ids of everyone that listPeopleInCountry lists. */
 export async function listUserIdsInCountry(db, orgId, country, now) {
-  const criteria = await getCountryCriteria(db, orgId, country, now);
-  const travellers = await listTravellersInCountry(db, orgId, criteria);
+  const criteria = { country, ...getPresenceWindow(country, now) };
+  const { travellers } = await findPresence(db, orgId, criteria);
   return travellers.map(({ userId }) => userId);
 }

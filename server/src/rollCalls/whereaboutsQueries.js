@@ -1,60 +1,75 @@
+import { buildNameCondition } from "../members/nameSearch.js";
+
 const IS_ACTIVE_TRAVELLER =
   "u.org_id = $1 AND u.role = 'traveller' AND u.active";
 
-// $2 is the search text and $3 the sort key of the last row seen.
-const IS_ON_PAGE = `
-  ${IS_ACTIVE_TRAVELLER} AND u.member_search_text > $3
-  AND ($2 = '' OR strpos(u.member_search_text, fold_member_text($2)) > 0)`;
+/** $2 is the sort key of the last row seen. */
+const buildPageCondition = (searchText, values) => `
+  ${IS_ACTIVE_TRAVELLER} AND u.member_search_text > $2
+  AND ${buildNameCondition(searchText, values)}`;
 
 const TRAVELLER_COLUMNS = `
   u.id AS user_id, u.display_name, u.email, u.phone, u.member_search_text AS sort_key`;
 
 /** Selects active travellers by name, including those who are only invited. */
-export const listTravellers = (db, orgId, { searchText, afterKey, limit }) =>
-  db.queryRows(
+export function listTravellers(db, orgId, { searchText, afterKey, limit }) {
+  const values = [orgId, afterKey, limit];
+  return db.queryRows(
     `SELECT ${TRAVELLER_COLUMNS} FROM users u
-     WHERE ${IS_ON_PAGE} ORDER BY sort_key LIMIT $4`,
-    [orgId, searchText, afterKey, limit],
+     WHERE ${buildPageCondition(searchText, values)} ORDER BY sort_key LIMIT $3`,
+    values,
   );
-
-/** Selects the newest fix of each session that watchers may see. */
-export const listWatchedPositions = (db, orgId) =>
-  db.queryRows(
-    `SELECT s.id AS session_id, s.user_id, s.interval_min, s.lat, s.lng, s.recorded_at
-     FROM watched_sessions s JOIN users u ON u.id = s.user_id
-     WHERE s.org_id = $1 AND s.lat IS NOT NULL AND u.feature_tracking`,
-    [orgId],
-  );
+}
 
 /**
- * Selects by name the travellers in `trackedUserIds` and those with a leg in the
- * presence window of `country`. Without a page it selects them all.
+ * Selects the newest fix of each session that watchers may see.
+ * @param {string|null} [page.lastKey] the sort key after which travellers are left out
  */
-export const listTravellersInCountry = (
+export function listWatchedPositions(
   db,
   orgId,
-  { country, earliestDate, lastArrivalDate, trackedUserIds },
-  { searchText = "", afterKey = "", limit = null } = {},
-) =>
+  { searchText, afterKey = "", lastKey = null } = {},
+) {
+  const values = [orgId, afterKey, lastKey];
+  return db.queryRows(
+    `SELECT s.id AS session_id, s.user_id, s.interval_min, s.lat, s.lng, s.recorded_at
+     FROM watched_sessions s JOIN users u ON u.id = s.user_id
+     WHERE s.lat IS NOT NULL AND ${buildPageCondition(searchText, values)}
+       AND ($3::text IS NULL OR u.member_search_text <= $3)`,
+    values,
+  );
+}
+
+/** Selects by name the travellers with a leg in the presence window of `country`. */
+export function listTravellersWithLeg(
+  db,
+  orgId,
+  { country, earliestDate, lastArrivalDate },
+  { searchText, afterKey = "", limit = null },
+) {
+  const values = [
+    orgId,
+    afterKey,
+    limit,
+    country,
+    earliestDate,
+    lastArrivalDate,
+  ];
+  return db.queryRows(
+    `SELECT u.id AS user_id, u.member_search_text AS sort_key FROM users u
+     WHERE ${buildPageCondition(searchText, values)} AND EXISTS (
+       SELECT FROM trips t JOIN trip_legs l ON l.trip_id = t.id
+       WHERE t.user_id = u.id AND t.end_date >= $5
+         AND l.country = $4 AND l.end_date >= $5 AND l.start_date <= $6)
+     ORDER BY sort_key LIMIT $3`,
+    values,
+  );
+}
+
+export const listTravellersByIds = (db, userIds, limit) =>
   db.queryRows(
-    `(SELECT ${TRAVELLER_COLUMNS} FROM users u
-      WHERE ${IS_ON_PAGE} AND EXISTS (
-        SELECT FROM trips t JOIN trip_legs l ON l.trip_id = t.id
-        WHERE t.user_id = u.id AND l.country = $5 AND l.end_date >= $6 AND l.start_date <= $7)
-      ORDER BY sort_key LIMIT $4)
-     UNION
-     SELECT ${TRAVELLER_COLUMNS} FROM users u WHERE ${IS_ON_PAGE} AND u.id = ANY ($8)
-     ORDER BY sort_key LIMIT $4`,
-    [
-      orgId,
-      searchText,
-      afterKey,
-      limit,
-      country,
-      earliestDate,
-      lastArrivalDate,
-      trackedUserIds,
-    ],
+    `SELECT ${TRAVELLER_COLUMNS} FROM users u WHERE u.id = ANY ($1) ORDER BY sort_key LIMIT $2`,
+    [userIds, limit],
   );
 
 /** Selects each user's current leg (the later one on a connection day), else their next. */

@@ -1,13 +1,14 @@
 import { countrySchema, createStringSchema } from "@portolan/rules/fields.js";
 import * as z from "zod";
-import { createCursorSchema, PAGE_SIZE, toPage } from "../http/pagination.js";
+import { PAGE_SIZE } from "../http/pagination.js";
 import { parseInput } from "../http/parseInput.js";
+import { nameCursorSchema, toNamePage } from "../members/nameSearch.js";
 import { listCountries, listPeopleInCountry } from "./whereabouts.js";
 import { listTravellers } from "./whereaboutsQueries.js";
 
 const searchSchema = z.object({
   q: createStringSchema(100).default(""),
-  cursor: createCursorSchema([createStringSchema(2000)]),
+  cursor: nameCursorSchema,
 });
 const countrySearchSchema = searchSchema.extend({ country: countrySchema });
 
@@ -16,12 +17,6 @@ const toPageCriteria = ({ q, cursor }) => ({
   afterKey: cursor?.[0] ?? "",
   limit: PAGE_SIZE + 1,
 });
-
-function toTravellerPage(rows) {
-  const page = toPage(rows, ({ sortKey }) => [sortKey]);
-  for (const traveller of page.items) delete traveller.sortKey;
-  return page;
-}
 
 export function addWhereaboutsRoutes({ router, access, db, clock }) {
   const allowWatcher = access.allowRoles("watcher");
@@ -40,11 +35,11 @@ export function addWhereaboutsRoutes({ router, access, db, clock }) {
       toPageCriteria(search),
       clock.now(),
     );
-    res.json(toTravellerPage(rows));
+    res.json(toNamePage(rows));
   });
 
   router.get("/travellers", allowWatcher, async (req, res) => {
     const page = toPageCriteria(parseInput(searchSchema, req.query));
-    res.json(toTravellerPage(await listTravellers(db, req.user.orgId, page)));
+    res.json(toNamePage(await listTravellers(db, req.user.orgId, page)));
   });
 }

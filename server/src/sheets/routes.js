@@ -1,5 +1,5 @@
 import { ROLES } from "@portolan/rules/accounts.js";
-import { idSchema } from "@portolan/rules/fields.js";
+import { allowBlank, idSchema } from "@portolan/rules/fields.js";
 import {
   localizeSheet,
   sheetCountrySchema,
@@ -19,7 +19,7 @@ import {
 } from "./queries.js";
 
 const listQuerySchema = z.object({
-  country: sheetCountrySchema.optional(),
+  country: allowBlank(sheetCountrySchema),
   cursor: createCursorSchema([sheetCountrySchema, idSchema]),
 });
 

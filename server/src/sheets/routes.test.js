@@ -164,3 +164,9 @@ describe("emergency numbers", () => {
     assert.deepEqual(await socket.waitForFrame("emergencyNumbers.changed"), {});
   });
 });
+
+test("a blank country is the same as none", async () => {
+  const { watcher } = await server.createOrganisation();
+  const expected = await watcher.get("/sheets");
+  assert.deepEqual((await watcher.get("/sheets?country=")).body, expected.body);
+});
