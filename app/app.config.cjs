@@ -45,9 +45,9 @@ module.exports = {
       backgroundColor: brandColor,
     },
     permissions: ["android.permission.RECEIVE_BOOT_COMPLETED"],
+    // WRITE_EXTERNAL_STORAGE stays: below Android 10 the picker's camera requires it.
     blockedPermissions: [
       "android.permission.READ_EXTERNAL_STORAGE",
-      "android.permission.WRITE_EXTERNAL_STORAGE",
       "android.permission.SYSTEM_ALERT_WINDOW",
     ],
   },

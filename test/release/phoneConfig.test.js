@@ -32,6 +32,7 @@ test("Android asks for these permissions and no others", () => {
     "INTERNET",
     "RECEIVE_BOOT_COMPLETED",
     "VIBRATE",
+    "WRITE_EXTERNAL_STORAGE",
   ]);
 });
 
