@@ -4,6 +4,7 @@ import {
   MINUTE_MS,
   SECOND_MS,
 } from "@portolan/rules/durations.js";
+import { toSupportedTimeZone } from "@portolan/rules/toSupportedTimeZone.js";
 
 const INTL_LOCALES = { en: "en-GB", fr: "fr-FR" };
 const DAY_AND_MONTH = { day: "numeric", month: "short" };
@@ -12,6 +13,9 @@ const TIME = { hour: "2-digit", minute: "2-digit" };
 
 // Building an Intl formatter costs far more than using one.
 const dateFormatters = new Map();
+
+/** Call it when the device's time zone may have changed: a formatter keeps the one it was built in. */
+export const clearDateFormatters = () => dateFormatters.clear();
 
 /** Formats dates, durations and numbers in the language of an i18next instance. */
 export function createFormat({ t, language }) {
@@ -24,7 +28,12 @@ export function createFormat({ t, language }) {
   function formatInstant(timestamp, options) {
     const key = locale + JSON.stringify(options);
     if (!dateFormatters.has(key)) {
-      dateFormatters.set(key, new Intl.DateTimeFormat(locale, options));
+      const timeZone =
+        options.timeZone && toSupportedTimeZone(options.timeZone);
+      dateFormatters.set(
+        key,
+        new Intl.DateTimeFormat(locale, { ...options, timeZone }),
+      );
     }
     return dateFormatters.get(key).format(new Date(timestamp));
   }

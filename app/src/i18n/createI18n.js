@@ -1,10 +1,12 @@
 import { LOCALES } from "@portolan/rules/accounts.js";
 import { createInstance } from "i18next";
+import { clearDateFormatters } from "./createFormat";
 import { en } from "./en";
 import { fr } from "./fr";
 
 /** Creates the i18next instance, in the device's language until a user signs in. */
-export function createI18n({ platform }) {
+export function createI18n({ platform, events }) {
+  events.on("foreground", clearDateFormatters);
   const i18n = createInstance();
   i18n.on("languageChanged", (language) =>
     platform.setDocumentLanguage?.(language),
