@@ -53,6 +53,11 @@ export function createSession({ platform, http, clock }) {
       await saveState(user);
     });
 
+  async function queueLogout() {
+    tokens ??= await keychain.read(TOKENS_KEY);
+    if (tokens) await logoutQueue.add(tokens.refreshToken);
+  }
+
   const end = (userId, reason) =>
     runTransition(async () => {
       if (!isCurrentUser(userId)) return;
@@ -60,14 +65,12 @@ export function createSession({ platform, http, clock }) {
       for (const handler of endHandlers) {
         await handler({ user, reason }).catch(console.warn);
       }
-      if (reason === "signOut") {
-        tokens ??= await keychain.read(TOKENS_KEY);
-        if (tokens) await logoutQueue.add(tokens.refreshToken);
-      }
+      // The handlers have closed the user's storage, so a keychain error must not stop here.
+      if (reason === "signOut") await queueLogout().catch(console.warn);
       tokens = null;
       renewal = null;
       await saveState(null, reason === "expired" ? user : null);
-      await keychain.remove(TOKENS_KEY);
+      await keychain.remove(TOKENS_KEY).catch(console.warn);
     });
 
   const expire = (userId) => end(userId, "expired");

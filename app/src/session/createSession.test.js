@@ -63,6 +63,15 @@ test("a keychain that throws signs nobody out", async () => {
   expect(await app.services.api.get("/me")).toMatchObject({ id: "lea" });
 });
 
+test("a keychain that throws does not prevent sign-out", async () => {
+  jest.spyOn(console, "warn").mockImplementationOnce(() => {});
+  jest
+    .spyOn(app.device.keychain, "write")
+    .mockRejectedValue(new Error("locked"));
+  await app.signOut();
+  expect(getUserId()).toBeUndefined();
+});
+
 test("tokens that survive a reinstall are erased", async () => {
   app.device.preferences.entries.clear();
   await app.restart();
