@@ -4,7 +4,7 @@ import DateTimePicker, {
 } from "@react-native-community/datetimepicker";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, Platform } from "react-native";
+import { Keyboard, Platform, StyleSheet } from "react-native";
 import { Button } from "~/components/Button";
 import { Dialog } from "~/components/Dialog";
 import { SelectBox } from "~/components/SelectBox";
@@ -56,6 +56,7 @@ export function DateInput({ label, value, onChange, initialDate, isInvalid }) {
             mode="date"
             display="inline"
             locale={i18n.language}
+            style={styles.calendar}
             value={toLocalNoon(draftDate)}
             onValueChange={(event, instant) =>
               setDraftDate(getLocalDate(instant))
@@ -66,3 +67,6 @@ export function DateInput({ label, value, onChange, initialDate, isInvalid }) {
     </>
   );
 }
+
+// The calendar has a fixed width, which exceeds the dialog's padded area on most iPhones.
+const styles = StyleSheet.create({ calendar: { alignSelf: "center" } });

@@ -1,4 +1,5 @@
-import { memo } from "react";
+import { memo, useRef } from "react";
+import { View } from "react-native";
 import { Circle, Marker } from "react-native-maps";
 import { MapMarker } from "~/components/MapMarker";
 import { useTheme } from "~/theme/useTheme";
@@ -21,6 +22,7 @@ export const NativeMarker = memo(function NativeMarker({
 }) {
   const color = useTheme().tones[appearance.tone].background;
   const coordinate = toCoordinate({ lat, lng });
+  const markerRef = useRef(null);
   return (
     <>
       {radiusM !== null && (
@@ -34,6 +36,7 @@ export const NativeMarker = memo(function NativeMarker({
       <Marker
         // The picture is captured once, so a new appearance needs a new marker.
         key={JSON.stringify({ ...appearance, color })}
+        ref={markerRef}
         tracksViewChanges={false}
         coordinate={coordinate}
         anchor={CENTER_ANCHOR}
@@ -42,7 +45,10 @@ export const NativeMarker = memo(function NativeMarker({
         stopPropagation
         onPress={isPressable ? () => onPress(id) : undefined}
       >
-        <MapMarker {...appearance} />
+        {/* Android captures the first child as soon as it has a size, maybe before its content does. */}
+        <View collapsable={false} onLayout={() => markerRef.current?.redraw()}>
+          <MapMarker {...appearance} />
+        </View>
       </Marker>
     </>
   );
