@@ -46,7 +46,7 @@ export function DocumentEditor({ route }) {
   const document = documents.find((it) => it.id === id);
 
   if (status !== "ready" || (id && !document)) return <DocumentsPlaceholder />;
-  if (draft) return <DocumentForm key="recovered" {...draft} />;
+  if (draft) return <DocumentForm key="recovered" isRecovered {...draft} />;
   if (document)
     return <DocumentForm id={id} initialValues={toFormValues(document)} />;
   return <DocumentForm isNew id={newId} initialValues={EMPTY_VALUES} />;

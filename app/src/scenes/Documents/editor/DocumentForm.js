@@ -18,8 +18,17 @@ import { CropStep } from "./CropStep";
 import { ImagesInput } from "./ImagesInput";
 import { useScan } from "./useScan";
 
-/** @param {string} [props.pickedUri] a recovered photo, to crop at once */
-export function DocumentForm({ id, isNew, initialValues, pickedUri }) {
+/**
+ * @param {boolean} [props.isRecovered] `initialValues` are a draft that was never saved
+ * @param {string} [props.pickedUri] a recovered photo, to crop at once
+ */
+export function DocumentForm({
+  id,
+  isNew,
+  isRecovered,
+  initialValues,
+  pickedUri,
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { documents, feedback } = useServices();
@@ -35,7 +44,7 @@ export function DocumentForm({ id, isNew, initialValues, pickedUri }) {
       navigation.goBack();
     },
   });
-  const releaseGuard = useDiscardGuard(form.formState.isDirty);
+  const releaseGuard = useDiscardGuard(isRecovered || form.formState.isDirty);
 
   const scan = useScan({
     pickedUri,
