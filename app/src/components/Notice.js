@@ -4,6 +4,7 @@ import { useTheme } from "~/theme/useTheme";
 import { Button } from "./Button";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
+import { useAnnouncement } from "./useAnnouncement";
 
 const ICON_BY_TONE = {
   warning: "alert-outline",
@@ -27,6 +28,7 @@ export function Notice({
   ...props
 }) {
   const { text, background, border } = useTheme().tones[tone];
+  useAnnouncement(tone === "error" && message);
   return (
     <View
       role={tone === "error" ? "alert" : "status"}

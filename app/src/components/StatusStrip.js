@@ -1,9 +1,11 @@
+import { useIsFocused } from "@react-navigation/native";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { TOUCH_SIZE } from "~/theme/metrics";
 import { useTheme } from "~/theme/useTheme";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+import { useAnnouncement } from "./useAnnouncement";
 
 /**
  * A full-width line of status under the header.
@@ -19,6 +21,8 @@ export function StatusStrip({
 }) {
   const { text, background, border } = useTheme().tones[tone];
   const Content = onPress ? Touchable : View;
+  // Covered screens have a strip too.
+  useAnnouncement(useIsFocused() && message);
   return (
     <View
       role="status"

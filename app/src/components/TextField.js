@@ -43,6 +43,8 @@ export function TextField({
         label={label}
         value={field.value ?? ""}
         isInvalid={fieldState.invalid}
+        // iOS scrolls the form to a multiline field only if the field does not scroll itself.
+        scrollEnabled={false}
         secureTextEntry={isPassword && !isRevealed}
         trailing={
           isPassword && (

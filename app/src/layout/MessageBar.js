@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { Snackbar } from "react-native-paper";
 import { useStore } from "zustand";
+import { useAnnouncement } from "~/components/useAnnouncement";
 import { useServices } from "~/hooks/useServices";
 import { RADIUS } from "~/theme/metrics";
 
@@ -10,6 +11,7 @@ const MESSAGE_DURATION_MS = 5000;
 export function MessageBar() {
   const { store, dismissMessage } = useServices().feedback;
   const message = useStore(store, (state) => state.message);
+  useAnnouncement(message?.text);
   if (!message) return null;
 
   return (

@@ -39,13 +39,20 @@ export function Screen({
   const Body = BODY_BY_LAYOUT[layout];
 
   useHardwareBack(onBack);
-  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  // The iOS back gesture cannot call `onBack`: it would leave the whole scene.
+  const gestureEnabled = !onBack;
+  useEffect(
+    () => navigation.setOptions({ title, gestureEnabled }),
+    [navigation, title, gestureEnabled],
+  );
 
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
-  const bottomInset = { paddingBottom: hasBottomTabs ? 0 : insets.bottom };
+  const bottomInset = hasBottomTabs ? 0 : insets.bottom;
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the bottom inset.
+      keyboardVerticalOffset={-bottomInset}
       style={[styles.screen, sideInsets]}
     >
       <Header title={title} actions={actions} onBack={onBack} />
@@ -56,7 +63,7 @@ export function Screen({
         </Body>
         {isFocused && <MessageBar />}
       </View>
-      <View style={[footer && styles.footer, bottomInset]}>
+      <View style={[footer && styles.footer, { paddingBottom: bottomInset }]}>
         {footer && <Column style={styles.footerContent}>{footer}</Column>}
       </View>
     </KeyboardAvoidingView>

@@ -17,7 +17,14 @@ export function TabNavigator({ routes }) {
         routes={routes}
         activeName={state.routes[state.index].name}
         navigation={navigation}
-        style={[styles.tabBar, { paddingBottom: insets.bottom }]}
+        style={[
+          styles.tabBar,
+          {
+            paddingBottom: insets.bottom,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+          },
+        ]}
       />
     );
 

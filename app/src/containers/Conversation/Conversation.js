@@ -6,6 +6,7 @@ import { buildTimeline } from "./buildTimeline";
 import { MessageBubble } from "./MessageBubble";
 import { NoteBubble } from "./NoteBubble";
 import { DayLine, EventLine, OutcomeLine } from "./TimelineLines";
+import { useMessageAnnouncement } from "./useMessageAnnouncement";
 import { useReadMark } from "./useReadMark";
 
 const STAY_AT_END = {
@@ -35,6 +36,7 @@ export function Conversation({ assistCase, messages, notes, viewerRole }) {
     [messages, events, notes],
   );
   useReadMark(assistCase, messages, viewerRole);
+  useMessageAnnouncement(messages, viewerRole);
 
   // A new message counts as read, so it must be in view.
   const lastKey = entries.at(-1)?.key;

@@ -2,6 +2,7 @@ import { shouldSuggestCall } from "@portolan/rules/assistance.js";
 import { useTranslation } from "react-i18next";
 import { ActionButton } from "~/components/ActionButton";
 import { Notice } from "~/components/Notice";
+import { useAnnouncement } from "~/components/useAnnouncement";
 import { useCallAssistance } from "~/hooks/useCallAssistance";
 import { useIsKeyboardVisible } from "~/hooks/useIsKeyboardVisible";
 import { useNow } from "~/hooks/useNow";
@@ -15,6 +16,10 @@ export function ConversationNotice({ assistCase, messages }) {
   const isClosed =
     assistCase?.status === "closed" && !messages.at(-1)?.outboxItem;
 
+  const isCallSuggested = !isClosed && shouldSuggestCall(messages, now);
+  const message = t("assistance.conversation.suggestCall");
+  useAnnouncement(isCallSuggested && message);
+
   if (isClosed) {
     if (isKeyboardVisible) return null;
     return (
@@ -26,9 +31,8 @@ export function ConversationNotice({ assistCase, messages }) {
       />
     );
   }
-  if (!shouldSuggestCall(messages, now)) return null;
+  if (!isCallSuggested) return null;
 
-  const message = t("assistance.conversation.suggestCall");
   // Above a keyboard there is no room for the button, and the header has one.
   return isKeyboardVisible ? (
     <Notice icon="clock-alert-outline" message={message} />

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "~/components/Button";
 import { Icon } from "~/components/Icon";
 import { Text } from "~/components/Text";
+import { useAnnouncement } from "~/components/useAnnouncement";
 import { useNow } from "~/hooks/useNow";
 import { useServices } from "~/hooks/useServices";
 import { useTracking } from "~/hooks/useTracking";
@@ -28,6 +29,8 @@ export function HealthCard({ startedAt }) {
   const { health, appearance } = useTracking();
   const getSettingsAction = useSettingsAction();
   const now = useNow(SECOND_MS);
+  const title = health && t(`tracking.health.${health}.title`);
+  useAnnouncement(title);
   if (!health) return null;
 
   const { text, background } = tones[appearance.tone];
@@ -57,7 +60,7 @@ export function HealthCard({ startedAt }) {
         style={styles.status}
       >
         <Text variant="strong" color={text} style={styles.centered}>
-          {t(`tracking.health.${health}.title`)}
+          {title}
         </Text>
         {isProblem(health) && (
           <Text variant="caption" color={text} style={styles.centered}>

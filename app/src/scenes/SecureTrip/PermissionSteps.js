@@ -6,6 +6,7 @@ import { Card } from "~/components/Card";
 import { EmptyState } from "~/components/EmptyState";
 import { ListRow } from "~/components/ListRow";
 import { SectionTitle } from "~/components/SectionTitle";
+import { useAnnouncement } from "~/components/useAnnouncement";
 import { Screen } from "~/layout/Screen";
 import { DeviceAdvice } from "./DeviceAdvice";
 import { usePermissionSteps } from "./usePermissionSteps";
@@ -51,6 +52,8 @@ export function PermissionSteps({ device, startButton, onBack }) {
     usePermissionSteps(device);
   const { key, icon, settingsPage } = getExplanation(device, currentStep);
   const isReady = key === "ready";
+  const title = t(`tracking.permissions.${key}.title`);
+  useAnnouncement(title);
 
   const stepButtons = (
     <>
@@ -82,7 +85,7 @@ export function PermissionSteps({ device, startButton, onBack }) {
       <View aria-live="polite" style={styles.explanation}>
         <EmptyState
           icon={icon}
-          title={t(`tracking.permissions.${key}.title`)}
+          title={title}
           message={t(`tracking.permissions.${key}.message`)}
         />
       </View>
