@@ -23,7 +23,10 @@ export function createGroupQueue({
   async function settleEntries(entries) {
     try {
       const results = await writeGroup(entries.map(({ item }) => item));
-      entries.forEach(({ resolve }, index) => resolve(results[index]));
+      // Deferred, so that PostgreSQL writes the next group while these replies are sent.
+      setImmediate(() =>
+        entries.forEach(({ resolve }, index) => resolve(results[index])),
+      );
     } catch (error) {
       if (error instanceof DatabaseUnavailableError) {
         // Each later group would wait for its own connection timeout.
