@@ -154,5 +154,7 @@ test("with the camera denied, Scan is disabled and links to the settings", async
   await expect(getButton(page, "Scan")).toBeDisabled();
   await getButton(page, "Open settings").click();
 
-  expect((await page.phone.getState()).openedUrls).toEqual(["app-settings:"]);
+  expect((await page.phone.getState()).openedUrls).toEqual([
+    "app-settings:app",
+  ]);
 });

@@ -1,7 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { Notice } from "~/components/Notice";
+import { useAction } from "~/hooks/useAction";
 import { useServices } from "~/hooks/useServices";
+import { useSettingsAction } from "~/hooks/useSettingsAction";
 
 /**
  * Says why there is no position and offers the fix. Shows nothing when location works.
@@ -9,7 +11,9 @@ import { useServices } from "~/hooks/useServices";
  */
 export function LocationNotice({ message }) {
   const { t } = useTranslation();
-  const { position, platform } = useServices();
+  const { position } = useServices();
+  const getSettingsAction = useSettingsAction();
+  const permissionRequest = useAction(position.requestPermission);
   const permission = useStore(position.store, (state) => state.permission);
   if (!permission) return null;
 
@@ -17,31 +21,26 @@ export function LocationNotice({ message }) {
   const isGranted = status === "granted";
   if (isGranted && isEnabled) return null;
 
-  const { openSettings } = platform.links;
+  // `isEnabled` comes first, since iOS reports "denied" while location is off.
+  const settingsAction = getSettingsAction(isEnabled ? "app" : "location");
   const notice = {
     icon: "map-marker-off-outline",
-    title: t(`common.location.${isGranted ? "disabled" : status}`),
+    title: t(`common.location.${isEnabled ? status : "disabled"}`),
     message,
   };
 
   // Browsers claim that they can ask again after a refusal, but never do.
   if (
     status === "undetermined" ||
-    (!isGranted && canAskAgain && openSettings)
+    (!isGranted && canAskAgain && settingsAction)
   ) {
     const action = {
       label: t("common.location.allow"),
-      onPress: position.requestPermission,
+      onPress: permissionRequest.run,
     };
     return <Notice {...notice} action={action} />;
   }
-  if (openSettings) {
-    const action = {
-      label: t("common.openSettings"),
-      onPress: () => openSettings(),
-    };
-    return <Notice {...notice} action={action} />;
-  }
+  if (settingsAction) return <Notice {...notice} action={settingsAction} />;
   return (
     <Notice
       {...notice}

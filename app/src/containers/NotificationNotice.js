@@ -1,7 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { Notice } from "~/components/Notice";
+import { useAction } from "~/hooks/useAction";
 import { useServices } from "~/hooks/useServices";
+import { useSettingsAction } from "~/hooks/useSettingsAction";
 
 /**
  * Says when the system would show no notification, and offers the remedy.
@@ -9,21 +11,17 @@ import { useServices } from "~/hooks/useServices";
  */
 export function NotificationNotice({ message }) {
   const { t } = useTranslation();
-  const { notifications, platform } = useServices();
+  const { notifications } = useServices();
+  const getSettingsAction = useSettingsAction();
+  const permissionRequest = useAction(notifications.requestPermission);
   const permission = useStore(notifications.store, (state) => state.permission);
   if (!permission || permission.status === "granted") return null;
 
   const action = permission.canAskAgain
     ? {
         label: t("alerts.notification.allow"),
-        onPress: notifications.requestPermission,
+        onPress: permissionRequest.run,
       }
-    : { label: t("common.openSettings"), onPress: platform.links.openSettings };
-  return (
-    <Notice
-      icon="bell-off-outline"
-      message={message}
-      action={action.onPress && action}
-    />
-  );
+    : getSettingsAction("app");
+  return <Notice icon="bell-off-outline" message={message} action={action} />;
 }

@@ -56,10 +56,7 @@ export function createSimulatedAdapters(phone, base) {
     getDeviceTime,
     ...createSimulatedNetwork(phone, base),
     location: createSimulatedLocation(phone, getDeviceTime),
-    backgroundLocation: createSimulatedBackgroundLocation(phone, {
-      getDeviceTime,
-      openUrl,
-    }),
+    backgroundLocation: createSimulatedBackgroundLocation(phone, getDeviceTime),
     notifier: createSimulatedNotifier(phone),
     battery: {
       getPercent: async () => phone.getState().batteryPct,
@@ -79,7 +76,7 @@ export function createSimulatedAdapters(phone, base) {
       ...base.links,
       openUrl,
       composeSms: (text) => openUrl(`sms:?body=${encodeURIComponent(text)}`),
-      openSettings: () => openUrl("app-settings:"),
+      openSettings: (page) => openUrl(`app-settings:${page}`),
     },
   };
 }

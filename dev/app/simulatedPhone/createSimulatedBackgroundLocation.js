@@ -5,10 +5,7 @@ import { isLocationAllowed, takeReading } from "./createSimulatedLocation";
  * as iOS does, and cannot start from the background as on Android.
  * @returns {import("~/platform/phone/backgroundLocation").BackgroundLocation}
  */
-export function createSimulatedBackgroundLocation(
-  phone,
-  { getDeviceTime, openUrl },
-) {
+export function createSimulatedBackgroundLocation(phone, getDeviceTime) {
   const canStart = () => phone.getState().isForeground;
 
   return {
@@ -51,6 +48,5 @@ export function createSimulatedBackgroundLocation(
       phone.setState({ isLocationTaskRegistered: true });
     },
     stop: async () => phone.setState({ isLocationTaskRegistered: false }),
-    openSettings: (page) => openUrl(`app-settings:${page}`),
   };
 }

@@ -1,4 +1,3 @@
-import * as Linking from "expo-linking";
 import * as Location from "expo-location";
 import { defineTask } from "expo-task-manager";
 import { AppState, Platform } from "react-native";
@@ -15,16 +14,10 @@ import { toReading } from "../common/location";
  * @property {(options: {intervalMs: number, title: string, body: string}) => Promise<void>} start
  *   registers the task, or replaces its options
  * @property {() => Promise<void>} stop does nothing when no task is registered
- * @property {(page: "app"|"location"|"batterySaver") => Promise<void>} openSettings
  */
 
 // The system stores this name: renaming it unregisters the task on installed apps.
 const TASK_NAME = "portolan-secure-trip";
-
-const ANDROID_SETTINGS_ACTIONS = {
-  location: "android.settings.LOCATION_SOURCE_SETTINGS",
-  batterySaver: "android.settings.BATTERY_SAVER_SETTINGS",
-};
 
 const isAndroid = Platform.OS === "android";
 
@@ -70,10 +63,4 @@ export const backgroundLocation = {
       await Location.stopLocationUpdatesAsync(TASK_NAME);
     }
   },
-
-  // iOS lets an app open no settings page but its own.
-  openSettings: (page) =>
-    isAndroid && page in ANDROID_SETTINGS_ACTIONS
-      ? Linking.sendIntent(ANDROID_SETTINGS_ACTIONS[page])
-      : Linking.openSettings(),
 };

@@ -6,6 +6,8 @@ import { links } from "./links";
 jest.mock("expo-linking", () => ({
   canOpenURL: async () => false,
   openURL: jest.fn(),
+  openSettings: async () => "app",
+  sendIntent: async (action) => action,
 }));
 jest.mock("expo-sms", () => ({ sendSMSAsync: jest.fn() }));
 
@@ -35,6 +37,15 @@ test("directions open in the system's maps app", () => {
     Platform.select({
       ios: "https://maps.apple.com/?daddr=-1.2864,36.8172",
       android: "geo:-1.2864,36.8172?q=-1.2864,36.8172",
+    }),
+  );
+});
+
+test("only Android opens the system's location switch", async () => {
+  expect(await links.openSettings("location")).toBe(
+    Platform.select({
+      ios: "app",
+      android: "android.settings.LOCATION_SOURCE_SETTINGS",
     }),
   );
 });

@@ -5,21 +5,19 @@ import { Button } from "~/components/Button";
 import { Composer } from "~/containers/Conversation/Composer";
 import { useAction } from "~/hooks/useAction";
 import { useServices } from "~/hooks/useServices";
+import { useSettingsAction } from "~/hooks/useSettingsAction";
 
 function SharePositionButton({ caseId }) {
   const { t } = useTranslation();
-  const { assistance, position, feedback, platform } = useServices();
-  const { openSettings } = platform.links;
+  const { assistance, position, feedback } = useServices();
+  const getSettingsAction = useSettingsAction();
 
   const { run, isBusy } = useAction(async () => {
     const { status } = await position.requestPermission();
     if (status !== "granted") {
       feedback.showMessage(
         t("common.location.denied"),
-        openSettings && {
-          label: t("common.openSettings"),
-          onPress: () => openSettings(),
-        },
+        getSettingsAction("app"),
       );
     } else if (!(await assistance.sharePosition(caseId))) {
       feedback.showMessage(t("assistance.position.notFound"));

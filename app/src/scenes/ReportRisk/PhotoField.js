@@ -5,30 +5,12 @@ import { Button } from "~/components/Button";
 import { Card } from "~/components/Card";
 import { Field } from "~/components/Field";
 import { ListRow } from "~/components/ListRow";
-import { Notice } from "~/components/Notice";
 import { Photo } from "~/components/Photo";
 import { Spinner } from "~/components/Spinner";
-import { useServices } from "~/hooks/useServices";
+import { CameraDeniedNotice } from "~/containers/CameraDeniedNotice";
 import { useStoredValue } from "~/hooks/useStoredValue";
 import { toDataUri } from "~/images/toDataUri";
 import { DRAFT_KEYS } from "~/stores/createReportDraft";
-
-function CameraDeniedNotice() {
-  const { t } = useTranslation();
-  const { openSettings } = useServices().platform.links;
-  return (
-    <Notice
-      icon="camera-off-outline"
-      message={t("reports.photo.cameraDenied")}
-      action={
-        openSettings && {
-          label: t("common.openSettings"),
-          onPress: () => openSettings(),
-        }
-      }
-    />
-  );
-}
 
 /** @param props.picker from usePhotoPicker */
 export function PhotoField({ picker }) {
@@ -74,7 +56,9 @@ export function PhotoField({ picker }) {
           />
         </Card>
       )}
-      {problem === "cameraDenied" && <CameraDeniedNotice />}
+      {problem === "cameraDenied" && (
+        <CameraDeniedNotice message={t("reports.photo.cameraDenied")} />
+      )}
     </Field>
   );
 }

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { Notice } from "~/components/Notice";
 import { useServices } from "~/hooks/useServices";
-import { useSettingsAction } from "./useSettingsAction";
+import { useSettingsAction } from "~/hooks/useSettingsAction";
 
 /** A notice for each setting that weakens tracking without preventing it. */
 export function DeviceAdvice({ device }) {

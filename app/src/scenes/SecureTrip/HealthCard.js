@@ -7,11 +7,11 @@ import { Text } from "~/components/Text";
 import { useAnnouncement } from "~/components/useAnnouncement";
 import { useNow } from "~/hooks/useNow";
 import { useServices } from "~/hooks/useServices";
+import { useSettingsAction } from "~/hooks/useSettingsAction";
 import { useTracking } from "~/hooks/useTracking";
 import { RADIUS } from "~/theme/metrics";
 import { useTheme } from "~/theme/useTheme";
 import { isProblem } from "~/tracking/health";
-import { useSettingsAction } from "./useSettingsAction";
 
 /** "2:14:08" */
 function formatElapsedTime(durationMs) {

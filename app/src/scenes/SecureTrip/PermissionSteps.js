@@ -7,10 +7,10 @@ import { EmptyState } from "~/components/EmptyState";
 import { ListRow } from "~/components/ListRow";
 import { SectionTitle } from "~/components/SectionTitle";
 import { useAnnouncement } from "~/components/useAnnouncement";
+import { useSettingsAction } from "~/hooks/useSettingsAction";
 import { Screen } from "~/layout/Screen";
 import { DeviceAdvice } from "./DeviceAdvice";
 import { usePermissionSteps } from "./usePermissionSteps";
-import { useSettingsAction } from "./useSettingsAction";
 
 /** What to explain now, and the settings page to offer in place of a prompt. */
 function getExplanation(device, step) {

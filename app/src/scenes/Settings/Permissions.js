@@ -6,9 +6,11 @@ import { Card } from "~/components/Card";
 import { ListRow } from "~/components/ListRow";
 import { Row } from "~/components/Row";
 import { SectionTitle } from "~/components/SectionTitle";
+import { useAction } from "~/hooks/useAction";
 import { useCameraPermission } from "~/hooks/useCameraPermission";
 import { usePosition } from "~/hooks/usePosition";
 import { useServices } from "~/hooks/useServices";
+import { useSettingsAction } from "~/hooks/useSettingsAction";
 import { useUser } from "~/hooks/useUser";
 import { StyleSheet } from "react-native";
 
@@ -23,11 +25,15 @@ const BADGE_BY_STATUS = {
 /** One permission. Unless it is granted, a press prompts for it or opens the settings. */
 function PermissionRow({ name, icon, status = "undetermined", onRequest }) {
   const { t } = useTranslation();
-  const { platform, feedback } = useServices();
+  const { feedback } = useServices();
+  const settingsAction = useSettingsAction()(
+    status === "disabled" ? "location" : "app",
+  );
+  const request = useAction(onRequest);
 
   function fixPermission() {
-    if (status === "undetermined") onRequest();
-    else if (platform.links.openSettings) platform.links.openSettings();
+    if (status === "undetermined") request.run();
+    else if (settingsAction) settingsAction.onPress();
     else feedback.showMessage(t("common.location.browserHelp"));
   }
 
@@ -49,8 +55,8 @@ function PermissionRow({ name, icon, status = "undetermined", onRequest }) {
 }
 
 function getLocationStatus({ status, isEnabled, isPrecise }) {
-  if (status !== "granted") return status;
   if (!isEnabled) return "disabled";
+  if (status !== "granted") return status;
   return isPrecise ? "granted" : "approximate";
 }
 
@@ -58,7 +64,7 @@ function BackgroundLocationRow() {
   const {
     platform: { backgroundLocation },
     position,
-    runPermissionPrompt,
+    tracker,
   } = useServices();
   const { data, refetch } = useQuery({
     queryKey: ["backgroundLocationPermission"],
@@ -68,8 +74,7 @@ function BackgroundLocationRow() {
 
   async function requestPermissions() {
     const { status } = await position.requestPermission();
-    if (status === "granted")
-      await runPermissionPrompt(backgroundLocation.requestPermission);
+    if (status === "granted") await tracker.requestBackgroundPermission();
     refetch();
   }
 

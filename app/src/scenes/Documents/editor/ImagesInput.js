@@ -6,14 +6,13 @@ import { IconButton } from "~/components/IconButton";
 import { Notice } from "~/components/Notice";
 import { Row } from "~/components/Row";
 import { Text } from "~/components/Text";
+import { CameraDeniedNotice } from "~/containers/CameraDeniedNotice";
 import { useCameraPermission } from "~/hooks/useCameraPermission";
 import { useDocuments } from "~/hooks/useDocuments";
-import { useServices } from "~/hooks/useServices";
 import { DocumentImage } from "../DocumentImage";
 
 function ScanButtons({ scan }) {
   const { t } = useTranslation();
-  const { openSettings } = useServices().platform.links;
   const { permission, requestPermission } = useCameraPermission();
   const isCameraDenied = permission?.status === "denied";
 
@@ -41,14 +40,7 @@ function ScanButtons({ scan }) {
         />
       </Row>
       {isCameraDenied && (
-        <Notice
-          icon="camera-off-outline"
-          message={t("documents.cameraDenied")}
-          action={{
-            label: t("common.openSettings"),
-            onPress: () => openSettings(),
-          }}
-        />
+        <CameraDeniedNotice message={t("documents.cameraDenied")} />
       )}
     </>
   );
