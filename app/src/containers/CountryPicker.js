@@ -1,5 +1,4 @@
 import {
-  getCountryFlag,
   getCountryName,
   searchCountries,
 } from "@portolan/rules/countries/names.js";
@@ -8,23 +7,19 @@ import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Divider } from "react-native-paper";
+import { CountryFlag } from "~/components/CountryFlag";
 import { Dialog } from "~/components/Dialog";
 import { EmptyState } from "~/components/EmptyState";
 import { Icon } from "~/components/Icon";
 import { ListRow } from "~/components/ListRow";
 import { SearchField } from "~/components/SearchField";
-import { Text } from "~/components/Text";
 
 function CountryRow({ code, isSelected, onPress }) {
   const { i18n } = useTranslation();
   return (
     <ListRow
       title={getCountryName(code, i18n.language)}
-      leading={
-        <Text aria-hidden variant="title">
-          {getCountryFlag(code)}
-        </Text>
-      }
+      leading={<CountryFlag country={code} />}
       trailing={isSelected ? <Icon name="check" color="link" /> : null}
       isSelected={isSelected}
       style={styles.row}

@@ -1,4 +1,4 @@
-import { clamp } from "./clamp";
+import { clamp } from "@portolan/rules/clamp.js";
 
 /**
  * @typedef {object} CropRectangle Its edges, as fractions of the image's size.

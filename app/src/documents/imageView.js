@@ -1,4 +1,4 @@
-import { clamp } from "./clamp";
+import { clamp } from "@portolan/rules/clamp.js";
 
 const MAX_SCALE = 6;
 

@@ -1,3 +1,4 @@
+import { clamp } from "@portolan/rules/clamp.js";
 import { getLongitudeSpan, wrapLongitude } from "@portolan/rules/geometry.js";
 
 /**
@@ -14,8 +15,6 @@ const EQUATOR_LENGTH_M = 40_075_017;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 // The grid of toSnappedBbox is never finer than about a kilometre.
 const MAX_SNAP_ZOOM = 14;
-
-const clamp = (value, min, max) => Math.min(max, Math.max(min, value));
 
 export const clampZoom = (zoom) => clamp(zoom, MIN_ZOOM, MAX_ZOOM);
 

@@ -5,7 +5,7 @@ import {
   getCountryAlertsQuery,
 } from "~/stores/alerts/alertQueries";
 import { useAlertInbox } from "./useAlertInbox";
-import { useApiPages } from "./useApiPages";
+import { mergePages, useApiPages } from "./useApiPages";
 import { useApiQuery } from "./useApiQuery";
 import { useNow } from "./useNow";
 import { useServices } from "./useServices";
@@ -19,21 +19,16 @@ function useUpdateOptions(country) {
     : { refetchInterval: UNFOLLOWED_POLL_INTERVAL_MS };
 }
 
-const selectList = ({ pages }) => ({
-  alerts: pages.flatMap((page) => page.items),
-  fetchedAt: pages[0].fetchedAt,
-});
-
 /** A useApiPages result for a country's alerts, with `fetchedAt`. It hides cached ones that expired. */
 export function useCountryAlerts(country) {
   const now = useNow();
   const { data, error, refetch, hasNextPage, fetchNextPage } = useApiPages({
     ...getCountryAlertsQuery(country),
     ...useUpdateOptions(country),
-    select: selectList,
+    select: mergePages,
   });
   return {
-    data: data?.alerts.filter((alert) => isAlertCurrent(alert, now)),
+    data: data?.items.filter((alert) => isAlertCurrent(alert, now)),
     fetchedAt: data?.fetchedAt,
     error,
     refetch,

@@ -1,12 +1,7 @@
 import { useMemo } from "react";
 import { OWN_REPORTS_QUERY } from "~/stores/reportQueries";
-import { useApiPages } from "./useApiPages";
+import { mergePages, useApiPages } from "./useApiPages";
 import { useOutboxItems } from "./useOutboxItems";
-
-const selectList = ({ pages }) => ({
-  items: pages.flatMap((page) => page.items),
-  fetchedAt: pages[0].fetchedAt,
-});
 
 function mergeReports(sentReports, reportItems, photoItems) {
   const sentIds = new Set(sentReports.map((report) => report.id));
@@ -26,7 +21,7 @@ function mergeReports(sentReports, reportItems, photoItems) {
  * @returns {{reports: object[], query: object}} `query` pages the server's list
  */
 export function useOwnReports() {
-  const query = useApiPages({ ...OWN_REPORTS_QUERY, select: selectList });
+  const query = useApiPages({ ...OWN_REPORTS_QUERY, select: mergePages });
   const reportItems = useOutboxItems("report");
   const photoItems = useOutboxItems("photo");
   const sentReports = query.data?.items;

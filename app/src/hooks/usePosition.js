@@ -1,7 +1,6 @@
 import { MINUTE_MS } from "@portolan/rules/durations.js";
-import { useFocusEffect } from "@react-navigation/native";
-import { useCallback } from "react";
 import { useStore } from "zustand";
+import { useForegroundPolling } from "./useForegroundPolling";
 import { useServices } from "./useServices";
 
 /**
@@ -9,22 +8,8 @@ import { useServices } from "./useServices";
  * @returns {{position: object|null, permission: object|null, isLocating: boolean}}
  */
 export function usePosition() {
-  const { position, events, platform } = useServices();
-
-  useFocusEffect(
-    useCallback(() => {
-      function refreshWhenActive() {
-        if (platform.appState.isActive()) position.refresh();
-      }
-      refreshWhenActive();
-      const timer = setInterval(refreshWhenActive, MINUTE_MS);
-      events.on("foreground", refreshWhenActive);
-      return () => {
-        clearInterval(timer);
-        events.off("foreground", refreshWhenActive);
-      };
-    }, [position, events, platform]),
-  );
+  const { position } = useServices();
+  useForegroundPolling(position.refresh, MINUTE_MS);
 
   return useStore(position.store);
 }

@@ -1,7 +1,7 @@
 import { createStore } from "zustand/vanilla";
 import { resolveWithin } from "./resolveWithin";
 
-const GPS_TIMEOUT_MS = 8000;
+export const GPS_TIMEOUT_MS = 8000;
 
 /**
  * @typedef {object} Position

@@ -32,8 +32,19 @@ export function createProfile({ session, api, socket, storage, i18n, events }) {
   // A refused handshake looks like any other failure; HTTP tells a 401 apart.
   events.on("socketFailed", synchronize);
 
+  const updateFollowedCountries = (getCountries) =>
+    update({
+      followedCountries: getCountries(session.getUser().followedCountries),
+    });
+
   return {
     update,
+    followCountries: (countries) =>
+      updateFollowedCountries((followed) => [...followed, ...countries]),
+    unfollowCountry: (country) =>
+      updateFollowedCountries((followed) =>
+        followed.filter((code) => code !== country),
+      ),
     /** Applies at once, offline too, and is saved to the account when possible. */
     setLanguage(locale) {
       storage.set(UNSAVED_LOCALE_KEY, locale);

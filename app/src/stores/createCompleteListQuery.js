@@ -1,3 +1,5 @@
+import { fetchAllItems } from "~/network/fetchAllItems";
+
 /**
  * A persisted ApiQuery whose data holds every page of a `{items, next}` list,
  * for the short lists that must be complete offline.
@@ -9,16 +11,7 @@ export const createCompleteListQuery = (
   queryKey,
   isPersisted: true,
   async queryFn({ signal }) {
-    const items = [];
-    let cursor = null;
-    do {
-      const page = await api.get(path, {
-        params: { ...params, cursor },
-        signal,
-      });
-      items.push(...page.items);
-      cursor = page.next;
-    } while (cursor);
+    const items = await fetchAllItems(api, path, { params, signal });
     return { items, fetchedAt: clock.now().toISOString() };
   },
 });

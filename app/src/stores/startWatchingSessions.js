@@ -1,4 +1,5 @@
 import { SECOND_MS } from "@portolan/rules/durations.js";
+import { fetchAllItems } from "~/network/fetchAllItems";
 import { createSessionCollection } from "./createSessionCollection";
 
 // Frames reach the store in batches, so that many fixes cost one render.
@@ -6,17 +7,6 @@ const PUBLISH_INTERVAL_MS = 500;
 const POLL_INTERVAL_MS = 8 * SECOND_MS;
 // Longer than the socket's heartbeat. Exceeded after the device has slept.
 const CONTACT_TIMEOUT_MS = 35 * SECOND_MS;
-
-async function fetchSessions(api) {
-  const sessions = [];
-  let cursor;
-  do {
-    const page = await api.get("/sessions", { params: { cursor } });
-    sessions.push(...page.items);
-    cursor = page.next;
-  } while (cursor);
-  return sessions;
-}
 
 /**
  * Keeps `store` current from frames, or by polling while the socket is down.
@@ -48,7 +38,9 @@ export function startWatchingSessions({ api, clock, events, socket }, store) {
     const load = { changedIds: new Set() };
     activeLoad = load;
     loadStartTime = clock.now();
-    const [result] = await Promise.allSettled([fetchSessions(api)]);
+    const [result] = await Promise.allSettled([
+      fetchAllItems(api, "/sessions"),
+    ]);
     if (activeLoad !== load) return;
 
     activeLoad = null;

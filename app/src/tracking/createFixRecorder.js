@@ -1,9 +1,8 @@
-import { SECOND_MS } from "@portolan/rules/durations.js";
+import { GPS_TIMEOUT_MS } from "~/position/createPosition";
 import { resolveWithin } from "~/position/resolveWithin";
 import { findHealthWarning } from "./health";
 import { getNextFixTime, thinReadings } from "./thinning";
 
-const GPS_TIMEOUT_MS = 8 * SECOND_MS;
 // About 10 cm. More digits would only cost roaming data.
 const COORDINATE_DECIMALS = 6;
 

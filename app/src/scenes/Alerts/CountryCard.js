@@ -16,17 +16,14 @@ import { useUser } from "~/hooks/useUser";
 export function CountryCard({ country, onChangeCountry }) {
   const { t, i18n } = useTranslation();
   const { profile } = useServices();
-  const followedCountries = useUser()?.followedCountries ?? [];
-  const isFollowed = followedCountries.includes(country);
+  const isFollowed = useUser().followedCountries.includes(country);
   const isAlerted = useAlertInbox().countries.includes(country);
   const unfollowedState = isAlerted ? "visiting" : "off";
 
   const toggleFollowing = useAction(() =>
-    profile.update({
-      followedCountries: isFollowed
-        ? followedCountries.filter((code) => code !== country)
-        : [...followedCountries, country],
-    }),
+    isFollowed
+      ? profile.unfollowCountry(country)
+      : profile.followCountries([country]),
   );
 
   return (

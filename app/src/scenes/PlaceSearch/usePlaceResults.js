@@ -1,7 +1,7 @@
 import { roundSearchPosition, sortByDistance } from "@portolan/rules/places.js";
 import { keepPreviousData } from "@tanstack/react-query";
 import { useMemo } from "react";
-import { useApiPages } from "~/hooks/useApiPages";
+import { mergePages, useApiPages } from "~/hooks/useApiPages";
 import { useConnection } from "~/hooks/useConnection";
 import { useSavedAreas } from "~/hooks/useSavedAreas";
 import { useUser } from "~/hooks/useUser";
@@ -9,11 +9,6 @@ import { useUser } from "~/hooks/useUser";
 const RETRY_INTERVAL_MS = 10_000;
 
 const isUnreachable = ({ error }) => error?.code === "unreachable";
-
-const mergePages = ({ pages }) => ({
-  items: pages.flatMap((page) => page.items),
-  missingTypes: pages[0].missingTypes,
-});
 
 /** Saved areas overlap, so a place can be in several. */
 function listSavedPlaces(savedAreas, typeList) {

@@ -1,14 +1,11 @@
-import {
-  getCountryFlag,
-  getCountryName,
-} from "@portolan/rules/countries/names.js";
+import { getCountryName } from "@portolan/rules/countries/names.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Card } from "~/components/Card";
+import { CountryFlag } from "~/components/CountryFlag";
 import { IconButton } from "~/components/IconButton";
 import { ListRow } from "~/components/ListRow";
 import { SectionTitle } from "~/components/SectionTitle";
-import { Text } from "~/components/Text";
 import { CountryPicker } from "~/containers/CountryPicker";
 import { useAction } from "~/hooks/useAction";
 import { useServices } from "~/hooks/useServices";
@@ -19,9 +16,9 @@ export function FollowedCountries() {
   const { profile } = useServices();
   const codes = useUser().followedCountries;
   const [isPicking, setIsPicking] = useState(false);
-  const { run: saveCodes, isBusy } = useAction((followedCountries) =>
-    profile.update({ followedCountries }),
-  );
+  const following = useAction(profile.followCountries);
+  const unfollowing = useAction(profile.unfollowCountry);
+  const isBusy = following.isBusy || unfollowing.isBusy;
 
   return (
     <>
@@ -33,17 +30,13 @@ export function FollowedCountries() {
             <ListRow
               key={code}
               title={country}
-              leading={
-                <Text aria-hidden variant="heading">
-                  {getCountryFlag(code)}
-                </Text>
-              }
+              leading={<CountryFlag country={code} />}
               trailing={
                 <IconButton
                   icon="close"
                   label={t("settings.followed.remove", { country })}
                   disabled={isBusy}
-                  onPress={() => saveCodes(codes.filter((it) => it !== code))}
+                  onPress={() => unfollowing.run(code)}
                 />
               }
             />
@@ -59,7 +52,7 @@ export function FollowedCountries() {
       </Card>
       {isPicking && (
         <CountryPicker
-          onSelect={(code) => saveCodes([...codes, code])}
+          onSelect={(code) => following.run([code])}
           onDismiss={() => setIsPicking(false)}
         />
       )}

@@ -33,9 +33,7 @@ export function useFollowOffer() {
       dismissLabel: t("trips.follow.dismiss"),
     });
     if (!isConfirmed) return;
-    await profile.update({
-      followedCountries: [...followedCountries, ...countries],
-    });
+    await profile.followCountries(countries);
     feedback.showMessage(t("trips.follow.done"));
   }
 

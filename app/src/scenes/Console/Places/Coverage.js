@@ -1,5 +1,4 @@
 import {
-  getCountryFlag,
   getCountryName,
   searchCountries,
 } from "@portolan/rules/countries/names.js";
@@ -9,12 +8,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Divider } from "react-native-paper";
 import { Badge } from "~/components/Badge";
+import { CountryFlag } from "~/components/CountryFlag";
 import { EmptyState } from "~/components/EmptyState";
 import { ListRow } from "~/components/ListRow";
 import { QueryPlaceholder } from "~/components/QueryPlaceholder";
 import { Row } from "~/components/Row";
 import { SearchField } from "~/components/SearchField";
-import { Text } from "~/components/Text";
 import { APPEARANCE_BY_PLACE_TYPE } from "~/containers/Places/placeAppearance";
 import { useApiQuery } from "~/hooks/useApiQuery";
 
@@ -29,11 +28,7 @@ function CoverageRow({ country, missingTypes }) {
   const { t, i18n } = useTranslation();
   return (
     <ListRow
-      leading={
-        <Text aria-hidden variant="title">
-          {getCountryFlag(country)}
-        </Text>
-      }
+      leading={<CountryFlag country={country} />}
       title={getCountryName(country, i18n.language)}
       subtitle={
         missingTypes.length > 0 ? t("places.admin.coverage.missing") : null
