@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "~/components/Button";
 import { Card } from "~/components/Card";
 import { IconTile } from "~/components/IconTile";
-import { Notice } from "~/components/Notice";
+import { SubmitButton } from "~/components/SubmitButton";
 import { Text } from "~/components/Text";
 import { Screen } from "~/layout/Screen";
 
@@ -27,12 +27,7 @@ export function PasswordScreen({
           <Text style={styles.introductionText}>{introduction}</Text>
         </View>
         {children}
-        {form.submitError && <Notice tone="error" message={form.submitError} />}
-        <Button
-          label={submitLabel}
-          isBusy={form.isBusy}
-          onPress={form.submit}
-        />
+        <SubmitButton form={form} label={submitLabel} />
         {link && <Button variant="text" {...link} />}
       </Card>
     </Screen>

@@ -1,10 +1,8 @@
 import { callbackNumberSchema, formatPhone } from "@portolan/rules/accounts.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Button } from "~/components/Button";
-import { Dialog } from "~/components/Dialog";
+import { FormDialog } from "~/components/FormDialog";
 import { ListRow } from "~/components/ListRow";
-import { Notice } from "~/components/Notice";
 import { TextField } from "~/components/TextField";
 import { useServices } from "~/hooks/useServices";
 import { useUser } from "~/hooks/useUser";
@@ -24,16 +22,10 @@ function CallbackNumberDialog({ phone, onDismiss }) {
   });
 
   return (
-    <Dialog
+    <FormDialog
+      form={form}
       title={t("settings.phone.title")}
-      actions={
-        <Button
-          isCompact
-          label={t("common.save")}
-          isBusy={form.isBusy}
-          onPress={form.submit}
-        />
-      }
+      submitLabel={t("common.save")}
       onDismiss={onDismiss}
     >
       <TextField
@@ -45,8 +37,7 @@ function CallbackNumberDialog({ phone, onDismiss }) {
         hint={t("settings.phone.hint")}
         onSubmitEditing={form.submit}
       />
-      {form.submitError && <Notice tone="error" message={form.submitError} />}
-    </Dialog>
+    </FormDialog>
   );
 }
 

@@ -1,10 +1,9 @@
-import { LOCALES } from "@portolan/rules/accounts.js";
 import { useTranslation } from "react-i18next";
 import { Avatar } from "~/components/Avatar";
 import { Card } from "~/components/Card";
+import { LanguageControl } from "~/components/LanguageControl";
 import { ListRow } from "~/components/ListRow";
 import { SectionTitle } from "~/components/SectionTitle";
-import { SegmentedControl } from "~/components/SegmentedControl";
 import { Text } from "~/components/Text";
 import { ExportMyDataRow } from "~/containers/ExportMyDataRow";
 import { useServices } from "~/hooks/useServices";
@@ -36,12 +35,9 @@ export function Settings({ navigation }) {
       </Card>
 
       <SectionTitle title={t("settings.language")} />
-      <SegmentedControl
+      <LanguageControl
         label={t("settings.language")}
-        options={LOCALES.map((value) => ({
-          value,
-          label: t(`common.languages.${value}`),
-        }))}
+
         value={i18n.language}
         onChange={profile.setLanguage}
       />

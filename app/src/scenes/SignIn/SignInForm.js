@@ -5,6 +5,7 @@ import { useStore } from "zustand";
 import { Button } from "~/components/Button";
 import { Card } from "~/components/Card";
 import { Notice } from "~/components/Notice";
+import { SubmitButton } from "~/components/SubmitButton";
 import { TextField } from "~/components/TextField";
 import { useServices } from "~/hooks/useServices";
 import { useValidatedForm } from "~/hooks/useValidatedForm";
@@ -48,12 +49,7 @@ export function SignInForm() {
         enterKeyHint="go"
         onSubmitEditing={form.submit}
       />
-      {form.submitError && <Notice tone="error" message={form.submitError} />}
-      <Button
-        label={t("signIn.submit")}
-        isBusy={form.isBusy}
-        onPress={form.submit}
-      />
+      <SubmitButton form={form} label={t("signIn.submit")} />
       <Button
         variant="text"
         label={t("signIn.forgotPassword")}

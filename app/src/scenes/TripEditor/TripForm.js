@@ -2,6 +2,7 @@ import { MAX_LEGS_PER_TRIP } from "@portolan/rules/trips.js";
 import { useTranslation } from "react-i18next";
 import { Button } from "~/components/Button";
 import { Notice } from "~/components/Notice";
+import { SubmitButton } from "~/components/SubmitButton";
 import { TextField } from "~/components/TextField";
 import { Screen } from "~/layout/Screen";
 import { LegFields } from "./LegFields";
@@ -24,14 +25,11 @@ export function TripForm({ trip }) {
     <Screen
       title={t(trip ? "trips.editor.editTitle" : "trips.editor.newTitle")}
       footer={
-        <>
-          {errorMessage && <Notice tone="error" message={errorMessage} />}
-          <Button
-            label={t("trips.editor.save")}
-            isBusy={form.isBusy}
-            onPress={form.submit}
-          />
-        </>
+        <SubmitButton
+          form={form}
+          label={t("trips.editor.save")}
+          error={errorMessage}
+        />
       }
     >
       <Notice

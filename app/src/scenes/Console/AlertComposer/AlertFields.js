@@ -1,4 +1,3 @@
-import { LOCALES } from "@portolan/rules/accounts.js";
 import {
   ALERT_CATEGORIES,
   ALERT_SEVERITIES,
@@ -10,6 +9,7 @@ import { ICON_BY_ALERT_SEVERITY } from "~/components/AlertSeverity";
 import { Card } from "~/components/Card";
 import { ChipGroup } from "~/components/ChipGroup";
 import { FormField } from "~/components/FormField";
+import { LanguageControl } from "~/components/LanguageControl";
 import { SegmentedControl } from "~/components/SegmentedControl";
 import { SwitchRow } from "~/components/SwitchRow";
 import { TextField } from "~/components/TextField";
@@ -100,11 +100,7 @@ export function AlertFields({ control, isCountryFixed }) {
         control={control}
         name="locale"
         label={t("alerts.composer.locale")}
-        input={SegmentedControl}
-        options={LOCALES.map((value) => ({
-          value,
-          label: t(`common.languages.${value}`),
-        }))}
+        input={LanguageControl}
       />
       <TranslationFields control={control} />
       <ExpiryField control={control} />

@@ -1,8 +1,6 @@
 import { outcomeSchema } from "@portolan/rules/assistance.js";
 import { useTranslation } from "react-i18next";
-import { Button } from "~/components/Button";
-import { Dialog } from "~/components/Dialog";
-import { Notice } from "~/components/Notice";
+import { FormDialog } from "~/components/FormDialog";
 import { Text } from "~/components/Text";
 import { TextField } from "~/components/TextField";
 import { useSelectedId } from "~/hooks/useSelectedId";
@@ -43,17 +41,11 @@ export function CloseCaseDialog({ assistCase, lastSeenMessageId, onDismiss }) {
   }
 
   return (
-    <Dialog
+    <FormDialog
+      form={form}
       title={t("assistance.close.title")}
       onDismiss={dismissWithDraft}
-      actions={
-        <Button
-          isCompact
-          label={t("assistance.actions.closeCase")}
-          isBusy={form.isBusy}
-          onPress={form.submit}
-        />
-      }
+      submitLabel={t("assistance.actions.closeCase")}
     >
       <Text>{t("assistance.close.message", { name })}</Text>
       <TextField
@@ -63,7 +55,6 @@ export function CloseCaseDialog({ assistCase, lastSeenMessageId, onDismiss }) {
         label={t("assistance.close.outcome")}
         hint={t("assistance.close.outcomeHint", { name })}
       />
-      {form.submitError && <Notice tone="error" message={form.submitError} />}
-    </Dialog>
+    </FormDialog>
   );
 }

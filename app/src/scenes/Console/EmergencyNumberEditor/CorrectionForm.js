@@ -12,7 +12,7 @@ import { CountryFlag } from "~/components/CountryFlag";
 import { FieldGroup } from "~/components/FieldGroup";
 import { FormField } from "~/components/FormField";
 import { ListRow } from "~/components/ListRow";
-import { Notice } from "~/components/Notice";
+import { SubmitButton } from "~/components/SubmitButton";
 import { TextField } from "~/components/TextField";
 import { Screen } from "~/layout/Screen";
 import { useCorrectionForm } from "./useCorrectionForm";
@@ -57,18 +57,7 @@ export function CorrectionForm({ country, correction }) {
   return (
     <Screen
       title={t("sheets.essentials.numbers")}
-      footer={
-        <>
-          {form.submitError && (
-            <Notice tone="error" message={form.submitError} />
-          )}
-          <Button
-            label={t("sheets.numbers.save")}
-            isBusy={form.isBusy}
-            onPress={form.submit}
-          />
-        </>
-      }
+      footer={<SubmitButton form={form} label={t("sheets.numbers.save")} />}
     >
       <Card>
         <ListRow

@@ -7,6 +7,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { QueryPlaceholder } from "~/components/QueryPlaceholder";
+import { SubmitButton } from "~/components/SubmitButton";
 import { useApiQuery } from "~/hooks/useApiQuery";
 import { useDiscardGuard } from "~/hooks/useDiscardGuard";
 import { useMemberApi } from "~/hooks/useMemberApi";
@@ -15,7 +16,6 @@ import { useValidatedForm } from "~/hooks/useValidatedForm";
 import { Screen } from "~/layout/Screen";
 import { getMemberQuery } from "~/stores/administrationQueries";
 import { MemberFields } from "./MemberFields";
-import { MemberFormScreen } from "./MemberFormScreen";
 
 const formSchema = newMemberSchema.omit({ email: true, features: true });
 
@@ -58,13 +58,12 @@ function EditMemberForm({ initialMember }) {
   const releaseGuard = useDiscardGuard(form.formState.isDirty);
 
   return (
-    <MemberFormScreen
-      form={form}
+    <Screen
       title={t("members.editor.editTitle")}
-      submitLabel={t("common.save")}
+      footer={<SubmitButton form={form} label={t("common.save")} />}
     >
       <MemberFields control={form.control} />
-    </MemberFormScreen>
+    </Screen>
   );
 }
 

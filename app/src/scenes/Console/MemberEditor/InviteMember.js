@@ -2,14 +2,15 @@ import { newMemberSchema, ROLES } from "@portolan/rules/accounts.js";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Field } from "~/components/Field";
+import { SubmitButton } from "~/components/SubmitButton";
 import { TextField } from "~/components/TextField";
 import { FeatureSwitches } from "~/containers/FeatureSwitches";
 import { useDiscardGuard } from "~/hooks/useDiscardGuard";
 import { useMemberApi } from "~/hooks/useMemberApi";
 import { useServices } from "~/hooks/useServices";
 import { useValidatedForm } from "~/hooks/useValidatedForm";
+import { Screen } from "~/layout/Screen";
 import { MemberFields } from "./MemberFields";
-import { MemberFormScreen } from "./MemberFormScreen";
 
 function PlanField({ control }) {
   const { t } = useTranslation();
@@ -58,10 +59,11 @@ export function InviteMember({ navigation, route }) {
   const releaseGuard = useDiscardGuard(form.formState.isDirty);
 
   return (
-    <MemberFormScreen
-      form={form}
+    <Screen
       title={t("members.editor.inviteTitle")}
-      submitLabel={t("members.editor.sendInvitation")}
+      footer={
+        <SubmitButton form={form} label={t("members.editor.sendInvitation")} />
+      }
     >
       <TextField
         control={form.control}
@@ -76,6 +78,6 @@ export function InviteMember({ navigation, route }) {
       {form.watch("role") === "traveller" && (
         <PlanField control={form.control} />
       )}
-    </MemberFormScreen>
+    </Screen>
   );
 }

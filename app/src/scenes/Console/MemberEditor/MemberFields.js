@@ -1,9 +1,9 @@
-import { LOCALES, ROLES } from "@portolan/rules/accounts.js";
+import { ROLES } from "@portolan/rules/accounts.js";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { ChipGroup } from "~/components/ChipGroup";
 import { FormField } from "~/components/FormField";
-import { SegmentedControl } from "~/components/SegmentedControl";
+import { LanguageControl } from "~/components/LanguageControl";
 import { TextField } from "~/components/TextField";
 
 /** The fields that inviting and editing share. Autofill is off: it would offer the admin's own details. */
@@ -34,13 +34,9 @@ export function MemberFields({ control }) {
       <FormField
         control={control}
         name="locale"
-        input={SegmentedControl}
+        input={LanguageControl}
         label={t("members.fields.locale")}
         hint={t("members.localeHint")}
-        options={LOCALES.map((value) => ({
-          value,
-          label: t(`common.languages.${value}`),
-        }))}
       />
       <TextField
         control={control}

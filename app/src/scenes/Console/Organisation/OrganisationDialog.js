@@ -1,8 +1,6 @@
 import { formatPhone, organisationSchema } from "@portolan/rules/accounts.js";
 import { useTranslation } from "react-i18next";
-import { Button } from "~/components/Button";
-import { Dialog } from "~/components/Dialog";
-import { Notice } from "~/components/Notice";
+import { FormDialog } from "~/components/FormDialog";
 import { TextField } from "~/components/TextField";
 import { useServices } from "~/hooks/useServices";
 import { useValidatedForm } from "~/hooks/useValidatedForm";
@@ -28,16 +26,10 @@ export function OrganisationDialog({ organisation, onDismiss }) {
   });
 
   return (
-    <Dialog
+    <FormDialog
+      form={form}
       title={t("organisation.title")}
-      actions={
-        <Button
-          isCompact
-          label={t("common.save")}
-          isBusy={form.isBusy}
-          onPress={form.submit}
-        />
-      }
+      submitLabel={t("common.save")}
       onDismiss={onDismiss}
     >
       <TextField
@@ -54,7 +46,6 @@ export function OrganisationDialog({ organisation, onDismiss }) {
         hint={t("organisation.assistancePhoneAdvice")}
         onSubmitEditing={form.submit}
       />
-      {form.submitError && <Notice tone="error" message={form.submitError} />}
-    </Dialog>
+    </FormDialog>
   );
 }

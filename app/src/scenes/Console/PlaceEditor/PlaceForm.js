@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "~/components/Button";
 import { ChipGroup } from "~/components/ChipGroup";
 import { FormField } from "~/components/FormField";
-import { Notice } from "~/components/Notice";
+import { SubmitButton } from "~/components/SubmitButton";
 import { TextField } from "~/components/TextField";
 import { CountryField } from "~/containers/CountryField";
 import { APPEARANCE_BY_PLACE_TYPE } from "~/containers/Places/placeAppearance";
@@ -15,18 +15,13 @@ import { usePlaceForm } from "./usePlaceForm";
 export function PlaceForm({ place }) {
   const { t } = useTranslation();
   const { form, deletion } = usePlaceForm(place);
-  const { control, submit, isBusy, submitError } = form;
+  const { control } = form;
   const type = useWatch({ control, name: "type" });
 
   return (
     <Screen
       title={t(place ? "places.editor.editTitle" : "places.admin.add")}
-      footer={
-        <>
-          {submitError && <Notice tone="error" message={submitError} />}
-          <Button label={t("common.save")} isBusy={isBusy} onPress={submit} />
-        </>
-      }
+      footer={<SubmitButton form={form} label={t("common.save")} />}
     >
       <FormField
         control={control}

@@ -1,17 +1,13 @@
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { Button } from "~/components/Button";
 import { Card } from "~/components/Card";
-import { Notice } from "~/components/Notice";
 import { SectionTitle } from "~/components/SectionTitle";
+import { SubmitButton } from "~/components/SubmitButton";
 import { Text } from "~/components/Text";
 import { SheetText } from "~/containers/Sheets/SheetText";
 import { useDebouncedValue } from "~/hooks/useDebouncedValue";
-import { useIsWide } from "~/hooks/useIsWide";
-import { ScrollColumn } from "~/layout/Column";
+import { PreviewPanes } from "~/layout/PreviewPanes";
 import { Screen } from "~/layout/Screen";
-import { COLUMN_WIDTH } from "~/theme/metrics";
 import { AudienceFields } from "./AudienceFields";
 import { TextFields } from "./TextFields";
 import { useSheetForm } from "./useSheetForm";
@@ -39,7 +35,6 @@ function Preview({ control }) {
 
 export function SheetForm({ sheet }) {
   const { t } = useTranslation();
-  const isWide = useIsWide();
   const form = useSheetForm(sheet);
   const hasErrors = Object.keys(form.formState.errors).length > 0;
   const preview = <Preview control={form.control} />;
@@ -49,38 +44,19 @@ export function SheetForm({ sheet }) {
       layout="full"
       title={t(sheet ? "sheets.editor.editTitle" : "sheets.admin.add")}
       footer={
-        <>
-          {hasErrors && (
-            <Notice
-              tone="error"
-              message={form.submitError ?? t("sheets.editor.incomplete")}
-            />
-          )}
-          <Button
-            label={t("sheets.editor.save")}
-            isBusy={form.isBusy}
-            onPress={form.submit}
-          />
-        </>
+        <SubmitButton
+          form={form}
+          label={t("sheets.editor.save")}
+          error={
+            hasErrors && (form.submitError ?? t("sheets.editor.incomplete"))
+          }
+        />
       }
     >
-      <View style={styles.panes}>
-        <ScrollColumn style={styles.pane}>
-          <AudienceFields control={form.control} />
-          <TextFields form={form} />
-          {!isWide && preview}
-        </ScrollColumn>
-        {isWide && (
-          <ScrollColumn tabIndex={0} style={styles.pane}>
-            {preview}
-          </ScrollColumn>
-        )}
-      </View>
+      <PreviewPanes preview={preview}>
+        <AudienceFields control={form.control} />
+        <TextFields form={form} />
+      </PreviewPanes>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  panes: { flex: 1, flexDirection: "row", justifyContent: "center" },
-  pane: { flex: 1, maxWidth: COLUMN_WIDTH },
-});

@@ -6,7 +6,7 @@ import { Button } from "~/components/Button";
 import { Field } from "~/components/Field";
 import { FieldGroup } from "~/components/FieldGroup";
 import { FormField } from "~/components/FormField";
-import { SegmentedControl } from "~/components/SegmentedControl";
+import { LanguageControl } from "~/components/LanguageControl";
 import { TextField } from "~/components/TextField";
 import { useServices } from "~/hooks/useServices";
 
@@ -68,11 +68,7 @@ export function TextFields({ form: { control, setValue } }) {
             control={control}
             name="locale"
             label={t("sheets.editor.language")}
-            input={SegmentedControl}
-            options={LOCALES.map((value) => ({
-              value,
-              label: t(`common.languages.${value}`),
-            }))}
+            input={LanguageControl}
           />
         )}
         <TitleAndBody control={control} />

@@ -1,10 +1,9 @@
 import { DOCUMENT_TYPES, documentSchema } from "@portolan/rules/documents.js";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { Button } from "~/components/Button";
 import { ChipGroup } from "~/components/ChipGroup";
 import { FormField } from "~/components/FormField";
-import { Notice } from "~/components/Notice";
+import { SubmitButton } from "~/components/SubmitButton";
 import { TextField } from "~/components/TextField";
 import { CountryField } from "~/containers/CountryField";
 import { DateField } from "~/containers/DateField";
@@ -69,16 +68,11 @@ export function DocumentForm({
     <Screen
       title={t(isNew ? "documents.add" : "documents.edit")}
       footer={
-        <>
-          {form.submitError && (
-            <Notice tone="error" message={t("documents.saveFailed")} />
-          )}
-          <Button
-            label={t("common.save")}
-            isBusy={form.isBusy}
-            onPress={form.submit}
-          />
-        </>
+        <SubmitButton
+          form={form}
+          label={t("common.save")}
+          error={form.submitError && t("documents.saveFailed")}
+        />
       }
     >
       <FormField
