@@ -16,6 +16,12 @@ export const ANSWER_STATUSES = ["safe", "need_help", "not_there"];
 /** In the board's order. */
 export const PERSON_STATUSES = ["need_help", "waiting", "safe", "not_there"];
 
+/** The message that a new roll call starts with. */
+export const MESSAGE_TEMPLATE_BY_LOCALE = {
+  en: "A serious incident has been reported in the country. Please tell us now whether you are safe.",
+  fr: "Un incident grave a été signalé dans le pays. Dites-nous dès maintenant si vous êtes en sécurité.",
+};
+
 const ARRIVAL_WINDOW_MS = 72 * HOUR_MS;
 const MIN_REMINDER_INTERVAL_MS = MINUTE_MS;
 const MAX_TEXT_LENGTH = 1000;

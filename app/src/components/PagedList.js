@@ -10,16 +10,23 @@ const SHOW_PREPENDED_ROWS = { autoscrollToTopThreshold: 80 };
  * Other props go to FlashList.
  * @param {(item: object) => import("react").ReactElement} props.renderRow
  * @param {import("react").ReactElement} props.emptyState
+ * @param {import("react").ReactElement} [props.header] scrolls with the rows, and
+ *   stays mounted when there are none
  */
 export function PagedList({
   query,
   renderRow,
   emptyState,
+  header,
   hasDividers = true,
   ...props
 }) {
-  if (!query.data) return <QueryPlaceholder query={query} />;
-  if (query.data.length === 0) return emptyState;
+  const placeholder = query.data ? (
+    emptyState
+  ) : (
+    <QueryPlaceholder query={query} />
+  );
+  if (!header && !query.data?.length) return placeholder;
 
   function loadNextPage() {
     if (query.hasNextPage) query.fetchNextPage({ cancelRefetch: false });
@@ -27,7 +34,7 @@ export function PagedList({
 
   return (
     <FlashList
-      data={query.data}
+      data={query.data ?? []}
       keyExtractor={(item) => item.id}
       // FlashList's own separators go missing when a row is prepended.
       renderItem={({ item }) => (
@@ -36,6 +43,8 @@ export function PagedList({
           {hasDividers && <Divider />}
         </>
       )}
+      ListHeaderComponent={header}
+      ListEmptyComponent={placeholder}
       ListFooterComponent={
         query.hasNextPage ? <QueryPlaceholder query={query} /> : null
       }

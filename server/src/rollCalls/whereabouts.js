@@ -7,6 +7,7 @@ import { describePositions } from "../towns/describePositions.js";
 import {
   countTravellersByCountry,
   listLegsInWindow,
+  listTravellers,
   listTravellersByIds,
   listTravellersWithLeg,
   listWatchedPositions,
@@ -107,6 +108,19 @@ export async function listPeopleInCountry(db, orgId, country, page, now) {
       ...describePresence({ position, leg, latestDate }, now),
     };
   });
+}
+
+/** Lists a page of all the organisation's travellers, each with `isInCountry`. */
+export async function listCandidates(db, orgId, country, page, now) {
+  const criteria = { country, ...getPresenceWindow(country, now) };
+  const travellers = await listTravellers(db, orgId, page);
+  // Both lists have the same order, so this page covers the one above.
+  const presence = await findPresence(db, orgId, criteria, page);
+  const peopleInCountry = indexByUserId(presence.travellers);
+  return travellers.map((traveller) => ({
+    ...traveller,
+    isInCountry: peopleInCountry.has(traveller.userId),
+  }));
 }
 
 /** The ids of everyone that listPeopleInCountry lists. */

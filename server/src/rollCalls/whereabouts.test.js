@@ -146,3 +146,13 @@ test("search ignores case and accents", async () => {
     [traveller.id],
   );
 });
+
+test("the list of all travellers says who is in the country", async () => {
+  await addLeg(traveller);
+  await organisation.createMember({ displayName: "Tom Okafor" });
+  const { items } = (await watcher.get("/travellers?country=KE")).body;
+  assert.deepEqual(
+    items.map(({ isInCountry }) => isInCountry),
+    [true, false],
+  );
+});

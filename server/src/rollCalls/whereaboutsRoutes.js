@@ -3,43 +3,47 @@ import * as z from "zod";
 import { PAGE_SIZE } from "../http/pagination.js";
 import { parseInput } from "../http/parseInput.js";
 import { nameCursorSchema, toNamePage } from "../members/nameSearch.js";
-import { listCountries, listPeopleInCountry } from "./whereabouts.js";
-import { listTravellers } from "./whereaboutsQueries.js";
+import {
+  listCandidates,
+  listCountries,
+  listPeopleInCountry,
+} from "./whereabouts.js";
 
 const searchSchema = z.object({
+  country: countrySchema,
   q: createStringSchema(100).default(""),
   cursor: nameCursorSchema,
-});
-const countrySearchSchema = searchSchema.extend({ country: countrySchema });
-
-const toPageCriteria = ({ q, cursor }) => ({
-  searchText: q,
-  afterKey: cursor?.[0] ?? "",
-  limit: PAGE_SIZE + 1,
 });
 
 export function addWhereaboutsRoutes({ router, access, db, clock }) {
   const allowWatcher = access.allowRoles("watcher");
 
-  router.get("/whereabouts/countries", allowWatcher, async (req, res) => {
-    const items = await listCountries(db, req.user.orgId, clock.now());
-    res.json({ items, next: null });
-  });
-
-  router.get("/whereabouts", allowWatcher, async (req, res) => {
-    const { country, ...search } = parseInput(countrySearchSchema, req.query);
-    const rows = await listPeopleInCountry(
+  const createSearchHandler = (listPeople) => async (req, res) => {
+    const { country, q, cursor } = parseInput(searchSchema, req.query);
+    const criteria = {
+      searchText: q,
+      afterKey: cursor?.[0] ?? "",
+      limit: PAGE_SIZE + 1,
+    };
+    const rows = await listPeople(
       db,
       req.user.orgId,
       country,
-      toPageCriteria(search),
+      criteria,
       clock.now(),
     );
     res.json(toNamePage(rows));
-  });
+  };
 
-  router.get("/travellers", allowWatcher, async (req, res) => {
-    const page = toPageCriteria(parseInput(searchSchema, req.query));
-    res.json(toNamePage(await listTravellers(db, req.user.orgId, page)));
+  router.get(
+    "/whereabouts",
+    allowWatcher,
+    createSearchHandler(listPeopleInCountry),
+  );
+  router.get("/travellers", allowWatcher, createSearchHandler(listCandidates));
+
+  router.get("/whereabouts/countries", allowWatcher, async (req, res) => {
+    const items = await listCountries(db, req.user.orgId, clock.now());
+    res.json({ items, next: null });
   });
 }

@@ -51,7 +51,10 @@ export const rules = [
     route: "GET /travellers",
     roles,
     isolation: "hidden",
-    prepare: ({ traveller }) => ({ recordId: traveller.id }),
+    prepare: ({ traveller }) => ({
+      path: "/travellers?country=KE",
+      recordId: traveller.id,
+    }),
   },
   {
     route: "POST /roll-calls",

@@ -44,6 +44,8 @@ const GET_PARAMS_BY_ROUTE = {
   Cases: readFirstId("/cases"),
   ClosedCases: readFirstId("/cases?status=closed"),
   LiveMap: readFirstId("/sessions"),
+  Whereabouts: () => ({ id: "KE" }),
+  RollCalls: readFirstId("/roll-calls"),
   Reports: readFirstId("/reports"),
   MyReport: createReport,
   TripDetail: readFirstId("/trips"),

@@ -1,3 +1,4 @@
+import { useUnansweredRollCallCount } from "~/hooks/useOwnRollCalls";
 import { Home } from "~/scenes/Home/Home";
 
 export const homeRoutes = [
@@ -6,6 +7,10 @@ export const homeRoutes = [
     path: "home",
     roles: ["traveller"],
     component: Home,
-    tab: { icon: "home", labelKey: "home.tab" },
+    tab: {
+      icon: "home",
+      labelKey: "home.tab",
+      useBadgeCount: useUnansweredRollCallCount,
+    },
   },
 ];

@@ -5,6 +5,7 @@ import { ActionButton } from "~/components/ActionButton";
 import { AssistanceButton } from "~/containers/AssistanceButton";
 import { LatestAlerts } from "~/containers/LatestAlerts";
 import { LocationNotice } from "~/containers/LocationNotice";
+import { RollCallPrompt } from "~/containers/RollCallPrompt";
 import { SecureTripButton } from "~/containers/SecureTripButton";
 import { useCurrentCountry } from "~/hooks/useCurrentCountry";
 import { useServices } from "~/hooks/useServices";
@@ -23,6 +24,7 @@ export function Home() {
 
   return (
     <Screen title={t("common.appName")}>
+      <RollCallPrompt />
       <CountryHeader
         country={country}
         basis={basis}

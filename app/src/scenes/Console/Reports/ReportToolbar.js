@@ -1,43 +1,13 @@
-import { MINUTE_MS } from "@portolan/rules/durations.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button } from "~/components/Button";
 import { ChipGroup } from "~/components/ChipGroup";
-import { IconButton } from "~/components/IconButton";
 import { Row } from "~/components/Row";
-import { useAction } from "~/hooks/useAction";
-import { useServices } from "~/hooks/useServices";
+import { CsvExportButton } from "~/containers/CsvExportButton";
 import { FiltersDialog } from "./FiltersDialog";
 
 const STATUSES = [null, "sent", "reviewed"];
-const CSV_TYPE = "text/csv";
-
-function ExportButton({ filters }) {
-  const { t } = useTranslation();
-  const { api, platform } = useServices();
-
-  async function exportReports() {
-    const bytes = await api.get("/reports/export", {
-      params: filters,
-      accept: CSV_TYPE,
-      timeoutMs: MINUTE_MS,
-    });
-    const name = t("reports.console.exportFileName");
-    await platform.fileExchange.saveFile({ name, mimeType: CSV_TYPE, bytes });
-  }
-
-  const { run, isBusy } = useAction(exportReports);
-  return (
-    <IconButton
-      color="link"
-      icon="tray-arrow-down"
-      label={t("reports.console.export")}
-      disabled={isBusy}
-      onPress={run}
-    />
-  );
-}
 
 /** Filters and export. `children` are more buttons. */
 export function ReportToolbar({ filters, onFiltersChange, children }) {
@@ -70,7 +40,12 @@ export function ReportToolbar({ filters, onFiltersChange, children }) {
           onPress={() => setIsDialogOpen(true)}
         />
         {children}
-        <ExportButton filters={filters} />
+        <CsvExportButton
+          label={t("reports.console.export")}
+          path="/reports/export"
+          params={filters}
+          fileName={t("reports.console.exportFileName")}
+        />
       </Row>
       {isDialogOpen && (
         <FiltersDialog

@@ -1,0 +1,47 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { Card } from "~/components/Card";
+import { IconTile } from "~/components/IconTile";
+import { ListRow } from "~/components/ListRow";
+import { useOwnRollCalls } from "~/hooks/useOwnRollCalls";
+import { useServices } from "~/hooks/useServices";
+import { AnswerForm } from "./RollCall/AnswerForm";
+import { describeAnswer } from "./RollCall/describeAnswer";
+import { APPEARANCE_BY_STATUS } from "./RollCall/statusAppearance";
+
+const UNSENT_APPEARANCE = { tone: "warning", icon: "cloud-upload-outline" };
+
+function AnswerSummary({ rollCall }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { title, message } = describeAnswer(rollCall, t);
+  const appearance = rollCall.isUnsent
+    ? UNSENT_APPEARANCE
+    : APPEARANCE_BY_STATUS[rollCall.status];
+  return (
+    <Card aria-live="polite">
+      <ListRow
+        title={title}
+        subtitle={message}
+        leading={<IconTile {...appearance} />}
+        onPress={() => navigation.navigate("MyRollCalls")}
+      />
+    </Card>
+  );
+}
+
+/** Each open roll call: its question until it is answered, then one row. */
+export function RollCallPrompt() {
+  const { sendAnswer } = useServices().rollCalls;
+  return useOwnRollCalls().rollCalls.map((rollCall) =>
+    rollCall.status === "waiting" ? (
+      <AnswerForm
+        key={rollCall.id}
+        rollCall={rollCall}
+        onAnswer={(status) => sendAnswer(rollCall.id, status)}
+      />
+    ) : (
+      <AnswerSummary key={rollCall.id} rollCall={rollCall} />
+    ),
+  );
+}

@@ -1,0 +1,76 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Button } from "~/components/Button";
+import { Notice } from "~/components/Notice";
+import { useIsWide } from "~/hooks/useIsWide";
+import { ScrollColumn } from "~/layout/Column";
+import { Screen } from "~/layout/Screen";
+import { defineStyles } from "~/theme/defineStyles";
+import { COLUMN_WIDTH, RADIUS } from "~/theme/metrics";
+import { RecipientList } from "./RecipientList";
+import { RollCallFields } from "./RollCallFields";
+import { useRollCallForm } from "./useRollCallForm";
+
+export function RollCallComposer({ route }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isWide = useIsWide();
+  const { form, country, recipients } = useRollCallForm(route.params?.country);
+  const { count } = recipients;
+  const fields = <RollCallFields control={form.control} />;
+
+  return (
+    <Screen
+      title={t("rollCalls.composer.title")}
+      layout="full"
+      footer={
+        <>
+          {form.submitError && (
+            <Notice tone="error" message={form.submitError} />
+          )}
+          <Button
+            icon="send"
+            label={
+              count > 0
+                ? t("rollCalls.composer.submit", { count })
+                : t("rollCalls.composer.confirm")
+            }
+            disabled={count === 0}
+            isBusy={form.isBusy}
+            onPress={form.submit}
+          />
+        </>
+      }
+    >
+      <View style={styles.panes}>
+        {isWide && <ScrollColumn style={styles.pane}>{fields}</ScrollColumn>}
+        <View style={[styles.pane, isWide && styles.card]}>
+          <RecipientList
+            country={country}
+            recipients={recipients}
+            header={!isWide && fields}
+          />
+        </View>
+      </View>
+    </Screen>
+  );
+}
+
+const useStyles = defineStyles(({ colors }) => ({
+  panes: {
+    flex: 1,
+    flexDirection: "row",
+    alignSelf: "center",
+    width: "100%",
+    maxWidth: 2 * COLUMN_WIDTH,
+  },
+  pane: { flex: 1 },
+  card: {
+    margin: 16,
+    overflow: "hidden",
+    backgroundColor: colors.card,
+    borderColor: colors.hairline,
+    borderWidth: 1,
+    borderRadius: RADIUS.card,
+  },
+}));

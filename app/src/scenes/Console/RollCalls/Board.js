@@ -1,0 +1,91 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Card } from "~/components/Card";
+import { Dialog } from "~/components/Dialog";
+import { QueryPlaceholder } from "~/components/QueryPlaceholder";
+import { SearchField } from "~/components/SearchField";
+import { PositionDetails } from "~/containers/PositionDetails";
+import { PeopleList } from "~/containers/RollCall/PeopleList";
+import { usePeopleSearch } from "~/containers/RollCall/usePeopleSearch";
+import { useApiPages } from "~/hooks/useApiPages";
+import { useApiQuery } from "~/hooks/useApiQuery";
+import {
+  getBoardQuery,
+  getRollCallQuery,
+} from "~/stores/rollCalls/rollCallQueries";
+import { defineStyles } from "~/theme/defineStyles";
+import { BoardActions } from "./BoardActions";
+import { BoardHeader } from "./BoardHeader";
+import { BoardRow } from "./BoardRow";
+import { CountsBar } from "./CountsBar";
+import { MarkDialog } from "./MarkDialog";
+import { StatusFilter } from "./StatusFilter";
+
+/** One roll call: its counts, then each person with their answer. */
+export function Board({ rollCallId }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [status, setStatus] = useState(null);
+  const [personToMark, setPersonToMark] = useState(null);
+  const [locatedPerson, setLocatedPerson] = useState(null);
+  const { fieldProps, searchText } = usePeopleSearch();
+  const summaryQuery = useApiQuery(getRollCallQuery(rollCallId));
+  const peopleQuery = useApiPages(
+    getBoardQuery(rollCallId, { status, q: searchText }),
+  );
+  const rollCall = summaryQuery.data;
+  if (!rollCall) return <QueryPlaceholder query={summaryQuery} />;
+
+  const isOpen = !rollCall.closedAt;
+  return (
+    <View style={styles.board}>
+      <PeopleList
+        query={peopleQuery}
+        header={
+          <View style={styles.header}>
+            <BoardHeader rollCall={rollCall} />
+            <CountsBar counts={rollCall.counts} />
+            <StatusFilter
+              counts={rollCall.counts}
+              value={status}
+              onChange={setStatus}
+            />
+            {isOpen && <BoardActions rollCall={rollCall} />}
+            <SearchField {...fieldProps} />
+          </View>
+        }
+        renderRow={(person) => (
+          <BoardRow
+            person={person}
+            onMark={isOpen ? () => setPersonToMark(person) : undefined}
+            onShowPosition={() => setLocatedPerson(person)}
+          />
+        )}
+      />
+      {personToMark && (
+        <MarkDialog
+          rollCallId={rollCallId}
+          person={personToMark}
+          onDismiss={() => setPersonToMark(null)}
+        />
+      )}
+      {locatedPerson && (
+        <Dialog
+          title={locatedPerson.displayName}
+          dismissLabel={t("common.close")}
+          onDismiss={() => setLocatedPerson(null)}
+        >
+          <Card>
+            <PositionDetails position={locatedPerson} />
+          </Card>
+        </Dialog>
+      )}
+    </View>
+  );
+}
+
+const useStyles = defineStyles(({ colors }) => ({
+  board: { flex: 1, backgroundColor: colors.card },
+  header: { gap: 12, padding: 16 },
+}));

@@ -1,0 +1,85 @@
+import { ANSWER_STATUSES, markSchema } from "@portolan/rules/rollCalls.js";
+import { useTranslation } from "react-i18next";
+import { Button } from "~/components/Button";
+import { ChipGroup } from "~/components/ChipGroup";
+import { Dialog } from "~/components/Dialog";
+import { FormField } from "~/components/FormField";
+import { Notice } from "~/components/Notice";
+import { TextField } from "~/components/TextField";
+import { APPEARANCE_BY_STATUS } from "~/containers/RollCall/statusAppearance";
+import { useServices } from "~/hooks/useServices";
+import { useStoredValue } from "~/hooks/useStoredValue";
+import { useValidatedForm } from "~/hooks/useValidatedForm";
+import { ROLL_CALLS_KEY } from "~/stores/rollCalls/rollCallQueries";
+
+const formSchema = markSchema.pick({ status: true, note: true });
+
+/** Records an answer on a person's behalf. No status is preselected. */
+export function MarkDialog({
+  rollCallId,
+  person: { userId, displayName },
+  onDismiss,
+}) {
+  const { t } = useTranslation();
+  const { api, platform, serverCache, feedback } = useServices();
+  const [note, saveNote] = useStoredValue(
+    `rollCallNote.${rollCallId}.${userId}`,
+    "",
+  );
+
+  const form = useValidatedForm({
+    schema: formSchema,
+    defaultValues: { status: null, note },
+    async onSubmit(values) {
+      await api.post(`/roll-calls/${rollCallId}/marks`, {
+        ...values,
+        id: platform.createId(),
+        userId,
+      });
+      serverCache.refresh(ROLL_CALLS_KEY);
+      saveNote(undefined);
+      feedback.showMessage(t("rollCalls.mark.done"));
+      onDismiss();
+    },
+  });
+
+  function saveNoteAndDismiss() {
+    saveNote(form.getValues("note") || undefined);
+    onDismiss();
+  }
+
+  return (
+    <Dialog
+      title={t("rollCalls.mark.title", { name: displayName })}
+      actions={
+        <Button
+          isCompact
+          label={t("common.save")}
+          isBusy={form.isBusy}
+          onPress={form.submit}
+        />
+      }
+      onDismiss={saveNoteAndDismiss}
+    >
+      <FormField
+        control={form.control}
+        name="status"
+        label={t("rollCalls.mark.status")}
+        input={ChipGroup}
+        options={ANSWER_STATUSES.map((value) => ({
+          value,
+          label: t(`rollCalls.statuses.${value}`),
+          icon: APPEARANCE_BY_STATUS[value].icon,
+        }))}
+      />
+      <TextField
+        multiline
+        control={form.control}
+        name="note"
+        label={t("rollCalls.mark.note")}
+        hint={t("rollCalls.mark.noteHint")}
+      />
+      {form.submitError && <Notice tone="error" message={form.submitError} />}
+    </Dialog>
+  );
+}

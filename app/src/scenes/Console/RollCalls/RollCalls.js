@@ -1,0 +1,63 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { Button } from "~/components/Button";
+import { EmptyState } from "~/components/EmptyState";
+import { PagedList } from "~/components/PagedList";
+import { useApiPages } from "~/hooks/useApiPages";
+import { useSelectedId } from "~/hooks/useSelectedId";
+import { ListDetailScreen } from "~/layout/ListDetailScreen";
+import { ROLL_CALL_LIST_QUERY } from "~/stores/rollCalls/rollCallQueries";
+import { Board } from "./Board";
+import { RollCallRow } from "./RollCallRow";
+
+export function RollCalls({ navigation }) {
+  const { t } = useTranslation();
+  const [selectedId, setSelectedId] = useSelectedId();
+  const query = useApiPages(ROLL_CALL_LIST_QUERY);
+
+  return (
+    <ListDetailScreen
+      title={t("rollCalls.title")}
+      detailTitle={t("rollCalls.detailTitle")}
+      list={
+        <>
+          <Button
+            icon="plus"
+            label={t("rollCalls.start")}
+            style={styles.start}
+            onPress={() => navigation.navigate("RollCallComposer")}
+          />
+          <PagedList
+            query={query}
+            renderRow={(rollCall) => (
+              <RollCallRow
+                rollCall={rollCall}
+                isSelected={rollCall.id === selectedId}
+                onPress={() => setSelectedId(rollCall.id)}
+              />
+            )}
+            emptyState={
+              <EmptyState
+                icon="account-check-outline"
+                title={t("rollCalls.list.empty.title")}
+                message={t("rollCalls.list.empty.message")}
+              />
+            }
+          />
+        </>
+      }
+      detail={
+        selectedId ? (
+          <Board key={selectedId} rollCallId={selectedId} />
+        ) : (
+          <EmptyState
+            icon="clipboard-list-outline"
+            title={t("rollCalls.list.noSelection")}
+          />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ start: { margin: 12 } });

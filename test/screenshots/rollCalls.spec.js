@@ -1,0 +1,143 @@
+import { publishTestAlert } from "../support/alerts.js";
+import {
+  buildMark,
+  postAnswer,
+  startRollCall,
+  waitForRollCallLinks,
+} from "../support/rollCalls.js";
+import { createFix, startSession } from "../support/tracking.js";
+import { buildLeg, createTrip } from "../support/trips.js";
+import { defineScreens } from "./support/defineScreens.js";
+
+const TRANSLATED = {
+  translations: {
+    fr: "Explosion signalée à Nairobi. Êtes-vous en sécurité\u00a0?",
+  },
+};
+
+const TRAVELLERS = {
+  tom: [{ displayName: "Tom Okafor", phone: "+447700900123" }, {}],
+  ana: [
+    { displayName: "Ana Costa", phone: "+33639985678" },
+    { city: "Nakuru" },
+  ],
+  marie: [
+    { displayName: "Marie-Charlotte de La Rochefoucauld" },
+    { startOffset: 2 },
+  ],
+  sam: [
+    { displayName: "Sam Ruiz", phone: "+447700900456" },
+    { city: "Malindi" },
+  ],
+  yann: [{ displayName: "Yann Le Goff" }, { country: "SN", city: "Dakar" }],
+  mei: [
+    { displayName: "Mei Tanaka" },
+    { country: "IN", city: "Mumbai", startOffset: 1 },
+  ],
+};
+
+async function createTravellers({ createMember }, now) {
+  const members = {};
+  for (const [key, [fields, leg]] of Object.entries(TRAVELLERS)) {
+    members[key] = await createMember(fields);
+    await createTrip(members[key], [buildLeg(now, leg)]);
+  }
+  const session = await startSession(members.tom, now);
+  await session.postFixes([createFix(now)]);
+  return members;
+}
+
+const clickButton = (page, name) =>
+  page.getByRole("button", { name }).last().click();
+
+defineScreens(
+  "who is where",
+  async ({ server, organisation, openApp, capture, t }) => {
+    const page = await openApp(organisation.watcher, { path: "whereabouts" });
+    await page.getByText(t("rollCalls.whereabouts.empty.title")).waitFor();
+    await capture(page, "whereabouts-empty");
+
+    await createTravellers(organisation, server.clock.now());
+    await publishTestAlert(organisation.admin, { severity: 3 });
+    await page.reload();
+    await page.getByTestId("country-row").first().waitFor();
+    await capture(page, "whereabouts");
+
+    await page.getByTestId("country-row").filter({ hasText: "Kenya" }).click();
+    await page.getByText("Ana Costa").waitFor();
+    await capture(page, "whereabouts-country");
+
+    await clickButton(page, t("rollCalls.start"));
+    await page.getByRole("checkbox", { name: "Marie" }).click();
+    await capture(page, "roll-call-composer");
+
+    await clickButton(page, t("rollCalls.composer.add"));
+    await page.getByRole("checkbox", { name: "Yann" }).click();
+    await capture(page, "roll-call-add-people");
+  },
+);
+
+defineScreens(
+  "roll call board",
+  async ({ server, organisation, openApp, capture, t }) => {
+    const { watcher } = organisation;
+    const page = await openApp(watcher, { path: "roll-calls" });
+    await page.getByText(t("rollCalls.list.empty.title")).waitFor();
+    await capture(page, "roll-calls-empty");
+
+    const { tom, ana } = await createTravellers(
+      organisation,
+      server.clock.now(),
+    );
+    const rollCall = await startRollCall(watcher, [], TRANSLATED);
+    await postAnswer(tom, rollCall, "need_help", { lat: -1.29, lng: 36.82 });
+    await watcher.post(
+      `/roll-calls/${rollCall.id}/marks`,
+      buildMark(ana, "safe"),
+    );
+    await page.goto(`roll-calls/${rollCall.id}`);
+    await page.getByText("Reached by phone").waitFor();
+    await capture(page, "roll-call-board");
+
+    await clickButton(page, t("rollCalls.mark.title", { name: "Sam Ruiz" }));
+    await clickButton(page, t("common.save"));
+    await capture(page, "roll-call-mark-errors");
+
+    await clickButton(page, t("common.cancel"));
+    await watcher.post(`/roll-calls/${rollCall.id}/close`);
+    await page
+      .getByText(t("rollCalls.closure.action"))
+      .waitFor({ state: "hidden" });
+    await page.phone.setState({ isAirplaneMode: true });
+    await capture(page, "roll-call-closed-offline");
+  },
+);
+
+defineScreens(
+  "roll call answers",
+  async ({ server, organisation, openApp, capture, t }) => {
+    const { watcher, traveller } = organisation;
+    const rollCall = await startRollCall(watcher, [traveller], TRANSLATED);
+    const { urlByStatus } = await waitForRollCallLinks(server, traveller);
+    const linkPage = await openApp(null, { path: urlByStatus.need_help });
+    await linkPage.getByText(t("rollCalls.link.chooseAnother")).waitFor();
+    await capture(linkPage, "roll-call-link");
+
+    const page = await openApp(traveller);
+    await page.getByText(t("rollCalls.prompt.positionHint")).waitFor();
+    await capture(page, "roll-call-prompt");
+
+    await page.phone.setState({ isAirplaneMode: true });
+    await clickButton(page, t("rollCalls.answers.need_help"));
+    await capture(page, "roll-call-answer-offline");
+
+    await page.phone.setState({ isAirplaneMode: false });
+    await page.getByText(t("rollCalls.outcomes.bothNotified")).click();
+    await capture(page, "roll-call-answer-help");
+
+    await watcher.post(`/roll-calls/${rollCall.id}/close`);
+    await linkPage.reload();
+    await linkPage.getByText(t("rollCalls.link.expired.title")).waitFor();
+    await capture(linkPage, "roll-call-link-expired");
+  },
+);
