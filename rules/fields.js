@@ -60,9 +60,18 @@ const YEAR_VIOLATION = describeViolation(
   "Year must be between 1900 and 2999",
 );
 
+// PostgreSQL refuses a very long fraction of a second, and an offset of 16 hours.
+const MAX_TIMESTAMP_LENGTH = 40;
+const hasSupportedOffset = (value) => !/[+-](1[6-9]|2\d):\d\d$/.test(value);
+
 /** An ISO 8601 date and time with a zone. */
 export const timestampSchema = z.iso
   .datetime({ offset: true, abort: true })
+  .max(MAX_TIMESTAMP_LENGTH)
+  .refine(
+    hasSupportedOffset,
+    describeViolation("invalid_date", "UTC offset must be under 16 hours"),
+  )
   .refine(isSupportedYear, YEAR_VIOLATION);
 
 /** A calendar date, `YYYY-MM-DD`. */
