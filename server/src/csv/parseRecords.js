@@ -4,7 +4,13 @@ import { parse } from "csv-parse";
 import { ApiError } from "../http/ApiError.js";
 
 // Requests from travellers are served between two chunks.
-const CHUNK_BYTES = 8 * 1024;
+const CHUNK_BYTES = 1024;
+
+// Normalisation takes quadratic time on a run of combining marks.
+const MAX_NORMALIZED_LENGTH = 300;
+
+const normalizeValue = (value) =>
+  value.length > MAX_NORMALIZED_LENGTH ? value : value.normalize("NFC");
 
 const PARSE_OPTIONS = {
   record_delimiter: ["\r\n", "\n", "\r"],
@@ -14,7 +20,7 @@ const PARSE_OPTIONS = {
   trim: true,
   on_record: (values, info) => ({
     line: info.records + info.empty_lines,
-    values: values.map((value) => value.trim()),
+    values: values.map((value) => normalizeValue(value.trim())),
   }),
 };
 

@@ -16,7 +16,24 @@ function decodeText(bytes) {
       { reason: "not_utf8" },
     );
   }
-  return new TextDecoder().decode(bytes).normalize("NFC");
+  return new TextDecoder().decode(bytes);
+}
+
+/** Refuses an oversized file before parsing it, which takes seconds. */
+function validateSize(text, maxRowCount, maxRowLength) {
+  let rowCount = 0;
+  for (const [line] of text.matchAll(/[^\r\n]+/g)) {
+    rowCount += 1;
+    if (rowCount > maxRowCount) {
+      throw new ApiError("too_large", `File has over ${maxRowCount} rows`);
+    }
+    if (line.length > maxRowLength) {
+      throw new ApiError(
+        "too_large",
+        `A row has over ${maxRowLength} characters`,
+      );
+    }
+  }
 }
 
 /** Returns the index of each column that `headings` has, by column name. */
@@ -79,7 +96,8 @@ function validateHeader({ values, indexByColumn }, columns, required) {
  * @param {Record<string, string[]>} layout.columns accepted headings by column
  *   name, preferred first; case, accents, spaces and punctuation are ignored
  * @param {string[]} layout.required column names; at least one
- * @param {number} [layout.maxRowCount] more rows than this, header included, throw 413
+ * @param {number} [layout.maxRowCount] more non-empty lines than this throw 413
+ * @param {number} [layout.maxRowLength] a line with more characters throws 413
  * @returns {Promise<{ignoredHeadings: string[], rows: TableRow[]}>}
  *
  * @typedef {object} TableRow
@@ -90,9 +108,10 @@ function validateHeader({ values, indexByColumn }, columns, required) {
  */
 export async function readTable(
   bytes,
-  { columns, required, maxRowCount = Infinity },
+  { columns, required, maxRowCount = Infinity, maxRowLength = Infinity },
 ) {
   const text = decodeText(bytes);
+  validateSize(text, maxRowCount, maxRowLength);
   const header = await findHeader(text.slice(0, HEADER_SEARCH_LENGTH), columns);
   validateHeader(header, columns, required);
 
@@ -113,13 +132,7 @@ export async function readTable(
     hasExtraCells: values.slice(header.values.length).some(Boolean),
   });
 
-  const records = await parseRecords(text, {
-    delimiter,
-    limit: maxRowCount + 1,
-  });
-  if (records.length > maxRowCount) {
-    throw new ApiError("too_large", `File has over ${maxRowCount} rows`);
-  }
+  const records = await parseRecords(text, { delimiter, limit: maxRowCount });
   return {
     ignoredHeadings: header.values.filter(
       (heading, index) => heading && !usedIndexes.includes(index),

@@ -16,6 +16,10 @@ import {
 // Requests from travellers are served between two batches.
 const ROWS_PER_BATCH = 250;
 
+const MAX_ROW_LENGTH = 10_000;
+// Longer than any valid value. A quoted cell can span many lines.
+const MAX_CELL_LENGTH = 300;
+
 function createSpellingParser(spellingsByValue) {
   const valueByKey = new Map(
     spellingsByValue.flatMap(([value, spellings]) =>
@@ -61,9 +65,11 @@ function parseRow({ line, cells, hasExtraCells }) {
 
   for (const [column, parseCell] of Object.entries(PARSER_BY_COLUMN)) {
     if (!texts[column]) continue;
-    const value = parseCell(texts[column]);
+    const text = texts[column].slice(0, MAX_CELL_LENGTH);
+    const isTooLong = texts[column].length > MAX_CELL_LENGTH;
+    const value = isTooLong ? undefined : parseCell(text);
     if (value === undefined) {
-      errors.push({ code: "invalid", column, value: texts[column] });
+      errors.push({ code: "invalid", column, value: text });
     } else if (FEATURES.includes(column)) {
       fields.features[column] = value;
     } else {
@@ -84,6 +90,7 @@ export async function readMemberFile(bytes) {
     columns: HEADINGS_BY_COLUMN,
     required: ["email"],
     maxRowCount: MAX_MEMBER_FILE_ROWS,
+    maxRowLength: MAX_ROW_LENGTH,
   });
   const rows = [];
   for (const tableRow of table.rows) {
