@@ -22,9 +22,13 @@ export function createAccess({ settings, clock, db }) {
     return claims;
   }
 
-  async function authenticate(authorization) {
+  /** @param {(deviceId: string) => Promise<object|null>} [findUser] */
+  async function authenticate(
+    authorization,
+    findUser = (deviceId) => findDeviceUser(db, deviceId),
+  ) {
     const claims = await readClaims(authorization);
-    const user = await findDeviceUser(db, claims.deviceId);
+    const user = await findUser(claims.deviceId);
     if (!user) {
       throw new ApiError("unauthenticated", "Device revoked or user inactive");
     }
