@@ -30,6 +30,9 @@ test("a late photo reaches the admin, whose review reaches the traveller", async
   await pressButton(admin, "Review");
   await admin.getByRole("textbox", { name: "Note" }).fill("Use the bypass.");
   await pressButton(admin, "Mark as reviewed");
+  await pressButton(traveller, "View");
+  await expect(traveller.getByText("Reviewed by Adam Becker")).toBeVisible();
+  await pressButton(traveller, "Back");
   await expect(admin.getByText("Reviewed by Adam Becker")).toBeVisible();
   await expect(row).toContainText(/Reviewed.*Use the bypass\./);
 });
