@@ -3,7 +3,7 @@ import http from "node:http";
 import { createProxyServer } from "http-proxy-3";
 
 const EXPO_PATH =
-  /^\/(app|assets|_expo|hot|message|logs|symbolicate|inspector|favicon\.ico)\b|^[^?]*\.(bundle|map)\b/;
+  /^\/(app|assets|_expo|expo-dev-plugins|hot|message|logs|symbolicate|inspector|favicon\.ico)\b|^[^?]*\.(bundle|map)\b/;
 
 /**
  * Puts the API, Expo and the mail page on one origin, as the release server does
