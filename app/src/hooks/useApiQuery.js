@@ -10,7 +10,8 @@ const POLL_INTERVAL_MS = 8 * SECOND_MS;
 export function useQueryOptions({ isLive, ...query }) {
   const { serverCache } = useServices();
   const isFocused = useIsFocused();
-  const isSocketOpen = useConnection().socketStatus === "open";
+  const { socketStatus } = useConnection();
+  const isSocketOpen = socketStatus === "open";
 
   // Also after a failed refetch, since the frame that asked for it will not come again.
   const getPollInterval = ({ state }) =>
@@ -23,6 +24,8 @@ export function useQueryOptions({ isLive, ...query }) {
 
   return serverCache.toQueryOptions({
     subscribed: isFocused,
+    // The server cache refetches as soon as an idle socket opens or fails.
+    refetchOnMount: socketStatus !== "idle",
     refetchInterval: getPollInterval,
     refetchIntervalInBackground: true,
     ...query,

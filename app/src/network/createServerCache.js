@@ -2,6 +2,16 @@ import { MINUTE_MS, SECOND_MS } from "@portolan/rules/durations.js";
 import { hydrate, QueryClient } from "@tanstack/react-query";
 
 const STORAGE_PREFIX = "query:";
+// A launch parses and refetches every stored page, however far the user once scrolled.
+const MAX_STORED_PAGE_COUNT = 4;
+
+function limitStoredPages(data) {
+  if (!data.pages) return data;
+  return {
+    pages: data.pages.slice(0, MAX_STORED_PAGE_COUNT),
+    pageParams: data.pageParams.slice(0, MAX_STORED_PAGE_COUNT),
+  };
+}
 
 /**
  * @typedef {object} ApiQuery Describes a GET request and its place in the cache.
@@ -12,7 +22,7 @@ const STORAGE_PREFIX = "query:";
  */
 
 /** Server data, in a TanStack Query cache that belongs to the signed-in user. */
-export function createServerCache({ api, clock, storage, events }) {
+export function createServerCache({ api, socket, clock, storage, events }) {
   const queryClient = new QueryClient({
     defaultOptions: {
       // The system's connectivity is a hint, never a reason not to try.
@@ -61,7 +71,7 @@ export function createServerCache({ api, clock, storage, events }) {
     storage.set(STORAGE_PREFIX + queryHash, {
       queryKey,
       queryHash,
-      state,
+      state: { ...state, data: limitStoredPages(state.data) },
       meta,
     });
   });
@@ -71,7 +81,16 @@ export function createServerCache({ api, clock, storage, events }) {
     hydrate(queryClient, { queries, mutations: [] });
   });
   events.on("signedOut", () => queryClient.clear());
-  events.on("foreground", () => queryClient.invalidateQueries());
+  events.on("foreground", () => {
+    // An idle socket is about to open or fail, and either refetches everything.
+    if (socket.store.getState().status !== "idle")
+      queryClient.invalidateQueries();
+  });
+  socket.store.subscribe(({ status }, previous) => {
+    if (previous.status === "idle" && status === "failed") {
+      queryClient.invalidateQueries({}, { cancelRefetch: false });
+    }
+  });
   // Frames sent while the socket was closed are lost.
   events.on("socketOpened", () => refresh([]));
 

@@ -74,6 +74,8 @@ export function createAlerts(services) {
   /** Makes the trips' alerts readable offline, before departure too. */
   async function prefetchTripAlerts(trips) {
     const countries = new Set(trips.flatMap(listTripCountries));
+    // The inbox downloads its own countries' lists, and only when they changed.
+    inbox.getInbox().countries.forEach((country) => countries.delete(country));
     await Promise.all([...countries].map(cache.prefetchCountry));
     await inbox.refresh();
   }

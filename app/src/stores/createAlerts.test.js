@@ -101,6 +101,14 @@ describe("without a push gateway", () => {
     expect(listAlertRequests()).toEqual([]);
   });
 
+  test("a trip to a followed country downloads no list", async () => {
+    driver.services.events.emit("tripsChanged", [
+      { legs: [{ country: "KE", city: "Nairobi" }] },
+    ]);
+    await jest.advanceTimersByTimeAsync(0);
+    expect(listAlertRequests()).toEqual(["/alerts/inbox"]);
+  });
+
   test("alerts are fetched while the socket is down", async () => {
     const alert = driver.saveAlert();
     driver.services.platform.sockets.at(-1).onclose();
