@@ -12,7 +12,6 @@ import { useStore } from "zustand";
 import { useServices } from "~/hooks/useServices";
 import { useTheme } from "~/theme/useTheme";
 import { addBasePath, createLinking, TABS_ROUTE } from "./linking";
-import { getRoleRoutes } from "./routes";
 import { TabNavigator } from "./TabNavigator";
 
 const Stack = createNativeStackNavigator();
@@ -47,11 +46,10 @@ function useDocumentTitle() {
 }
 
 /** Every screen that `role` may open: its tabs, with a stack above them. */
-export function RoleNavigator({ role }) {
+export function RoleNavigator({ role, routes }) {
   const { isDark, colors } = useTheme();
   const navigationRef = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
-  const routes = useMemo(() => getRoleRoutes(role), [role]);
   const linking = useMemo(() => createLinking(routes), [routes]);
   const theme = useMemo(
     () => ({

@@ -1,14 +1,15 @@
 import { getLinkingURL } from "expo-linking";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { useStore } from "zustand";
-import { Logo } from "~/components/Logo";
 import { useServices } from "~/hooks/useServices";
 import { FailureScreen } from "~/layout/FailureScreen";
-import { defineStyles } from "~/theme/defineStyles";
+import { SplashScreen } from "~/layout/SplashScreen";
 import { getPathFromUrl } from "./linking";
 import { RoleNavigator } from "./RoleNavigator";
+import { initialRoutes } from "./routes/initialRoutes";
+import { RoutesPlaceholder } from "./RoutesPlaceholder";
+import { useRoleRoutes } from "./useRoleRoutes";
 
 /** Keeps the link that launched a signed-out app, to open it after sign-in. */
 function useLaunchLink(isSessionLoaded) {
@@ -24,11 +25,12 @@ function useLaunchLink(isSessionLoaded) {
 /** Shows the navigator of the session's role, once that user's storage is open. */
 export function SessionGate() {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { session, storage, lifecycle } = useServices();
   const { isLoaded, user } = useStore(session.store);
   const storageOwnerId = useStore(storage.store, (state) => state.ownerId);
   const storageError = useStore(storage.store, (state) => state.error);
+  const role = user?.role ?? "anonymous";
+  const routesQuery = useRoleRoutes(role);
   useLaunchLink(isLoaded);
 
   if (storageError) {
@@ -44,21 +46,10 @@ export function SessionGate() {
     );
   }
   if (!isLoaded || (user && storageOwnerId !== user.id)) {
-    return (
-      <View style={styles.splash}>
-        <Logo size={136} />
-      </View>
-    );
+    return <SplashScreen />;
   }
-  const role = user?.role ?? "anonymous";
-  return <RoleNavigator key={role} role={role} />;
+  if (user && !routesQuery.data)
+    return <RoutesPlaceholder query={routesQuery} />;
+  const routes = routesQuery.data ?? initialRoutes;
+  return <RoleNavigator key={role} role={role} routes={routes} />;
 }
-
-const useStyles = defineStyles(({ tones }) => ({
-  splash: {
-    flex: 1,
-    alignItems: "center",
-    justifyContent: "center",
-    backgroundColor: tones.header.background,
-  },
-}));

@@ -28,6 +28,7 @@
  * @property {((task: () => Promise<void>) => void)|null} definePeriodicTask
  * @property {() => void} playChime draws a Console user's attention
  * @property {Links} links
+ * @property {() => Promise<{getRoleRoutes: Function}>} loadRoutes loads every scene
  * @property {import("react").ComponentType} MapView see containers/Map
  * @property {import("react").ComponentType<DateInputProps>} DateInput
  * @property {(language: string) => void} [setDocumentLanguage] tells a browser's screen reader

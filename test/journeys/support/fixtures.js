@@ -3,29 +3,12 @@ import { getWebDirectory } from "../../support/expo.js";
 import { startTestServer } from "../../support/startTestServer.js";
 import { createPhoneDriver } from "./createPhoneDriver.js";
 import { recordProblems } from "./recordProblems.js";
+import { createSessionEntries, seedSessionStorage } from "./sessionStorage.js";
 
 export { expect };
 
 const PHONE_VIEWPORT = { width: 390, height: 800 };
 const DESKTOP_VIEWPORT = { width: 1440, height: 900 };
-
-/** What the app keeps in sessionStorage once `member` has signed in. */
-async function createSessionEntries(member) {
-  const { body: user } = await member.get("/me");
-  return {
-    session: { user, expiredUser: null },
-    tokens: { token: member.getToken(), refreshToken: member.refreshToken },
-  };
-}
-
-/** Runs in the page. It seeds a tab once, so that a reload keeps the app's own changes. */
-function seedSessionStorage(entries) {
-  if (!location.protocol.startsWith("http") || sessionStorage.length > 0)
-    return;
-  for (const [key, value] of Object.entries(entries)) {
-    sessionStorage.setItem(key, JSON.stringify(value));
-  }
-}
 
 export const test = base.extend({
   /** "dev" has the simulated phone; "app" is the release build of `npm run build`. */

@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { Suspense, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { getViewBounds } from "~/geography/camera";
@@ -125,7 +125,11 @@ export function Map({ label, style, children, ...props }) {
       onLayout={handleLayout}
     >
       {!MapView && <MapUnavailable />}
-      {MapView && size && <MeasuredMap size={size} {...props} />}
+      {MapView && size && (
+        <Suspense>
+          <MeasuredMap size={size} {...props} />
+        </Suspense>
+      )}
       {children}
     </View>
   );

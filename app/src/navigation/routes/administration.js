@@ -7,8 +7,6 @@ import { Members } from "~/scenes/Console/Members/Members";
 import { useMailProblemCount } from "~/scenes/Console/Organisation/MailStatus";
 import { Organisation } from "~/scenes/Console/Organisation/Organisation";
 import { ChangePassword } from "~/scenes/Passwords/ChangePassword";
-import { ForgotPassword } from "~/scenes/Passwords/ForgotPassword";
-import { SetPassword } from "~/scenes/Passwords/SetPassword";
 
 export const administrationRoutes = [
   {
@@ -52,18 +50,6 @@ export const administrationRoutes = [
     path: "organisation/log",
     roles: ["admin"],
     component: AuditLog,
-  },
-  {
-    name: "ForgotPassword",
-    path: "forgot-password",
-    roles: ["anonymous"],
-    component: ForgotPassword,
-  },
-  {
-    name: "SetPassword",
-    path: "set-password",
-    roles: ["anonymous"],
-    component: SetPassword,
   },
   {
     name: "ChangePassword",

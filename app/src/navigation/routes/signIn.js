@@ -1,5 +1,20 @@
+import { ForgotPassword } from "~/scenes/Passwords/ForgotPassword";
+import { SetPassword } from "~/scenes/Passwords/SetPassword";
 import { SignIn } from "~/scenes/SignIn/SignIn";
 
+/** These scenes, and all that they import, are in the browser's first download. */
 export const signInRoutes = [
   { name: "SignIn", path: "sign-in", roles: ["anonymous"], component: SignIn },
+  {
+    name: "ForgotPassword",
+    path: "forgot-password",
+    roles: ["anonymous"],
+    component: ForgotPassword,
+  },
+  {
+    name: "SetPassword",
+    path: "set-password",
+    roles: ["anonymous"],
+    component: SetPassword,
+  },
 ];

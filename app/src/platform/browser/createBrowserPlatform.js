@@ -1,3 +1,4 @@
+import { lazy } from "react";
 import { enableScreens } from "react-native-screens";
 import * as z from "zod";
 import { createCommonPlatform } from "../common/createCommonPlatform";
@@ -8,9 +9,15 @@ import { DateInput } from "./DateInput";
 import { fileExchange } from "./fileExchange";
 import { files } from "./files";
 import { links } from "./links";
-import { MapView } from "./map/MapView";
 import { openDatabase } from "./openDatabase";
 import { playChime } from "./playChime";
+
+const loadDeferredModules = () => import("./deferredModules");
+
+// A scene that shows a map came in the same download, so this cannot fail.
+const MapView = lazy(async () => ({
+  default: (await loadDeferredModules()).MapView,
+}));
 
 /** @returns {import("../interface").Platform} */
 export function createBrowserPlatform() {
@@ -36,6 +43,7 @@ export function createBrowserPlatform() {
     definePeriodicTask: null,
     playChime,
     links,
+    loadRoutes: loadDeferredModules,
     MapView,
     DateInput,
     setDocumentLanguage(language) {

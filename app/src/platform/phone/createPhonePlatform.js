@@ -35,6 +35,8 @@ export const createPhonePlatform = (serverUrl) => ({
   definePeriodicTask,
   playChime: () => Vibration.vibrate(),
   links,
+  // Evaluated on demand: a launch for a background task needs no scene.
+  loadRoutes: async () => require("~/navigation/routes"),
   MapView,
   DateInput,
 });
