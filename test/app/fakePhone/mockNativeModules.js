@@ -6,6 +6,7 @@ import { openSqlite as mockOpenSqlite } from "../createTestDevice";
 import { phoneState as mockPhoneState } from "./phoneState";
 
 jest.mock("expo-battery", () => require("./battery"));
+jest.mock("expo-file-system", () => require("./fileSystem"));
 jest.mock("expo-location", () => require("./location"));
 jest.mock("expo-notifications", () => require("./notifications"));
 jest.mock("expo-secure-store", () => require("./secureStore"));
@@ -35,6 +36,9 @@ jest.mock("expo-constants", () => ({
 }));
 jest.mock("expo-crypto", () => ({
   getRandomValues: (array) => require("node:crypto").randomFillSync(array),
+}));
+jest.mock("~/platform/common/cipher", () => ({
+  cipher: require("../nodeCipher").nodeCipher,
 }));
 jest.mock("expo-sqlite", () => ({
   openDatabaseAsync: async () => (mockPhoneState.database ??= mockOpenSqlite()),

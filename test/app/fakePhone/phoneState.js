@@ -27,6 +27,10 @@ const createSystemState = () => ({
   keychain: new Map(),
   preferences: new Map(),
   database: null,
+  /** iOS moves the container at each update of the app. */
+  containerUri: "file:///containers/first",
+  /** Bytes, or null for a directory, by path in the container. */
+  fileEntries: new Map(),
   notificationPermission: "granted",
   notificationChannels: new Map(),
   notifications: new Map(),

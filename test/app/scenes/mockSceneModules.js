@@ -1,10 +1,3 @@
-import "react-native-gesture-handler/jestSetup";
-import { createMemoryStore as mockCreateMemoryStore } from "../createTestDevice";
-import { nodeCipher as mockCipher } from "../nodeCipher";
-
-jest.mock("~/platform/phone/files", () => ({ files: mockCreateMemoryStore() }));
-jest.mock("~/platform/common/cipher", () => ({ cipher: mockCipher }));
-
 // With no measured size, a list would render none of its rows.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   const createLayout = (height) => ({ x: 0, y: 0, width: 390, height });

@@ -1,24 +1,13 @@
 import { createPhoneAppDriver } from "../../../../test/app/fakePhone/createPhoneAppDriver";
 import { phoneState } from "../../../../test/app/fakePhone/phoneState";
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { Fragment } from "react";
-import { App } from "~/App";
+import { screen } from "@testing-library/react-native";
+import {
+  pressButtons,
+  renderScene,
+} from "../../../../test/app/fakePhone/renderScene";
 
-const waitForUpdates = () => act(() => jest.advanceTimersByTimeAsync(200));
-
-async function renderSecureTrip(services) {
-  services.deepLinks.setPendingPath("secure-trip");
-  render(<App services={services} Frame={Fragment} />);
-  await screen.findByText("Past journeys");
-  await waitForUpdates();
-}
-
-async function pressButtons(...names) {
-  for (const name of names) {
-    fireEvent.press(screen.getByRole("button", { name }));
-    await waitForUpdates();
-  }
-}
+const renderSecureTrip = (services) =>
+  renderScene(services, "secure-trip", "Past journeys");
 
 beforeEach(() => jest.useFakeTimers());
 
