@@ -9,6 +9,7 @@ import { createClock } from "~/network/createClock";
 import { createHttp } from "~/network/createHttp";
 import { createServerCache } from "~/network/createServerCache";
 import { createSocket } from "~/network/createSocket";
+import { pausePollingInBackground } from "~/network/pausePollingInBackground";
 import { createNotifications } from "~/notifications/createNotifications";
 import { createOutbox } from "~/outbox/createOutbox";
 import { createPosition } from "~/position/createPosition";
@@ -70,6 +71,7 @@ export function createServices(platform) {
   for (const [name, createService] of Object.entries(FACTORIES)) {
     services[name] = createService(services);
   }
+  pausePollingInBackground(services);
   services.lifecycle.start();
   return services;
 }

@@ -27,7 +27,6 @@ export function useQueryOptions({ isLive, ...query }) {
     // The server cache refetches as soon as an idle socket opens or fails.
     refetchOnMount: socketStatus !== "idle",
     refetchInterval: getPollInterval,
-    refetchIntervalInBackground: true,
     ...query,
   });
 }

@@ -29,6 +29,7 @@ export function createServerCache({ api, socket, clock, storage, events }) {
       queries: {
         networkMode: "always",
         retry: false,
+        refetchOnWindowFocus: false,
         staleTime: 30 * SECOND_MS,
       },
       mutations: { networkMode: "always" },

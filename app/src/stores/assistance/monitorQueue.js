@@ -47,7 +47,6 @@ export function monitorQueue({
       ...CASE_COUNTS_QUERY,
       // Frames refresh the counts; this recovers from a refresh that failed.
       refetchInterval: MINUTE_MS,
-      refetchIntervalInBackground: true,
       notifyOnChangeProps: ["data"],
     });
     return new QueryObserver(serverCache.queryClient, options).subscribe(
