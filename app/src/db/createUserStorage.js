@@ -80,6 +80,7 @@ export function createUserStorage({ platform, database, session }) {
     store,
     set,
     close,
+    setError: (error) => store.setState({ error }),
     get: (key) => store.getState().values[key],
     remove: (key) => set(key, undefined),
     listValues: (keyPrefix) =>

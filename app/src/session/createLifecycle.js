@@ -18,6 +18,25 @@ export function createLifecycle({ platform, events, clock, session, storage }) {
     });
   }
 
+  /** Loads the stored session once. After a failure, the next call tries again. */
+  function loadSession() {
+    launch ??= clock
+      .load()
+      .then(session.load)
+      .catch((error) => {
+        launch = null;
+        storage.setError(error);
+        throw error;
+      });
+    return launch;
+  }
+
+  function retryUserLoad() {
+    storage.close();
+    if (session.getUser()) loadUser();
+    else loadSession().catch(console.warn);
+  }
+
   function handleSessionChange({ user }, { user: previousUser }) {
     if (user === previousUser) return;
     // Another role sees other data, so it starts afresh like another user.
@@ -34,7 +53,7 @@ export function createLifecycle({ platform, events, clock, session, storage }) {
 
   /** Resolves when the stored session, if any, is loaded. Background tasks await it first. */
   async function waitUntilReady() {
-    await launch;
+    await loadSession();
     await userLoad;
   }
 
@@ -49,8 +68,8 @@ export function createLifecycle({ platform, events, clock, session, storage }) {
 
   return {
     waitUntilReady,
-    /** Tries again after the user's storage failed to open. */
-    retryUserLoad: loadUser,
+    /** Tries again after the session or the user's storage failed to load. */
+    retryUserLoad,
     /** Registers `async task()` for the system's periodic wake-ups, while signed in. */
     addPeriodicTask: (task) => periodicTasks.push(task),
 
@@ -60,8 +79,7 @@ export function createLifecycle({ platform, events, clock, session, storage }) {
       events.on("networkAvailable", session.deliverLogouts);
       events.on("socketOpened", session.deliverLogouts);
 
-      launch = clock.load().then(session.load);
-      launch.then(session.deliverLogouts);
+      loadSession().then(session.deliverLogouts, console.warn);
       platform.definePeriodicTask?.(runPeriodicTasks);
       platform.appState.subscribe((isActive) =>
         events.emit(isActive ? "foreground" : "background"),

@@ -72,6 +72,35 @@ test("a keychain that throws does not prevent sign-out", async () => {
   expect(getUserId()).toBeUndefined();
 });
 
+describe("a session that cannot be read at launch", () => {
+  let read;
+
+  beforeEach(async () => {
+    jest.spyOn(console, "warn").mockImplementation(() => {});
+    read = jest
+      .spyOn(app.device.preferences, "read")
+      .mockRejectedValue(new Error("disk I/O error"));
+    await app.restart();
+  });
+  afterEach(() => jest.restoreAllMocks());
+
+  test("is reported as a storage failure", () => {
+    expect(app.services.storage.store.getState().error.message).toBe(
+      "disk I/O error",
+    );
+  });
+
+  test("is loaded by a retry", async () => {
+    read.mockRestore();
+    app.services.lifecycle.retryUserLoad();
+    await advanceTime();
+    expect(app.services.storage.store.getState()).toMatchObject({
+      ownerId: "lea",
+      error: null,
+    });
+  });
+});
+
 test("tokens that survive a reinstall are erased", async () => {
   app.device.preferences.entries.clear();
   await app.restart();
