@@ -1,5 +1,5 @@
 import { resolveReportPosition } from "@portolan/rules/reports.js";
-import { DRAFT_KEYS } from "~/stores/createReportDraft";
+import { DRAFT_KEYS } from "~/stores/reports/createReportDraft";
 import { useNow } from "./useNow";
 import { usePosition } from "./usePosition";
 import { useStoredValue } from "./useStoredValue";

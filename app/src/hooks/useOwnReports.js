@@ -1,5 +1,5 @@
 import { useMemo } from "react";
-import { OWN_REPORTS_QUERY } from "~/stores/reportQueries";
+import { OWN_REPORTS_QUERY } from "~/stores/reports/reportQueries";
 import { mergePages, useApiPages } from "./useApiPages";
 import { useOutboxItems } from "./useOutboxItems";
 

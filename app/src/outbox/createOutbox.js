@@ -1,5 +1,5 @@
 import { SECOND_MS } from "@portolan/rules/durations.js";
-import { resolveWithin } from "~/position/resolveWithin";
+import { resolveWithin } from "~/concurrency/resolveWithin";
 import { createOutboxStore } from "./createOutboxStore";
 import { createScheduler } from "./createScheduler";
 import { createSender } from "./createSender";

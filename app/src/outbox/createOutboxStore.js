@@ -1,6 +1,6 @@
 import { replaceEqualDeep } from "@tanstack/react-query";
 import { createStore } from "zustand/vanilla";
-import { coalesceCalls } from "./coalesceCalls";
+import { coalesceCalls } from "~/concurrency/coalesceCalls";
 import { listItems } from "./queries";
 
 const sumCounts = (items) => items.reduce((sum, item) => sum + item.count, 0);

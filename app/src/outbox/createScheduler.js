@@ -2,7 +2,7 @@ import {
   getRemainingDelayMs,
   getRetryDelayMs,
 } from "@portolan/rules/backoff.js";
-import { coalesceCalls } from "./coalesceCalls";
+import { coalesceCalls } from "~/concurrency/coalesceCalls";
 import { KINDS } from "./kinds";
 import { clearRetryDelays, listBatch, listStreamHeads } from "./queries";
 

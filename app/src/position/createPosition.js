@@ -1,5 +1,5 @@
 import { createStore } from "zustand/vanilla";
-import { resolveWithin } from "./resolveWithin";
+import { resolveWithin } from "~/concurrency/resolveWithin";
 
 export const GPS_TIMEOUT_MS = 8000;
 

@@ -1,5 +1,5 @@
 import pLimit from "p-limit";
-import { toJsonStore } from "./toJsonStore";
+import { toJsonStore } from "~/db/toJsonStore";
 
 const KEY = "pendingLogouts";
 

@@ -2,9 +2,9 @@ import { MINUTE_MS } from "@portolan/rules/durations.js";
 import { jwtDecode } from "jwt-decode";
 import pLimit from "p-limit";
 import { createStore } from "zustand/vanilla";
+import { toJsonStore } from "~/db/toJsonStore";
 import { createSignedOutError } from "~/network/RequestError";
 import { createLogoutQueue } from "./createLogoutQueue";
-import { toJsonStore } from "./toJsonStore";
 
 const SESSION_KEY = "session";
 const TOKENS_KEY = "tokens";

@@ -1,5 +1,5 @@
 import { createStore } from "zustand/vanilla";
-import { toJsonStore } from "~/session/toJsonStore";
+import { toJsonStore } from "~/db/toJsonStore";
 
 const PREFERENCE_KEY = "emergencyCorrections";
 const EMPTY_STATE = { organisation: null, corrections: [] };

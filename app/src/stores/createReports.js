@@ -1,7 +1,7 @@
 import { MINUTE_MS } from "@portolan/rules/durations.js";
 import { isSevereReport } from "@portolan/rules/reports.js";
-import { createReportDraft } from "./createReportDraft";
-import { OWN_REPORTS_QUERY, REPORTS_KEY } from "./reportQueries";
+import { createReportDraft } from "./reports/createReportDraft";
+import { OWN_REPORTS_QUERY, REPORTS_KEY } from "./reports/reportQueries";
 
 const FRAME_TYPES = ["report.new", "report.photo", "report.status"];
 const NO_PAGES = { pages: [{ items: [], next: null }], pageParams: [null] };

@@ -2,8 +2,8 @@ import { HOUR_MS } from "@portolan/rules/durations.js";
 import { createAppDriver } from "../../../test/app/createAppDriver";
 import { advanceTime } from "../../../test/app/fakeTimers";
 import { PHOTO_BYTES } from "../../../test/app/outboxItems";
-import { DRAFT_KEYS } from "./createReportDraft";
-import { OWN_REPORTS_QUERY } from "./reportQueries";
+import { DRAFT_KEYS } from "./reports/createReportDraft";
+import { OWN_REPORTS_QUERY } from "./reports/reportQueries";
 
 jest.useFakeTimers();
 

@@ -1,6 +1,6 @@
 import { DAY_MS } from "@portolan/rules/durations.js";
 import { listTripCountries } from "@portolan/rules/trips.js";
-import { createCompleteListQuery } from "./createCompleteListQuery";
+import { createCompleteListQuery } from "~/network/createCompleteListQuery";
 
 const SHEETS_KEY = ["sheets"];
 // Sheets seldom change, and travellers pay for roaming.

@@ -1,6 +1,6 @@
 import { getTripStatus } from "@portolan/rules/trips.js";
 import { matchQuery } from "@tanstack/react-query";
-import { createCompleteListQuery } from "./createCompleteListQuery";
+import { createCompleteListQuery } from "~/network/createCompleteListQuery";
 
 /**
  * The traveller's trips. Each time the list is fetched or changed, `events` gets

@@ -1,5 +1,5 @@
 import { createStore } from "zustand/vanilla";
-import { startWatchingSessions } from "./startWatchingSessions";
+import { startWatchingSessions } from "./watchedSessions/startWatchingSessions";
 
 /** `sessions` is null until loaded; `isCurrent` is false without the server. */
 const INITIAL_STATE = { sessions: null, isCurrent: false, error: null };

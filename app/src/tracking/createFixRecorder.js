@@ -1,5 +1,5 @@
+import { resolveWithin } from "~/concurrency/resolveWithin";
 import { GPS_TIMEOUT_MS } from "~/position/createPosition";
-import { resolveWithin } from "~/position/resolveWithin";
 import { findHealthWarning } from "./health";
 import { getNextFixTime, thinReadings } from "./thinning";
 

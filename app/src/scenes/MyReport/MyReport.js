@@ -7,7 +7,7 @@ import { ReportReview } from "~/containers/Report/ReportReview";
 import { useApiQuery } from "~/hooks/useApiQuery";
 import { useOwnReports } from "~/hooks/useOwnReports";
 import { Screen } from "~/layout/Screen";
-import { getReportQuery } from "~/stores/reportQueries";
+import { getReportQuery } from "~/stores/reports/reportQueries";
 import { DeliveryNotice } from "./DeliveryNotice";
 
 export function MyReport() {

@@ -10,7 +10,7 @@ import { Spinner } from "~/components/Spinner";
 import { CameraDeniedNotice } from "~/containers/CameraDeniedNotice";
 import { useStoredValue } from "~/hooks/useStoredValue";
 import { toDataUri } from "~/images/toDataUri";
-import { DRAFT_KEYS } from "~/stores/createReportDraft";
+import { DRAFT_KEYS } from "~/stores/reports/createReportDraft";
 
 /** @param props.picker from usePhotoPicker */
 export function PhotoField({ picker }) {

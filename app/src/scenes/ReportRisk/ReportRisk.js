@@ -1,5 +1,5 @@
 import { useStoredValue } from "~/hooks/useStoredValue";
-import { DRAFT_KEYS } from "~/stores/createReportDraft";
+import { DRAFT_KEYS } from "~/stores/reports/createReportDraft";
 import { ReportForm } from "./ReportForm";
 
 export function ReportRisk() {

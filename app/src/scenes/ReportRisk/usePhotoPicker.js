@@ -4,7 +4,7 @@ import { useCameraPermission } from "~/hooks/useCameraPermission";
 import { useServices } from "~/hooks/useServices";
 import { encodeImage } from "~/images/encodeImage";
 import { getPendingImage, pickImage } from "~/images/pickImage";
-import { DRAFT_KEYS } from "~/stores/createReportDraft";
+import { DRAFT_KEYS } from "~/stores/reports/createReportDraft";
 
 /**
  * Puts a photo from the camera or the library in the draft.

@@ -4,7 +4,7 @@ import * as ImagePicker from "expo-image-picker";
 import { I18nextProvider } from "react-i18next";
 import { ServicesContext } from "~/hooks/useServices";
 import { encodeImage } from "~/images/encodeImage";
-import { DRAFT_KEYS } from "~/stores/createReportDraft";
+import { DRAFT_KEYS } from "~/stores/reports/createReportDraft";
 import { createAppDriver } from "../../../../test/app/createAppDriver";
 import { advanceTime } from "../../../../test/app/fakeTimers";
 import { usePhotoPicker } from "./usePhotoPicker";

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { useServices } from "~/hooks/useServices";
 import { useValidatedForm } from "~/hooks/useValidatedForm";
-import { DRAFT_KEYS } from "~/stores/createReportDraft";
+import { DRAFT_KEYS } from "~/stores/reports/createReportDraft";
 
 const EMPTY_FIELDS = { category: null, severity: null, description: "" };
 

@@ -1,4 +1,4 @@
-import { createCompleteListQuery } from "../createCompleteListQuery";
+import { createCompleteListQuery } from "~/network/createCompleteListQuery";
 import {
   getCaseKey,
   getCaseQuery,

@@ -1,6 +1,6 @@
 import { isPositionFresher } from "@portolan/rules/assistance.js";
 import { MINUTE_MS } from "@portolan/rules/durations.js";
-import { resolveWithin } from "~/position/resolveWithin";
+import { resolveWithin } from "~/concurrency/resolveWithin";
 
 const BATTERY_TIMEOUT_MS = 150;
 const PING_TIMEOUT_MS = 600;

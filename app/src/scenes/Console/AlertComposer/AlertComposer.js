@@ -5,7 +5,7 @@ import { useApiQuery } from "~/hooks/useApiQuery";
 import { useVicinityFormatter } from "~/hooks/useVicinityFormatter";
 import { Screen } from "~/layout/Screen";
 import { getAlertQuery } from "~/stores/alerts/alertQueries";
-import { getReportQuery } from "~/stores/reportQueries";
+import { getReportQuery } from "~/stores/reports/reportQueries";
 import { AlertForm } from "./AlertForm";
 
 function LoadingScreen({ title, query }) {

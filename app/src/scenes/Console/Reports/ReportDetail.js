@@ -12,7 +12,7 @@ import { useApiQuery } from "~/hooks/useApiQuery";
 import { useIsWide } from "~/hooks/useIsWide";
 import { useSelectedId } from "~/hooks/useSelectedId";
 import { ScrollColumn } from "~/layout/Column";
-import { getReportQuery } from "~/stores/reportQueries";
+import { getReportQuery } from "~/stores/reports/reportQueries";
 import { defineStyles } from "~/theme/defineStyles";
 import { ReviewDialog } from "./ReviewDialog";
 

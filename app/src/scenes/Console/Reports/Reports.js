@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from "react-native";
 import { useApiPages } from "~/hooks/useApiPages";
 import { useSelectedId } from "~/hooks/useSelectedId";
 import { ListDetailScreen } from "~/layout/ListDetailScreen";
-import { getReportListQuery } from "~/stores/reportQueries";
+import { getReportListQuery } from "~/stores/reports/reportQueries";
 import { defineStyles } from "~/theme/defineStyles";
 import { NO_FILTERS } from "./FiltersDialog";
 import { ReportDetail } from "./ReportDetail";

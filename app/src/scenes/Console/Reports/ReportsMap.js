@@ -9,7 +9,7 @@ import {
 import { Map } from "~/containers/Map/Map";
 import { useApiQuery } from "~/hooks/useApiQuery";
 import { useSelectedId } from "~/hooks/useSelectedId";
-import { getReportMarkersQuery } from "~/stores/reportQueries";
+import { getReportMarkersQuery } from "~/stores/reports/reportQueries";
 
 // Wide enough to show other reports in the region of the selected one.
 const REGION_ZOOM = 8;

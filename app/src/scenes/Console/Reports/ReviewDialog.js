@@ -8,7 +8,7 @@ import { useServices } from "~/hooks/useServices";
 import { useStoredValue } from "~/hooks/useStoredValue";
 import { useUser } from "~/hooks/useUser";
 import { useValidatedForm } from "~/hooks/useValidatedForm";
-import { getReportQuery, REPORTS_KEY } from "~/stores/reportQueries";
+import { getReportQuery, REPORTS_KEY } from "~/stores/reports/reportQueries";
 
 export function ReviewDialog({ report, onDismiss }) {
   const { t } = useTranslation();

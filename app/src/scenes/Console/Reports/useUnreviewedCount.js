@@ -1,5 +1,5 @@
 import { useApiQuery } from "~/hooks/useApiQuery";
-import { REPORT_SUMMARY_QUERY } from "~/stores/reportQueries";
+import { REPORT_SUMMARY_QUERY } from "~/stores/reports/reportQueries";
 
 export function useUnreviewedCount() {
   const { data } = useApiQuery(REPORT_SUMMARY_QUERY);

@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Button } from "~/components/Button";
-import { Notice } from "~/components/Notice";
+import { SubmitButton } from "~/components/SubmitButton";
 import { useIsWide } from "~/hooks/useIsWide";
 import { ScrollColumn } from "~/layout/Column";
 import { Screen } from "~/layout/Screen";
@@ -24,22 +23,16 @@ export function RollCallComposer({ route }) {
       title={t("rollCalls.composer.title")}
       layout="full"
       footer={
-        <>
-          {form.submitError && (
-            <Notice tone="error" message={form.submitError} />
-          )}
-          <Button
-            icon="send"
-            label={
-              count > 0
-                ? t("rollCalls.composer.submit", { count })
-                : t("rollCalls.composer.confirm")
-            }
-            disabled={count === 0}
-            isBusy={form.isBusy}
-            onPress={form.submit}
-          />
-        </>
+        <SubmitButton
+          form={form}
+          icon="send"
+          label={
+            count > 0
+              ? t("rollCalls.composer.submit", { count })
+              : t("rollCalls.composer.confirm")
+          }
+          disabled={count === 0}
+        />
       }
     >
       <View style={styles.panes}>

@@ -1,10 +1,8 @@
 import { ANSWER_STATUSES, markSchema } from "@portolan/rules/rollCalls.js";
 import { useTranslation } from "react-i18next";
-import { Button } from "~/components/Button";
 import { ChipGroup } from "~/components/ChipGroup";
-import { Dialog } from "~/components/Dialog";
+import { FormDialog } from "~/components/FormDialog";
 import { FormField } from "~/components/FormField";
-import { Notice } from "~/components/Notice";
 import { TextField } from "~/components/TextField";
 import { APPEARANCE_BY_STATUS } from "~/containers/RollCall/statusAppearance";
 import { useServices } from "~/hooks/useServices";
@@ -49,16 +47,10 @@ export function MarkDialog({
   }
 
   return (
-    <Dialog
+    <FormDialog
+      form={form}
       title={t("rollCalls.mark.title", { name: displayName })}
-      actions={
-        <Button
-          isCompact
-          label={t("common.save")}
-          isBusy={form.isBusy}
-          onPress={form.submit}
-        />
-      }
+      submitLabel={t("common.save")}
       onDismiss={saveNoteAndDismiss}
     >
       <FormField
@@ -79,7 +71,6 @@ export function MarkDialog({
         label={t("rollCalls.mark.note")}
         hint={t("rollCalls.mark.noteHint")}
       />
-      {form.submitError && <Notice tone="error" message={form.submitError} />}
-    </Dialog>
+    </FormDialog>
   );
 }
