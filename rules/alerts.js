@@ -33,7 +33,7 @@ export const getOtherLocale = (locale) =>
   LOCALES.find((other) => other !== locale);
 
 /** Returns `alert` with its text in `locale` if it has that translation, else unchanged. */
-export const localiseAlert = (alert, locale) =>
+export const localizeAlert = (alert, locale) =>
   alert.translation?.locale === locale
     ? { ...alert, ...alert.translation }
     : alert;

@@ -4,7 +4,7 @@ import {
   draftAlertFromReport,
   getAlertStatus,
   listAlertedCountries,
-  localiseAlert,
+  localizeAlert,
   newAlertSchema,
 } from "./alerts.js";
 
@@ -34,13 +34,13 @@ test("an alert expires at expiresAt exactly", () => {
 });
 
 test("a reader gets the translation in their language", () => {
-  assert.equal(localiseAlert(ALERT, "fr").title, "Faites bouillir l’eau");
-  assert.equal(localiseAlert(ALERT, "en").title, "Boil tap water");
+  assert.equal(localizeAlert(ALERT, "fr").title, "Faites bouillir l’eau");
+  assert.equal(localizeAlert(ALERT, "en").title, "Boil tap water");
 });
 
 test("a reader gets the original text when there is no translation", () => {
   assert.equal(
-    localiseAlert({ ...ALERT, translation: null }, "fr").title,
+    localizeAlert({ ...ALERT, translation: null }, "fr").title,
     "Boil tap water",
   );
 });

@@ -73,6 +73,26 @@ BEGIN
     WHERE session_id = target_session_id ORDER BY recorded_at DESC LIMIT 1);
 END $$;
 
+-- Each country that an active session's marker has been in. It narrows a search
+-- by country to a few sessions, and is written only when a border is crossed.
+CREATE TABLE session_countries (
+  session_id uuid NOT NULL REFERENCES tracking_sessions ON DELETE CASCADE,
+  country text NOT NULL,
+  user_id uuid NOT NULL,
+  PRIMARY KEY (session_id, country)
+);
+
+CREATE INDEX session_countries_country ON session_countries (country, user_id);
+
+CREATE FUNCTION delete_session_countries() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  DELETE FROM session_countries WHERE session_id = NEW.id;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER delete_countries AFTER UPDATE OF stopped_at ON tracking_sessions
+  FOR EACH ROW WHEN (NEW.stopped_at IS NOT NULL) EXECUTE FUNCTION delete_session_countries();
+
 CREATE TABLE track_openings (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   -- The traveller whose track was opened.
@@ -91,7 +111,7 @@ CREATE INDEX track_openings_watcher ON track_openings (watcher_id);
 -- when it has none).
 CREATE VIEW watched_sessions AS
 SELECT s.id, s.user_id, s.org_id, s.interval_min, s.shortest_interval_min, s.started_at,
-  f.id AS fix_id, f.lat, f.lng, f.accuracy_m, f.battery_pct, f.recorded_at
+  s.stale_mailed_at, f.id AS fix_id, f.lat, f.lng, f.accuracy_m, f.battery_pct, f.recorded_at
 FROM tracking_sessions s
 LEFT JOIN LATERAL (
   SELECT * FROM location_fixes

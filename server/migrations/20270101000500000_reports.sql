@@ -27,8 +27,9 @@ CREATE TABLE risk_reports (
 );
 
 CREATE INDEX risk_reports_org ON risk_reports (org_id, received_at, id);
-CREATE INDEX risk_reports_status ON risk_reports (org_id, status, received_at, id);
-CREATE INDEX risk_reports_category ON risk_reports (org_id, category, received_at, id);
+-- The last columns let a list with several filters skip rows without reading them.
+CREATE INDEX risk_reports_status ON risk_reports (org_id, status, received_at, id, category, severity);
+CREATE INDEX risk_reports_category ON risk_reports (org_id, category, received_at, id, severity, status);
 CREATE INDEX risk_reports_severity ON risk_reports (org_id, severity, received_at, id);
 CREATE INDEX risk_reports_country ON risk_reports (org_id, country, received_at, id);
 CREATE INDEX risk_reports_user ON risk_reports (user_id, received_at, id);

@@ -1,4 +1,4 @@
-import { localiseAlert } from "@portolan/rules/alerts.js";
+import { localizeAlert } from "@portolan/rules/alerts.js";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -17,7 +17,7 @@ export function AlertRow({ alert }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const [readMarks] = useStoredValue(READ_MARKS_KEY);
-  const { title, area } = localiseAlert(alert, i18n.language);
+  const { title, area } = localizeAlert(alert, i18n.language);
   const subtitle = [
     t(`alerts.severity.${alert.severity}`),
     t(`alerts.category.${alert.category}`),

@@ -1,4 +1,4 @@
-import { localiseAlert } from "@portolan/rules/alerts.js";
+import { localizeAlert } from "@portolan/rules/alerts.js";
 import { getCountryName } from "@portolan/rules/countries/names.js";
 
 const HANDLED_IDS_KEY = "alerts.notifiedIds";
@@ -36,7 +36,7 @@ export function createAlertNotifications({
           country: getCountryName(alert.country, i18n.language),
         }),
         body:
-          localiseAlert(alert, i18n.language).title ??
+          localizeAlert(alert, i18n.language).title ??
           i18n.t("alerts.notification.openToRead"),
         path: getAlertPath(alert),
       };

@@ -1,4 +1,4 @@
-import { isAlertCurrent, localiseAlert } from "@portolan/rules/alerts.js";
+import { isAlertCurrent, localizeAlert } from "@portolan/rules/alerts.js";
 import { listTripCountries } from "@portolan/rules/trips.js";
 import {
   createAlertNotifications,
@@ -47,7 +47,7 @@ export function createAlerts(services) {
   }
 
   function showSnackbar(alert) {
-    const { title } = localiseAlert(alert, i18n.language);
+    const { title } = localizeAlert(alert, i18n.language);
     feedback.showMessage(i18n.t("alerts.newAlert", { title }), {
       label: i18n.t("alerts.read"),
       onPress: () => deepLinks.setPendingPath(getAlertPath(alert)),

@@ -1,4 +1,4 @@
-import { isAlertCurrent, localiseAlert } from "@portolan/rules/alerts.js";
+import { isAlertCurrent, localizeAlert } from "@portolan/rules/alerts.js";
 import { getCountryName } from "@portolan/rules/countries/names.js";
 import { MAIL_PRIORITY } from "../mail/createMailQueue.js";
 import { findReadableAlert } from "./queries.js";
@@ -30,7 +30,7 @@ export const alertMail = {
     if (!isAlertCurrent(alert, clock.now())) return null;
 
     const text = TEXT_BY_LOCALE[locale];
-    const { title, body } = localiseAlert(alert, locale);
+    const { title, body } = localizeAlert(alert, locale);
     const countryName = getCountryName(alert.country, locale);
     const severity = text.severities[alert.severity];
     return {

@@ -8,9 +8,8 @@ import { getTodayRange } from "@portolan/rules/trips.js";
 export async function listVisitorIds(db, country, now) {
   const { earliestDate, latestDate } = getTodayRange(country, now);
   const { ids } = await db.queryRow(
-    `SELECT coalesce(json_agg(t.user_id), '[]') AS ids
-     FROM trip_legs l JOIN trips t ON t.id = l.trip_id
-     WHERE l.country = $1 AND l.end_date >= $2 AND l.start_date <= $3`,
+    `SELECT coalesce(json_agg(user_id), '[]') AS ids FROM trip_legs
+     WHERE country = $1 AND end_date >= $2 AND start_date <= $3`,
     [country, earliestDate, latestDate],
   );
   return ids;
@@ -39,9 +38,9 @@ export const isInAudience = (user, { orgId, country }, visitorIds) =>
 export async function listAudienceCountries(db, user, now) {
   // Every time zone's date is within two days of the database's.
   const legs = await db.queryRows(
-    `SELECT l.country, l.start_date, l.end_date
-     FROM trips t JOIN trip_legs l ON l.trip_id = t.id
-     WHERE t.user_id = $1 AND t.end_date >= $2::timestamptz::date - 2`,
+    `SELECT country, start_date, end_date FROM trip_legs
+     WHERE user_id = $1
+       AND end_date >= $2::timestamptz::date - 2 AND start_date <= $2::timestamptz::date + 2`,
     [user.id, now],
   );
   return listAlertedCountries(user, legs, now);

@@ -26,8 +26,7 @@ const getContentValues = (content) => [
   content.body,
   content.locale,
   content.translation,
-  // PostgreSQL refuses UTC offsets above 15:59, which ISO 8601 allows.
-  content.expiresAt && new Date(content.expiresAt),
+  content.expiresAt,
 ];
 
 /**

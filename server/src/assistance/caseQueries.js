@@ -1,4 +1,4 @@
-import { PAGE_SIZE } from "../http/pagination.js";
+import { PAGE_SIZE, toPage } from "../http/pagination.js";
 
 const PREVIEW_LENGTH = 140;
 
@@ -48,11 +48,11 @@ export const findCase = (db, caseId) =>
     [caseId],
   );
 
-/** Like findCase, but null when `user` may not read the case. */
+/** @returns {Promise<{id: string}|null>} null when `user` may not read the case */
 export function findReadableCase(db, user, caseId) {
   const scope = getCaseScope(user);
   return db.queryRow(
-    `${selectCases("cases")} WHERE c.id = $1 AND c.${scope.column} = $2`,
+    `SELECT id FROM cases WHERE id = $1 AND ${scope.column} = $2`,
     [caseId, scope.value],
   );
 }
@@ -66,17 +66,21 @@ export const findLatestCase = (db, userId) =>
     [userId],
   );
 
-export const getQueueSortKey = ({ waitingSince, openedAt, id }) => [
+const getQueueSortKey = ({ waitingSince, openedAt, id }) => [
   waitingSince === null,
   waitingSince ?? openedAt,
   id,
 ];
 
 /** Unclosed cases: unanswered ones first, then the others, each oldest first. */
-export function listUnclosedCases(db, user, { status, assignedTo, cursor }) {
+export async function listUnclosedCases(
+  db,
+  user,
+  { status, assignedTo, cursor },
+) {
   const scope = getCaseScope(user);
   const [isAnswered, since, id] = cursor ?? [];
-  return db.queryRows(
+  const rows = await db.queryRows(
     `${selectCases(`(
        SELECT * FROM cases c
        WHERE ${scope.column} = $1 AND status <> 'closed'
@@ -87,15 +91,14 @@ export function listUnclosedCases(db, user, { status, assignedTo, cursor }) {
      ORDER BY ${QUEUE_ORDER}`,
     [scope.value, status, assignedTo, isAnswered, since, id],
   );
+  return toPage(rows, getQueueSortKey);
 }
 
-export const getClosedSortKey = ({ closedAt, id }) => [closedAt, id];
-
 /** Closed cases, most recently closed first. */
-export function listClosedCases(db, user, { assignedTo, cursor }) {
+export async function listClosedCases(db, user, { assignedTo, cursor }) {
   const scope = getCaseScope(user);
   const [closedAt, id] = cursor ?? [];
-  return db.queryRows(
+  const rows = await db.queryRows(
     `${selectCases(`(
        SELECT * FROM cases c
        WHERE ${scope.column} = $1 AND status = 'closed'
@@ -105,6 +108,7 @@ export function listClosedCases(db, user, { assignedTo, cursor }) {
      ORDER BY ${CLOSED_ORDER}`,
     [scope.value, assignedTo, closedAt, id],
   );
+  return toPage(rows, (row) => [row.closedAt, row.id]);
 }
 
 export const countUnclosedCases = (db, operator) =>

@@ -6,11 +6,7 @@ import {
 import { idSchema, timestampSchema } from "@portolan/rules/fields.js";
 import * as z from "zod";
 import { requireFound } from "../http/ApiError.js";
-import {
-  createCursorSchema,
-  timeCursorSchema,
-  toPage,
-} from "../http/pagination.js";
+import { createCursorSchema, timeCursorSchema } from "../http/pagination.js";
 import { parseInput } from "../http/parseInput.js";
 import { assignCase, closeCase, releaseCase } from "./caseActions.js";
 import {
@@ -18,8 +14,6 @@ import {
   findCase,
   findLatestCase,
   findReadableCase,
-  getClosedSortKey,
-  getQueueSortKey,
   listClosedCases,
   listOperators,
   listUnclosedCases,
@@ -38,14 +32,10 @@ const queueSchema = filterSchema.extend({
   cursor: createCursorSchema([z.boolean(), timestampSchema, idSchema]),
 });
 
-async function getCasePage(db, user, query) {
-  if (query.status === "closed") {
-    const filter = parseInput(closedListSchema, query);
-    return toPage(await listClosedCases(db, user, filter), getClosedSortKey);
-  }
-  const filter = parseInput(queueSchema, query);
-  return toPage(await listUnclosedCases(db, user, filter), getQueueSortKey);
-}
+const listCases = (db, user, query) =>
+  query.status === "closed"
+    ? listClosedCases(db, user, parseInput(closedListSchema, query))
+    : listUnclosedCases(db, user, parseInput(queueSchema, query));
 
 export function addCaseRoutes({ router, access, db, clock }) {
   const allowTraveller = access.allowRoles("traveller");
@@ -65,7 +55,7 @@ export function addCaseRoutes({ router, access, db, clock }) {
   };
 
   router.get("/cases", allowParticipant, async (req, res) => {
-    res.json(await getCasePage(db, req.user, req.query));
+    res.json(await listCases(db, req.user, req.query));
   });
 
   router.get("/cases/counts", allowOperator, async (req, res) => {
@@ -77,8 +67,8 @@ export function addCaseRoutes({ router, access, db, clock }) {
   });
 
   router.get("/cases/:id", allowParticipant, async (req, res) => {
-    const assistCase = await findReadableCase(db, req.user, req.params.id);
-    requireFound(assistCase, "Case");
+    requireFound(await findReadableCase(db, req.user, req.params.id), "Case");
+    const assistCase = requireFound(await findCase(db, req.params.id), "Case");
     res.json(await describeCase(db, req.user, assistCase, clock.now()));
   });
 

@@ -4,21 +4,16 @@ import {
   replySchema,
   travellerMessageSchema,
 } from "@portolan/rules/assistance.js";
-import { idSchema, timestampSchema } from "@portolan/rules/fields.js";
 import * as z from "zod";
 import { requireFound } from "../http/ApiError.js";
-import { createCursorSchema, toPage } from "../http/pagination.js";
+import { createCursorSchema, timeCursorSchema } from "../http/pagination.js";
 import { parseInput } from "../http/parseInput.js";
 import { addReply } from "./addReply.js";
 import { addTravellerMessage } from "./addTravellerMessage.js";
 import { publishCaseChange, publishNote } from "./caseFrames.js";
 import { findCase, findReadableCase } from "./caseQueries.js";
 import { lockCase } from "./caseTransitions.js";
-import {
-  advanceReadMark,
-  listMessages,
-  MESSAGE_PAGE_SIZE,
-} from "./messageQueries.js";
+import { advanceReadMark, listMessages } from "./messageQueries.js";
 import { findNote, insertNote, listNotes } from "./noteQueries.js";
 
 const MESSAGE_WRITER_BY_ROLE = {
@@ -35,7 +30,7 @@ const messageListSchema = z.object({
   cursor: createCursorSchema([sequenceSchema]),
 });
 const noteListSchema = z.object({
-  cursor: createCursorSchema([timestampSchema, idSchema]),
+  cursor: timeCursorSchema,
 });
 
 export function addConversationRoutes(context) {
@@ -58,8 +53,7 @@ export function addConversationRoutes(context) {
   router.get("/cases/:id/messages", allowParticipant, async (req, res) => {
     const { after, cursor } = parseInput(messageListSchema, req.query);
     await requireReadableCase(req);
-    const rows = await listMessages(db, req.params.id, cursor?.[0] ?? after);
-    res.json(toPage(rows, (row) => [row.sequence], MESSAGE_PAGE_SIZE));
+    res.json(await listMessages(db, req.params.id, cursor?.[0] ?? after));
   });
 
   router.post("/cases/:id/read", allowParticipant, async (req, res) => {
@@ -89,7 +83,6 @@ export function addConversationRoutes(context) {
   router.get("/cases/:id/notes", allowOperator, async (req, res) => {
     const { cursor } = parseInput(noteListSchema, req.query);
     await requireReadableCase(req);
-    const rows = await listNotes(db, req.params.id, cursor);
-    res.json(toPage(rows, (row) => [row.createdAt, row.id]));
+    res.json(await listNotes(db, req.params.id, cursor));
   });
 }

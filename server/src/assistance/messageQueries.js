@@ -1,6 +1,7 @@
 import { REPLY_REMINDER_DELAY_MS } from "@portolan/rules/assistance.js";
+import { toPage } from "../http/pagination.js";
 
-export const MESSAGE_PAGE_SIZE = 500;
+const MESSAGE_PAGE_SIZE = 500;
 
 const MESSAGE_COLUMNS = `
   m.id, m.case_id, m.sequence, m.sender_id, m.sender_role, m.kind, m.text,
@@ -18,13 +19,15 @@ export const findMessage = (db, messageId) =>
     [messageId],
   );
 
-export const listMessages = (db, caseId, afterSequence) =>
-  db.queryRows(
+export async function listMessages(db, caseId, afterSequence) {
+  const rows = await db.queryRows(
     `SELECT ${MESSAGE_COLUMNS} FROM case_messages m
      WHERE m.case_id = $1 AND m.sequence > $2
      ORDER BY m.sequence LIMIT ${MESSAGE_PAGE_SIZE + 1}`,
     [caseId, afterSequence],
   );
+  return toPage(rows, (row) => [row.sequence], MESSAGE_PAGE_SIZE);
+}
 
 /**
  * Appends a message to a case that `tx` has locked.

@@ -1,4 +1,4 @@
-import { PAGE_SIZE } from "../http/pagination.js";
+import { PAGE_SIZE, toPage } from "../http/pagination.js";
 
 const SELECT_NOTES = `
   SELECT n.id, n.case_id, n.after_sequence, n.author_id, n.text, n.created_at,
@@ -8,14 +8,16 @@ const SELECT_NOTES = `
 export const findNote = (db, noteId) =>
   db.queryRow(`${SELECT_NOTES} WHERE n.id = $1`, [noteId]);
 
-export const listNotes = (db, caseId, [createdAt, id] = []) =>
-  db.queryRows(
+export async function listNotes(db, caseId, [createdAt, id] = []) {
+  const rows = await db.queryRows(
     `${SELECT_NOTES}
      WHERE n.case_id = $1
        AND ($2::timestamptz IS NULL OR (n.created_at, n.id) > ($2, $3::uuid))
      ORDER BY n.created_at, n.id LIMIT ${PAGE_SIZE + 1}`,
     [caseId, createdAt, id],
   );
+  return toPage(rows, (row) => [row.createdAt, row.id]);
+}
 
 /** @returns {Promise<boolean>} false when the note's id is taken */
 export async function insertNote(tx, caseId, authorId, note, now) {

@@ -1,4 +1,4 @@
-import { PAGE_SIZE } from "../http/pagination.js";
+import { PAGE_SIZE, toPage } from "../http/pagination.js";
 
 /** @param {import("./recordAuditEntry.js").AuditEntry[]} entries */
 export const insertAuditEntries = (db, entries, now) =>
@@ -12,9 +12,9 @@ export const insertAuditEntries = (db, entries, now) =>
     [JSON.stringify(entries), now],
   );
 
-/** Selects a page of entries, newest first, with one more row for toPage. */
-export const listAuditEntries = (db, orgId, { memberId, beforeId }) =>
-  db.queryRows(
+/** A page of entries, newest first. */
+export async function listAuditEntries(db, orgId, { memberId, cursor }) {
+  const rows = await db.queryRows(
     `SELECT e.id, e.action, e.details, e.recorded_at, e.is_host_command,
        e.actor_id, (SELECT display_name FROM users WHERE id = e.actor_id) AS actor_name,
        e.member_id, (SELECT display_name FROM users WHERE id = e.member_id) AS member_name
@@ -24,8 +24,10 @@ export const listAuditEntries = (db, orgId, { memberId, beforeId }) =>
        AND ($3::bigint IS NULL OR e.id < $3)
      ORDER BY e.id DESC
      LIMIT ${PAGE_SIZE + 1}`,
-    [orgId, memberId, beforeId],
+    [orgId, memberId, cursor?.[0]],
   );
+  return toPage(rows, ({ id }) => [id]);
+}
 
 export const deleteAuditEntriesBefore = (db, cutoff) =>
   db.query("DELETE FROM audit_entries WHERE recorded_at < $1", [cutoff]);

@@ -1,6 +1,6 @@
 import { idSchema } from "@portolan/rules/fields.js";
 import * as z from "zod";
-import { createCursorSchema, toPage } from "../http/pagination.js";
+import { createCursorSchema } from "../http/pagination.js";
 import { parseInput } from "../http/parseInput.js";
 import { listAuditEntries } from "./queries.js";
 
@@ -11,11 +11,7 @@ const pageQuerySchema = z.object({
 
 export function addAuditRoutes({ router, access, db }) {
   router.get("/audit-entries", access.allowRoles("admin"), async (req, res) => {
-    const { memberId, cursor } = parseInput(pageQuerySchema, req.query);
-    const rows = await listAuditEntries(db, req.user.orgId, {
-      memberId,
-      beforeId: cursor?.[0],
-    });
-    res.json(toPage(rows, ({ id }) => [id]));
+    const filter = parseInput(pageQuerySchema, req.query);
+    res.json(await listAuditEntries(db, req.user.orgId, filter));
   });
 }

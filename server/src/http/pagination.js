@@ -23,10 +23,7 @@ export const createCursorSchema = (keySchemas) =>
     .optional();
 
 /** The cursor of a list that is sorted by a time, then by id. */
-export const timeCursorSchema = createCursorSchema([
-  timestampSchema.pipe(z.coerce.date()),
-  idSchema,
-]);
+export const timeCursorSchema = createCursorSchema([timestampSchema, idSchema]);
 
 /**
  * Builds `{items, next}` from rows selected with `LIMIT pageSize + 1`.

@@ -16,7 +16,7 @@ export const OWN_RECORD_SECTIONS = {
   mailFailures: { table: "mail_failures" },
   accountChanges: { table: "audit_entries", condition: "member_id = $1" },
   trips: { table: "trips" },
-  tripLegs: { table: "trip_legs", condition: belongsTo("trip_id", "trips") },
+  tripLegs: { table: "trip_legs" },
   riskReports: { table: "risk_reports" },
   reportPhotos: {
     table: "report_photos",
@@ -37,6 +37,7 @@ export const OWN_RECORD_SECTIONS = {
     table: "location_fixes",
     columns: "id, session_id, lat, lng, accuracy_m, battery_pct, recorded_at",
   },
+  sessionCountries: { table: "session_countries" },
   trackOpenings: { table: "track_openings" },
   rollCalls: {
     table: "roll_calls",

@@ -27,9 +27,8 @@ import {
   startRollCall,
 } from "./watcherActions.js";
 
-const startedAtSchema = timestampSchema.transform((text) => new Date(text));
 const listSchema = z.object({
-  cursor: createCursorSchema([z.boolean(), startedAtSchema, idSchema]),
+  cursor: createCursorSchema([z.boolean(), timestampSchema, idSchema]),
 });
 
 const statusSchema = z.enum(PERSON_STATUSES);

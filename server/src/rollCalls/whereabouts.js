@@ -6,38 +6,46 @@ import { listWorstAlerts } from "../alerts/queries.js";
 import { describePositions } from "../towns/describePositions.js";
 import {
   countTravellersByCountry,
-  listLegsInWindow,
+  listVisitors,
   listTravellers,
-  listTravellersByIds,
-  listTravellersWithLeg,
   listWatchedPositions,
 } from "./whereaboutsQueries.js";
 
 const indexByUserId = (rows) => new Map(rows.map((row) => [row.userId, row]));
 
-async function listTrackedPositions(db, orgId, page) {
-  const positions = await listWatchedPositions(db, orgId, page);
+async function listTrackedPositions(db, orgId) {
+  const positions = await listWatchedPositions(db, orgId);
   return positions
     .map((position) => ({ ...position, country: findCountryAt(position) }))
     .filter(({ country }) => country !== null);
 }
 
-/** Finds who has a leg in `criteria.country` or is tracked there; everyone, without a `page`. */
-async function findPresence(db, orgId, criteria, page = {}) {
-  const legTravellers = await listTravellersWithLeg(db, orgId, criteria, page);
-  // Locating a position is costly, so only those that can be on the page are read.
-  const lastKey =
-    legTravellers.length === page.limit ? legTravellers.at(-1).sortKey : null;
-  const candidates = await listTrackedPositions(db, orgId, {
-    ...page,
-    lastKey,
-  });
-  const positions = candidates.filter(
-    ({ country }) => country === criteria.country,
-  );
-  const userIds = [...legTravellers, ...positions].map(({ userId }) => userId);
-  const travellers = await listTravellersByIds(db, userIds, page.limit);
-  return { travellers, positions };
+/** The candidate's position, or null when they have left `country`. */
+function findPositionIn(country, { userId, position }) {
+  if (!position || findCountryAt(position) !== country) return null;
+  return { ...position, userId, recordedAt: new Date(position.recordedAt) };
+}
+
+/** Lists by name who has a `leg` or a `position` in `country`; everyone, without a `limit`. */
+async function listPresentTravellers(db, orgId, country, page, now) {
+  const criteria = { country, ...getPresenceWindow(country, now) };
+  const travellers = [];
+  let { afterKey } = page;
+  while (true) {
+    const candidates = await listVisitors(db, orgId, criteria, {
+      ...page,
+      afterKey,
+    });
+    for (const candidate of candidates) {
+      const position = findPositionIn(country, candidate);
+      if (position || candidate.leg)
+        travellers.push({ ...candidate, position });
+    }
+    if (candidates.length !== page.limit || travellers.length >= page.limit) {
+      return travellers.slice(0, page.limit);
+    }
+    afterKey = candidates.at(-1).sortKey;
+  }
 }
 
 async function addTownNames(db, positions) {
@@ -89,34 +97,27 @@ export async function listCountries(db, orgId, now) {
  * @param {{searchText: string, afterKey: string, limit: number}} page
  */
 export async function listPeopleInCountry(db, orgId, country, page, now) {
-  const criteria = { country, ...getPresenceWindow(country, now) };
-  const presence = await findPresence(db, orgId, criteria, page);
-  const { travellers } = presence;
-  const userIds = travellers.map(({ userId }) => userId);
-  const pagePositions = presence.positions.filter(({ userId }) =>
-    userIds.includes(userId),
-  );
-  const positions = indexByUserId(await addTownNames(db, pagePositions));
-  const legs = indexByUserId(await listLegsInWindow(db, userIds, criteria));
+  const { latestDate } = getPresenceWindow(country, now);
+  const travellers = await listPresentTravellers(db, orgId, country, page, now);
+  const positions = travellers.flatMap(({ position }) => position ?? []);
+  const positionByUserId = indexByUserId(await addTownNames(db, positions));
 
-  return travellers.map((traveller) => {
-    const position = positions.get(traveller.userId);
-    const leg = legs.get(traveller.userId);
-    const { latestDate } = criteria;
-    return {
-      ...traveller,
-      ...describePresence({ position, leg, latestDate }, now),
-    };
-  });
+  return travellers.map(({ leg, position, ...traveller }) => ({
+    ...traveller,
+    ...describePresence(
+      { position: positionByUserId.get(traveller.userId), leg, latestDate },
+      now,
+    ),
+  }));
 }
 
 /** Lists a page of all the organisation's travellers, each with `isInCountry`. */
 export async function listCandidates(db, orgId, country, page, now) {
-  const criteria = { country, ...getPresenceWindow(country, now) };
   const travellers = await listTravellers(db, orgId, page);
-  // Both lists have the same order, so this page covers the one above.
-  const presence = await findPresence(db, orgId, criteria, page);
-  const peopleInCountry = indexByUserId(presence.travellers);
+  const userIds = travellers.map(({ userId }) => userId);
+  const peopleInCountry = indexByUserId(
+    await listPresentTravellers(db, orgId, country, { userIds }, now),
+  );
   return travellers.map((traveller) => ({
     ...traveller,
     isInCountry: peopleInCountry.has(traveller.userId),
@@ -125,7 +126,6 @@ export async function listCandidates(db, orgId, country, page, now) {
 
 /** The ids of everyone that listPeopleInCountry lists. */
 export async function listUserIdsInCountry(db, orgId, country, now) {
-  const criteria = { country, ...getPresenceWindow(country, now) };
-  const { travellers } = await findPresence(db, orgId, criteria);
+  const travellers = await listPresentTravellers(db, orgId, country, {}, now);
   return travellers.map(({ userId }) => userId);
 }

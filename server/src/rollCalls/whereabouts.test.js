@@ -99,6 +99,28 @@ test("a private session lists nobody when tracking returns to the plan", async (
   await assertNobodyListed();
 });
 
+test("a traveller who crosses a border is listed only in the new country", async () => {
+  const session = await trackTraveller();
+  server.clock.advance(1);
+  await session.postFixes([
+    createFix(server.clock.now(), { lat: 0.3476, lng: 32.5825 }),
+  ]);
+  assert.deepEqual(await listPeople(), []);
+  assert.equal((await listPeople("country=UG"))[0].userId, traveller.id);
+});
+
+test("a traveller who has left the country does not shorten its first page", async () => {
+  const session = await trackTraveller();
+  server.clock.advance(1);
+  await session.postFixes([createFix(server.clock.now(), { lat: 0, lng: 0 })]);
+  for (let index = 0; index < 51; index++) {
+    await addLeg(await organisation.createMember({ displayName: "Zoé Roux" }));
+  }
+  const { items, next } = (await watcher.get("/whereabouts?country=KE")).body;
+  assert.equal(items.length, 50);
+  assert.equal((await listPeople(`country=KE&cursor=${next}`)).length, 1);
+});
+
 test("a stopped session lists nobody", async () => {
   const session = await trackTraveller();
   await session.update({ stoppedAt: server.clock.now() });

@@ -21,31 +21,26 @@ export function listTravellers(db, orgId, { searchText, afterKey, limit }) {
   );
 }
 
-/**
- * Selects the newest fix of each session that watchers may see.
- * @param {string|null} [page.lastKey] the sort key after which travellers are left out
- */
-export function listWatchedPositions(
-  db,
-  orgId,
-  { searchText, afterKey = "", lastKey = null } = {},
-) {
-  const values = [orgId, afterKey, lastKey];
-  return db.queryRows(
-    `SELECT s.id AS session_id, s.user_id, s.interval_min, s.lat, s.lng, s.recorded_at
-     FROM watched_sessions s JOIN users u ON u.id = s.user_id
-     WHERE s.lat IS NOT NULL AND ${buildPageCondition(searchText, values)}
-       AND ($3::text IS NULL OR u.member_search_text <= $3)`,
-    values,
+/** Selects the newest fix of each session that watchers may see. */
+export const listWatchedPositions = (db, orgId) =>
+  db.queryRows(
+    "SELECT user_id, lat, lng FROM watched_sessions WHERE org_id = $1 AND lat IS NOT NULL",
+    [orgId],
   );
-}
 
-/** Selects by name the travellers with a leg in the presence window of `country`. */
-export function listTravellersWithLeg(
+const IS_IN_WINDOW = "country = $4 AND end_date >= $5 AND start_date <= $6";
+
+/**
+ * Selects by name the travellers with a leg in the presence window of `country`,
+ * and those whose session has been there. Each has their newest fix, and their
+ * current leg (the later one on a connection day), else their next.
+ * @param {string[]} [page.userIds] limits the search to these travellers
+ */
+export function listVisitors(
   db,
   orgId,
-  { country, earliestDate, lastArrivalDate },
-  { searchText, afterKey = "", limit = null },
+  { country, earliestDate, latestDate, lastArrivalDate },
+  { searchText, afterKey = "", limit, userIds },
 ) {
   const values = [
     orgId,
@@ -54,37 +49,34 @@ export function listTravellersWithLeg(
     country,
     earliestDate,
     lastArrivalDate,
+    latestDate,
+    userIds,
   ];
   return db.queryRows(
-    `SELECT u.id AS user_id, u.member_search_text AS sort_key FROM users u
-     WHERE ${buildPageCondition(searchText, values)} AND EXISTS (
-       SELECT FROM trips t JOIN trip_legs l ON l.trip_id = t.id
-       WHERE t.user_id = u.id AND t.end_date >= $5
-         AND l.country = $4 AND l.end_date >= $5 AND l.start_date <= $6)
-     ORDER BY sort_key LIMIT $3`,
+    `SELECT candidate.*,
+       (SELECT json_build_object('city', city, 'startDate', start_date, 'endDate', end_date)
+        FROM trip_legs WHERE user_id = candidate.user_id AND ${IS_IN_WINDOW}
+        ORDER BY start_date > $7, abs(start_date - $7::date), leg_index DESC LIMIT 1) AS leg,
+       (SELECT json_build_object(
+          'sessionId', id, 'intervalMin', interval_min,
+          'lat', lat, 'lng', lng, 'recordedAt', recorded_at)
+        FROM watched_sessions WHERE user_id = candidate.user_id AND lat IS NOT NULL) AS position
+     FROM (
+       SELECT ${TRAVELLER_COLUMNS} FROM users u
+       WHERE ${buildPageCondition(searchText, values)}
+         AND ($8::uuid[] IS NULL OR u.id = ANY ($8))
+         AND u.id IN (
+           SELECT user_id FROM (
+             SELECT user_id, country::text, start_date, end_date FROM trip_legs
+             UNION ALL
+             SELECT user_id, country, '-infinity'::date, 'infinity'::date FROM session_countries
+           ) visit WHERE ${IS_IN_WINDOW})
+       ORDER BY sort_key LIMIT $3
+     ) candidate
+     ORDER BY sort_key`,
     values,
   );
 }
-
-export const listTravellersByIds = (db, userIds, limit) =>
-  db.queryRows(
-    `SELECT ${TRAVELLER_COLUMNS} FROM users u WHERE u.id = ANY ($1) ORDER BY sort_key LIMIT $2`,
-    [userIds, limit],
-  );
-
-/** Selects each user's current leg (the later one on a connection day), else their next. */
-export const listLegsInWindow = (
-  db,
-  userIds,
-  { country, earliestDate, latestDate, lastArrivalDate },
-) =>
-  db.queryRows(
-    `SELECT DISTINCT ON (t.user_id) t.user_id, l.city, l.start_date, l.end_date
-     FROM trips t JOIN trip_legs l ON l.trip_id = t.id
-     WHERE t.user_id = ANY ($1) AND l.country = $2 AND l.end_date >= $3 AND l.start_date <= $5
-     ORDER BY t.user_id, l.start_date > $4, abs(l.start_date - $4::date), l.leg_index DESC`,
-    [userIds, country, earliestDate, latestDate, lastArrivalDate],
-  );
 
 /**
  * Counts each traveller once per country.
@@ -94,13 +86,12 @@ export const listLegsInWindow = (
 export const countTravellersByCountry = (db, orgId, windows, positions) =>
   db.queryRows(
     `WITH presence AS (
-       SELECT l.country::text, t.user_id, l.start_date > w."latestDate" AS is_arriving
+       SELECT l.country::text, l.user_id, l.start_date > w."latestDate" AS is_arriving
        FROM json_to_recordset($2) AS w (
          country text, "earliestDate" date, "latestDate" date, "lastArrivalDate" date)
        JOIN trip_legs l ON l.country = w.country
          AND l.end_date >= w."earliestDate" AND l.start_date <= w."lastArrivalDate"
-       JOIN trips t ON t.id = l.trip_id
-       JOIN users u ON u.id = t.user_id AND ${IS_ACTIVE_TRAVELLER}
+       JOIN users u ON u.id = l.user_id AND ${IS_ACTIVE_TRAVELLER}
        UNION ALL
        SELECT country, user_id, false FROM unnest($3::text[], $4::uuid[]) AS p (country, user_id)
      ), people AS (

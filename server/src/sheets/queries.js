@@ -9,10 +9,10 @@ const SHEET_COLUMNS = `
   s.id, s.org_id, s.country, s.kind, s.phase, s.locale, s.title, s.body_markdown,
   s.translation, s.source, s.updated_at, ${IS_HIDDEN} AS hidden`;
 
-const buildPageQuery = (ownerCondition) => `
+const buildPageQuery = (ownerCondition, countryCondition) => `
   SELECT ${SHEET_COLUMNS} FROM sheets s
   WHERE ${ownerCondition}
-    AND ($2::text[] IS NULL OR s.country = ANY ($2))
+    AND ${countryCondition}
     AND ($3 OR NOT ${IS_HIDDEN})
     AND ($4::text IS NULL OR (s.country, s.id) > ($4, $5))
   ORDER BY s.country, s.id LIMIT ${PAGE_SIZE + 1}`;
@@ -23,13 +23,18 @@ export async function listSheets(
   orgId,
   { country, includeHidden, cursor: [afterCountry, afterId] = [] },
 ) {
-  const countries = country && [country, ALL_COUNTRIES];
+  const countryConditions = country
+    ? ["s.country = $2", `s.country = nullif('${ALL_COUNTRIES}', $2)`]
+    : ["$2::text IS NULL"];
   // With OR in place of the UNION, the page could not be read in index order.
+  const pageQueries = ["s.org_id = $1", "s.org_id IS NULL"].flatMap((owner) =>
+    countryConditions.map(
+      (condition) => `(${buildPageQuery(owner, condition)})`,
+    ),
+  );
   const rows = await db.queryRows(
-    `(${buildPageQuery("s.org_id = $1")})
-     UNION ALL (${buildPageQuery("s.org_id IS NULL")})
-     ORDER BY country, id LIMIT ${PAGE_SIZE + 1}`,
-    [orgId, countries, includeHidden, afterCountry, afterId],
+    `${pageQueries.join(" UNION ALL ")} ORDER BY country, id LIMIT ${PAGE_SIZE + 1}`,
+    [orgId, country, includeHidden, afterCountry, afterId],
   );
   return toPage(rows, (sheet) => [sheet.country, sheet.id]);
 }

@@ -1,3 +1,4 @@
+import { findCountryAt } from "@portolan/rules/countries/findCountryAt.js";
 import { EVENT_CHANNEL } from "../realtime/publishEvent.js";
 
 // One entry is at most 300 bytes, and NOTIFY fails at 8,000.
@@ -9,7 +10,8 @@ const INSERT_FIXES = {
   name: "insertFixes",
   text: `
   WITH upload AS MATERIALIZED (
-    SELECT input.index, input.session_id, u.id AS user_id, s.is_shared, s.stop_reason,
+    SELECT input.index, input.session_id, input.country,
+      u.id AS user_id, s.is_shared, s.stop_reason,
       tstzrange(
         s.started_at - interval '5 minutes', s.stopped_at + interval '5 minutes', '[]'
       ) AS accepted_period,
@@ -19,8 +21,8 @@ const INSERT_FIXES = {
         WHEN NOT u.has_features THEN 'not_in_plan'
         WHEN s.id IS NULL THEN 'not_found'
       END AS error_code
-    FROM unnest((SELECT $1::uuid[]), (SELECT $2::uuid[]))
-      WITH ORDINALITY AS input (device_id, session_id, index)
+    FROM unnest((SELECT $1::uuid[]), (SELECT $2::uuid[]), (SELECT $10::text[]))
+      WITH ORDINALITY AS input (device_id, session_id, country, index)
     LEFT JOIN LATERAL (
       SELECT id, role, feature_tracking AND feature_secure_trip AS has_features
       FROM users
@@ -59,6 +61,13 @@ const INSERT_FIXES = {
   newest AS (
     SELECT DISTINCT ON (session_id) * FROM inserted ORDER BY session_id, recorded_at DESC
   ),
+  visit AS (
+    INSERT INTO session_countries (session_id, country, user_id)
+    SELECT session_id, country, user_id FROM upload
+    WHERE error_code IS NULL AND is_shared AND stop_reason IS NULL AND country IS NOT NULL
+    ORDER BY session_id, country
+    ON CONFLICT DO NOTHING
+  ),
   entry AS (
     SELECT row_number() OVER () / ${SESSIONS_PER_EVENT} AS event_index,
       (SELECT org_id FROM tracking_sessions WHERE id = newest.session_id),
@@ -88,7 +97,12 @@ const INSERT_FIXES = {
 
 const FIX_FIELDS = ["id", "lat", "lng", "accuracyM", "batteryPct", "time"];
 
-/** For numbers, UUIDs and nulls, which need none of pg's per-element escaping. */
+function findNewestFixCountry({ fixes }) {
+  if (fixes.length === 0) return null;
+  return findCountryAt(fixes.reduce((a, b) => (a.time > b.time ? a : b)));
+}
+
+/** For numbers, UUIDs, country codes and nulls, which need none of pg's per-element escaping. */
 const toArrayLiteral = (values) => `{${JSON.stringify(values).slice(1, -1)}}`;
 
 /**
@@ -106,6 +120,7 @@ export function insertFixes(db, uploads) {
     uploads.map((upload) => upload.sessionId),
     uploads.flatMap((upload, index) => upload.fixes.map(() => index + 1)),
     ...FIX_FIELDS.map((field) => fixes.map((fix) => fix[field])),
+    uploads.map(findNewestFixCountry),
   ];
   return db.queryRows(INSERT_FIXES, columns.map(toArrayLiteral));
 }

@@ -8,9 +8,8 @@ import { staleMail } from "./staleMail.js";
 
 async function listDueSessions(tx, now) {
   const sessions = await tx.queryRows(
-    `SELECT w.id, w.org_id, w.interval_min, w.started_at, w.recorded_at, s.stale_mailed_at
-     FROM watched_sessions w JOIN tracking_sessions s USING (id)
-     WHERE coalesce(w.recorded_at, w.started_at) < $1`,
+    `SELECT id, org_id, interval_min, started_at, recorded_at, stale_mailed_at
+     FROM watched_sessions WHERE coalesce(recorded_at, started_at) < $1`,
     [new Date(now - STALE_MAIL_DELAY_MS)],
   );
   return sessions.filter(({ recordedAt, ...session }) =>

@@ -39,16 +39,20 @@ export async function findCurrentTrip(db, userId, now) {
 }
 
 /** Updates legs in place, so that a repeated save returns the same leg ids. */
-async function replaceLegs(tx, tripId, legs) {
+async function replaceLegs(tx, { tripId, userId }, legs) {
   await tx.query(
-    `INSERT INTO trip_legs (trip_id, leg_index, country, city, start_date, end_date)
-     SELECT $1, leg.*
+    `INSERT INTO trip_legs (trip_id, user_id, leg_index, country, city, start_date, end_date)
+     SELECT $1, $3, leg.*
      FROM json_to_recordset($2)
        AS leg (index integer, country text, city text, "startDate" date, "endDate" date)
      ON CONFLICT (trip_id, leg_index) DO UPDATE SET
        country = excluded.country, city = excluded.city,
        start_date = excluded.start_date, end_date = excluded.end_date`,
-    [tripId, JSON.stringify(legs.map((leg, index) => ({ ...leg, index })))],
+    [
+      tripId,
+      JSON.stringify(legs.map((leg, index) => ({ ...leg, index }))),
+      userId,
+    ],
   );
   await tx.query(
     "DELETE FROM trip_legs WHERE trip_id = $1 AND leg_index >= $2",
@@ -71,7 +75,7 @@ export async function saveTrip(tx, { id, userId, title, legs }, now) {
     [id, userId, title, startDate, endDate, now],
   );
   if (rowCount === 0) return null;
-  await replaceLegs(tx, id, legs);
+  await replaceLegs(tx, { tripId: id, userId }, legs);
   return findTrip(tx, id);
 }
 

@@ -1,4 +1,4 @@
-import { getAlertStatus, localiseAlert } from "@portolan/rules/alerts.js";
+import { getAlertStatus, localizeAlert } from "@portolan/rules/alerts.js";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Notice } from "~/components/Notice";
@@ -16,7 +16,7 @@ function AlertContent({ alert }) {
   const { alerts } = useServices();
   const status = getAlertStatus(alert, useNow());
   const isEnded = status !== "current";
-  const localisedAlert = localiseAlert(alert, i18n.language);
+  const localisedAlert = localizeAlert(alert, i18n.language);
   const { locale } = localisedAlert;
 
   useEffect(() => alerts.markRead([alert]), [alerts, alert]);

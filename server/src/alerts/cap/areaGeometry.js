@@ -17,7 +17,7 @@ const parsePositions = (shape) =>
     .filter(([lat, lng]) => Math.abs(lat) <= 90 && Math.abs(lng) <= 180)
     .map(([lat, lng]) => ({ lat, lng }));
 
-function getCentre(positions) {
+function getCenterPosition(positions) {
   const { latitude, longitude } = getCenter(positions);
   return { lat: latitude, lng: longitude };
 }
@@ -25,8 +25,8 @@ function getCentre(positions) {
 /** Outlines follow borders and coasts, so the samples are halfway to the centre. */
 function sampleShape(positions) {
   const vertices = sampleEvenly(positions, MAX_SAMPLED_VERTICES);
-  const centre = getCentre(vertices);
-  return vertices.map((vertex) => getCentre([vertex, centre]));
+  const center = getCenterPosition(vertices);
+  return vertices.map((vertex) => getCenterPosition([vertex, center]));
 }
 
 /** A bounded sample of positions in the CAP `polygons` and `circles`, given as text. */

@@ -1,7 +1,7 @@
 import {
   getAlertStatus,
   getOtherLocale,
-  localiseAlert,
+  localizeAlert,
 } from "@portolan/rules/alerts.js";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
@@ -71,7 +71,7 @@ export function PublishedAlert({ id }) {
   const isEnded = status !== "current";
   const versions = alert.translation
     ? [language, getOtherLocale(language)].map((locale) =>
-        localiseAlert(alert, locale),
+        localizeAlert(alert, locale),
       )
     : [alert];
   return (

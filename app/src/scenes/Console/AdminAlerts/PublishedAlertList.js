@@ -1,4 +1,4 @@
-import { getAlertStatus, localiseAlert } from "@portolan/rules/alerts.js";
+import { getAlertStatus, localizeAlert } from "@portolan/rules/alerts.js";
 import { getCountryName } from "@portolan/rules/countries/names.js";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
@@ -32,7 +32,7 @@ function PublishedAlertRow({ alert }) {
 
   return (
     <ListRow
-      title={localiseAlert(alert, i18n.language).title}
+      title={localizeAlert(alert, i18n.language).title}
       subtitle={subtitle}
       maxLines={2}
       leading={<AlertSeverityTile severity={alert.severity} />}
