@@ -97,7 +97,7 @@ test("the admin's list separates current alerts from ended ones", async () => {
   const { admin } = await server.createOrganisation();
   await publishTestAlert(admin, {
     title: "Expired",
-    expiresAt: "2020-01-01T00:00:00+23:00",
+    expiresAt: "2020-01-01T00:00:00+14:00",
   });
   await publishTestAlert(admin, { title: "Current" });
   const { id } = await publishTestAlert(admin, { title: "Withdrawn" });
