@@ -42,7 +42,7 @@ test("a watcher follows a session from its start to its stop", async ({
   await expect(getMarker(page, "Léa Martin")).toBeInViewport();
 
   await session.update({ stoppedAt: server.clock.now() });
-  await expect(page.getByText("This trip has ended")).toBeVisible();
+  await expect(page.getByText("This journey has ended")).toBeVisible();
   await expect(getMarker(page, "Léa Martin")).toHaveCount(0);
 });
 

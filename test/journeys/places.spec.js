@@ -107,7 +107,7 @@ test("offline, search is unavailable and the saved places stay listed", async ({
 
   await expect(page.getByText("Search unavailable offline")).toBeVisible();
   await expect(getPlaceRow(page, "Hôpital du Baobab")).toBeVisible();
-  await expect(page.getByText("Nothing loaded for this country")).toBeVisible();
+  await expect(page.getByText("Nothing listed for this country")).toBeVisible();
   await page.getByRole("radio", { name: "Saint-Louis" }).click();
   await expect(getPlaceRow(page, "Clinique du Fleuve")).toBeVisible();
 });

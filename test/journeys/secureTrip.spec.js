@@ -140,7 +140,7 @@ test("after Stop, only the traveller sees the route, and who opened it", async (
   await getButton(page, "Stop tracking").click();
   await expect(getMarker(watcherPage, "Live")).toHaveCount(0);
 
-  await getButton(page, "Who opened my track").click();
+  await getButton(page, "Who opened my route").click();
   await expect(page.getByText("Wanda Kamau")).toBeVisible();
 
   await getButton(page, "Back").click();

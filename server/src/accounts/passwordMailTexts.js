@@ -4,7 +4,7 @@ export const PASSWORD_MAIL_TEXTS = {
     invitation: {
       subject: (company) => `${company} invites you to Portolan`,
       introduction: (company) =>
-        `${company} uses Portolan to keep its staff safe when they travel: alerts, advice and a direct line to assistance. Choose a password to open your account.`,
+        `${company} uses Portolan to look after its staff when they travel, with alerts and advice for each country. Choose a password to open your account.`,
       validity:
         "The link and the code work once, for 14 days. After that, use “Forgot your password?” on the sign-in screen.",
       codeInstructions:
@@ -33,9 +33,9 @@ export const PASSWORD_MAIL_TEXTS = {
     invitation: {
       subject: (company) => `${company} vous invite sur Portolan`,
       introduction: (company) =>
-        `${company} utilise Portolan pour veiller sur ses collaborateurs en déplacement\u00a0: alertes, conseils et ligne directe avec l’assistance. Choisissez un mot de passe pour ouvrir votre compte.`,
+        `${company} utilise Portolan pour veiller sur ses collaborateurs en déplacement, avec des alertes et des conseils pour chaque pays. Choisissez un mot de passe pour ouvrir votre compte.`,
       validity:
-        "Le lien et le code servent une seule fois, pendant 14 jours. Passé ce délai, utilisez « Mot de passe oublié ? » sur l’écran de connexion.",
+        "Le lien et le code servent une seule fois, pendant 14\u00a0jours. Passé ce délai, utilisez « Mot de passe oublié ? » sur l’écran de connexion.",
       codeInstructions:
         "Pour utiliser l’application mobile plutôt que le lien, touchez « J’ai un code d’invitation » sur l’écran de connexion et saisissez :",
       action: "Choisir mon mot de passe",

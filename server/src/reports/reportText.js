@@ -13,7 +13,7 @@ export const REPORT_TEXT = {
     yes: "Yes",
     no: "No",
     csvHeadings: {
-      createdAt: "Made (UTC)",
+      createdAt: "Written (UTC)",
       receivedAt: "Received (UTC)",
       authorName: "Traveller",
       category: "Category",
@@ -31,6 +31,7 @@ export const REPORT_TEXT = {
       id: "Reference",
     },
     mail: {
+      dateLocale: "en-GB",
       formatSubject: (category, author) =>
         `Severe risk reported by ${author}: ${category}`,
       formatIntroduction: (author, time) =>
@@ -69,6 +70,7 @@ export const REPORT_TEXT = {
       id: "Référence",
     },
     mail: {
+      dateLocale: "fr-FR",
       formatSubject: (category, author) =>
         `Risque grave signalé par ${author}\u00a0: ${category}`,
       formatIntroduction: (author, time) =>

@@ -15,7 +15,7 @@ export const severeReportMail = {
     if (!report) return null;
 
     const { mail, categories } = REPORT_TEXT[recipient.locale];
-    const localTime = report.createdAt.toLocaleString(recipient.locale, {
+    const localTime = report.createdAt.toLocaleString(mail.dateLocale, {
       dateStyle: "long",
       timeStyle: "short",
       timeZone: report.vicinity.timeZone,

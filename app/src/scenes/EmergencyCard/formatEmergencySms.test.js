@@ -1,3 +1,4 @@
+import { EventEmitter } from "eventemitter3";
 import { createI18n } from "~/i18n/createI18n";
 import { formatEmergencySms } from "./formatEmergencySms";
 
@@ -12,6 +13,7 @@ const POSITION = {
 function formatSms(language, position) {
   const i18n = createI18n({
     platform: { getDeviceLanguages: () => [language] },
+    events: new EventEmitter(),
   });
   return formatEmergencySms(i18n, position, NOW);
 }
