@@ -13,10 +13,11 @@ const toFeature = (marker) => ({
 
 function toCluster({ geometry }, members) {
   const [lng, lat] = geometry.coordinates;
-  const [{ id, tone }] = members;
+  const [{ tone }] = members;
+  const [lowestId] = members.map((member) => member.id).sort();
   return {
-    // Supercluster's own ids change with every index.
-    id: `cluster-${id}`,
+    // Supercluster's own ids, and its order of members, change when any marker moves.
+    id: `cluster-${lowestId}`,
     lat,
     lng,
     count: members.length,
