@@ -59,11 +59,14 @@ export function createServerCache({ api, socket, clock, storage, events }) {
 
   /** Refetches the queries under `queryKey`. Calls during a fetch share the next one. */
   async function refresh(queryKey) {
-    const refetch = () =>
-      queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
-    // A request already in flight may predate the change.
-    if (queryClient.isFetching({ queryKey })) await refetch();
-    await refetch();
+    const refetch = (filters) =>
+      queryClient.invalidateQueries(filters, { cancelRefetch: false });
+    const fetchingQueries = queryClient
+      .getQueryCache()
+      .findAll({ queryKey, fetchStatus: "fetching" });
+    await refetch({ queryKey });
+    // A request that was already in flight may predate the change.
+    await refetch({ predicate: (query) => fetchingQueries.includes(query) });
   }
 
   queryClient.getQueryCache().subscribe(({ query, action }) => {

@@ -33,6 +33,12 @@ describe("a return to the app refetches a shown query once", () => {
     expect(countRequests()).toBe(initialRequestCount + 1);
   });
 
+  test("when the socket opens during another query's request", async () => {
+    app.services.serverCache.load({ queryKey: ["user"], path: "/me" });
+    await app.openSocket();
+    expect(countRequests()).toBe(initialRequestCount + 1);
+  });
+
   test("when the socket fails", async () => {
     app.services.platform.sockets.at(-1).onclose();
     await advanceTime();
