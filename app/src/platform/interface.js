@@ -97,7 +97,7 @@
  * @property {(point: {lat: number, lng: number}) => string} getMapUrl
  * @property {(point: {lat: number, lng: number}) => string} getDirectionsUrl
  * @property {(text: string) => Promise<void>} composeSms opens the composer; sends nothing
- * @property {(() => Promise<void>)|null} openSettings
+ * @property {((page: "app"|"location"|"batterySaver") => Promise<void>)|null} openSettings
  *
  * @typedef {object} DateInputProps Dates are `YYYY-MM-DD`.
  * @property {string} label
