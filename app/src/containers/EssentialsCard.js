@@ -33,7 +33,7 @@ function NumberButton({ number, service }) {
       variant="outlined"
       icon="phone"
       label={label}
-      aria-label={t("sheets.essentials.call", { number: label })}
+      aria-label={t("common.callNumber", { number: label })}
       onPress={() => dialNumber(number)}
     />
   );
@@ -57,7 +57,7 @@ function EmergencyNumbers({ country }) {
         ))}
       </Row>
       <Text variant="caption">
-        {t("sheets.essentials.source", {
+        {t("common.source", {
           name: source.name,
           date: formatDate(source.date),
         })}

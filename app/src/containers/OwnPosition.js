@@ -41,7 +41,7 @@ function PositionCard({ position, hasMap }) {
     formatAge(recordedAt, useNow()),
   ];
   const name = t("assistance.position.title");
-  const marker = { ...position, id: "own", name, label: t("assistance.you") };
+  const marker = { ...position, id: "own", name, label: t("common.you") };
 
   return (
     <Card>

@@ -42,7 +42,7 @@ export function Alerts({ route, navigation }) {
           icon="earth"
           title={t("alerts.noCountry.title")}
           message={t("alerts.noCountry.message")}
-          action={{ label: t("alerts.noCountry.action"), onPress: openPicker }}
+          action={{ label: t("map.countries.choose"), onPress: openPicker }}
         />
       )}
       {isPickerVisible && (

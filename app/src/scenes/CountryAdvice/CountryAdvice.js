@@ -15,7 +15,7 @@ export function CountryAdvice({ route, navigation }) {
   return (
     <Screen title={t("home.advice")}>
       <CountrySelect
-        label={t("sheets.country")}
+        label={t("common.country")}
         value={country}
         onChange={(code) => navigation.setParams({ country: code })}
       />

@@ -47,9 +47,9 @@ export function EmergencyCard() {
 
   return (
     <Screen title={t("assistance.card.title")}>
-      <Field label={t("assistance.card.country")}>
+      <Field label={t("common.country")}>
         <CountrySelect
-          label={t("assistance.card.country")}
+          label={t("common.country")}
           value={country}
           onChange={setSelectedCountry}
         />

@@ -24,7 +24,7 @@ export function LocalNumbers({ country }) {
 
   const toCallProps = ({ number, service }) => ({
     icon: "phone",
-    title: t("assistance.card.call", { number: formatPhone(number) }),
+    title: t("common.callNumber", { number: formatPhone(number) }),
     subtitle: t(
       service
         ? `sheets.services.${service}`
@@ -47,7 +47,7 @@ export function LocalNumbers({ country }) {
         </Card>
       )}
       <Text variant="caption">
-        {t("assistance.card.source", {
+        {t("common.source", {
           name: source.name,
           date: formatDate(source.date),
         })}

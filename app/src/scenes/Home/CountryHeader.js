@@ -29,7 +29,7 @@ function EmergencyButton({ country }) {
       variant="outlined"
       icon="phone-alert"
       label={label}
-      aria-label={`${t("home.emergencyCard")}, ${label}`}
+      aria-label={`${t("assistance.card.title")}, ${label}`}
       style={styles.emergencyButton}
       onPress={() => navigation.navigate("EmergencyCard")}
     />

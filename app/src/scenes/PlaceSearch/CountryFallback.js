@@ -18,14 +18,16 @@ export function CountryFallback({ scope }) {
         <Notice
           tone="neutral"
           icon="crosshairs-question"
-          title={t(isLocating ? "places.locating" : "places.noPosition")}
+          title={t(
+            isLocating ? "assistance.position.locating" : "places.noPosition",
+          )}
           message={message}
         />
       ) : (
         <LocationNotice message={message} />
       )}
       <CountrySelect
-        label={t("places.country")}
+        label={t("common.country")}
         value={country}
         onChange={chooseCountry}
       />

@@ -66,8 +66,8 @@ export function PlaceMap({ scope, filter, results, selectedPlace, onSelect }) {
     markers.push({
       ...position,
       id: "position",
-      name: t("places.yourPosition"),
-      label: t("places.you"),
+      name: t("assistance.position.title"),
+      label: t("common.you"),
       isAlwaysShown: true,
       isPassive: true,
     });

@@ -19,7 +19,7 @@ export function RunningSession({ trackingSession, device }) {
   const intervalChange = useAction(useServices().tracker.changeInterval);
   const { startedAt, sharedAt, lastFix, chosenIntervalMin, isIntervalForced } =
     trackingSession;
-  const name = t("tracking.session.you");
+  const name = t("common.you");
 
   return (
     <Screen

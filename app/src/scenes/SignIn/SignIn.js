@@ -39,7 +39,7 @@ export function SignIn() {
           <Card>
             <ListRow
               icon="phone-alert"
-              title={t("signIn.emergencyCard")}
+              title={t("assistance.card.title")}
               subtitle={t("signIn.emergencyCardHint")}
               onPress={() => navigation.navigate("EmergencyCard")}
             />

@@ -23,7 +23,7 @@ export function LegFields({ form: { control, setValue }, index, onRemove }) {
       <CountryField
         control={control}
         name={`${name}.country`}
-        label={t("trips.editor.country")}
+        label={t("common.country")}
       />
       <TextField
         control={control}

@@ -30,7 +30,7 @@ export function CorrectionList() {
         <Text>{t("sheets.numbers.intro")}</Text>
         <Button
           icon="earth"
-          label={t("sheets.numbers.choose")}
+          label={t("map.countries.choose")}
           onPress={() => setIsPicking(true)}
         />
       </Card>

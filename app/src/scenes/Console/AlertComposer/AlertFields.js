@@ -59,7 +59,7 @@ export function AlertFields({ control, isCountryFixed }) {
         <CountryField
           control={control}
           name="country"
-          label={t("alerts.composer.country")}
+          label={t("common.country")}
         />
       )}
       <FormField

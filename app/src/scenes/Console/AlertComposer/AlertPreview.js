@@ -12,7 +12,7 @@ export function AlertPreview({ control }) {
   const versions = [alert, alert.translation].filter(Boolean);
 
   return (
-    <Field label={t("alerts.composer.preview")}>
+    <Field label={t("common.preview")}>
       <View testID="alert-preview" style={styles.cards}>
         {versions.map(({ locale, title, body }) => (
           <AlertCard

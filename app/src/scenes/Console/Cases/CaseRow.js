@@ -15,7 +15,7 @@ function AssignmentBadge({ assistCase: { status, assignedTo, assigneeName } }) {
   const { t } = useTranslation();
   const isOwn = assignedTo === useUser()?.id;
   if (status !== "in_progress") return <CaseStatusBadge status={status} />;
-  if (isOwn) return <Badge tone="info" label={t("assistance.you")} />;
+  if (isOwn) return <Badge tone="info" label={t("common.you")} />;
   return <Badge label={assigneeName.split(" ")[0]} />;
 }
 

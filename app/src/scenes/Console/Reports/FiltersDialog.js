@@ -26,7 +26,7 @@ const VALUES_BY_FILTER = {
 export function FiltersDialog({ filters, onChange, onDismiss }) {
   const { t } = useTranslation();
   const setFilter = (name, value) => onChange({ ...filters, [name]: value });
-  const countryLabel = t("reports.console.country");
+  const countryLabel = t("common.country");
 
   return (
     <Dialog

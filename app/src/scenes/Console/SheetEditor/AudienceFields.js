@@ -31,7 +31,7 @@ function ScopeInput({ label, value, isInvalid, onChange }) {
       />
       {!isGeneral && (
         <CountrySelect
-          label={t("sheets.country")}
+          label={t("common.country")}
           value={value}
           isInvalid={isInvalid}
           onChange={onChange}

@@ -20,7 +20,7 @@ function Preview({ control }) {
   );
   return (
     <>
-      <SectionTitle title={t("sheets.editor.preview")} />
+      <SectionTitle title={t("common.preview")} />
       {texts.map(({ title, bodyMarkdown }, index) => (
         <SheetText key={index} title={title} bodyMarkdown={bodyMarkdown} />
       ))}
