@@ -38,7 +38,7 @@ defineScreens("map", async ({ server, organisation, openApp, capture, t }) => {
   await capture(page, "map-denied");
 
   await page
-    .getByRole("button", { name: `${t("places.country")}, Kenya` })
+    .getByRole("button", { name: `${t("common.country")}, Kenya` })
     .click();
   await capture(page, "country-picker");
 });

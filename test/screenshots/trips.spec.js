@@ -95,7 +95,7 @@ defineScreens("first trip", async ({ organisation, openApp, capture, t }) => {
   await capture(page, "trips-empty");
 
   await pressButton(page, t("trips.add"));
-  await pressButton(page, `${t("trips.editor.country")},`);
+  await pressButton(page, `${t("common.country")},`);
   await pickCountry("kenya");
   await capture(page, "trip-editor");
 
