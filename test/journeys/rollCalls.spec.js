@@ -59,6 +59,7 @@ test("a watcher accounts for everyone in a country", async ({
         "Your security team and assistance have been told.",
       ),
     ).toBeVisible();
+    await expect(travellerPage.getByText("1 roll call answer")).toBeHidden();
     await expect(getBoardRow(watcherPage, "Léa Martin")).toContainText(
       "Needs help",
     );

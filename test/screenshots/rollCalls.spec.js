@@ -85,6 +85,10 @@ defineScreens(
     await page.getByText(t("rollCalls.list.empty.title")).waitFor();
     await capture(page, "roll-calls-empty");
 
+    await clickButton(page, t("rollCalls.start"));
+    await page.getByText(t("rollCalls.composer.countryHint")).waitFor();
+    await capture(page, "roll-call-composer-empty");
+
     const { tom, ana } = await createTravellers(
       organisation,
       server.clock.now(),
@@ -110,6 +114,12 @@ defineScreens(
       .waitFor({ state: "hidden" });
     await page.phone.setState({ isAirplaneMode: true });
     await capture(page, "roll-call-closed-offline");
+
+    await page
+      .getByRole("tab", { name: t("rollCalls.whereabouts.title") })
+      .click();
+    await page.getByText(t("common.loadFailed")).waitFor();
+    await capture(page, "whereabouts-error");
   },
 );
 
@@ -132,6 +142,9 @@ defineScreens(
     await capture(page, "roll-call-answer-offline");
 
     await page.phone.setState({ isAirplaneMode: false });
+    await page
+      .getByRole("button", { name: t("outbox.sendNow"), exact: true })
+      .waitFor({ state: "hidden" });
     await page.getByText(t("rollCalls.outcomes.bothNotified")).click();
     await capture(page, "roll-call-answer-help");
 
