@@ -3,6 +3,7 @@ import { createAccess } from "./accounts/createAccess.js";
 import { createSocketAuthenticator } from "./accounts/createSocketAuthenticator.js";
 import { findUser } from "./accounts/queries.js";
 import { createLogger } from "./createLogger.js";
+import { createPriorityGate } from "./db/createPriorityGate.js";
 import { addErrorHandlers, createApp } from "./http/createApp.js";
 import { createHttpServer } from "./http/createHttpServer.js";
 import { createWebAppRouter } from "./http/createWebAppRouter.js";
@@ -32,7 +33,8 @@ function createContext(core, sendPush) {
   });
   const access = createAccess(core);
   const router = createApp(core);
-  return { ...core, sockets, events, access, router, sendPush };
+  const priorityGate = createPriorityGate();
+  return { ...core, priorityGate, sockets, events, access, router, sendPush };
 }
 
 /** Lets requests in flight finish, for at most SHUTDOWN_TIMEOUT_MS. */

@@ -34,7 +34,7 @@ const noteListSchema = z.object({
 });
 
 export function addConversationRoutes(context) {
-  const { router, access, db, clock } = context;
+  const { router, access, db, clock, priorityGate } = context;
   const allowOperator = access.allowRoles("operator");
   const allowParticipant = access.allowRoles("traveller", "operator");
 
@@ -44,8 +44,10 @@ export function addConversationRoutes(context) {
   router.post("/cases/:id/messages", allowParticipant, async (req, res) => {
     const { schema, addMessage } = MESSAGE_WRITER_BY_ROLE[req.user.role];
     const message = parseInput(schema, req.body);
-    const stored = await db.transaction((tx) =>
-      addMessage(context, tx, req.user, req.params.id, message),
+    const stored = await priorityGate.runUrgent(() =>
+      db.transaction((tx) =>
+        addMessage(context, tx, req.user, req.params.id, message),
+      ),
     );
     res.json(stored);
   });

@@ -30,7 +30,7 @@ const createError = (code) => new ApiError(code, MESSAGE_BY_ERROR_CODE[code]);
  * @returns {(claims, sessionId: string, inputs: unknown[]) => Promise<object>}
  *   resolves after the commit to `{accepted, rejected, status, stopReason?}`
  */
-export function createFixIngest({ db, clock }) {
+export function createFixIngest({ db, clock, priorityGate }) {
   // Validating here lets the queue pace the CPU work of a burst of backlogs.
   async function writeGroup(requests) {
     const now = clock.now();
@@ -48,7 +48,10 @@ export function createFixIngest({ db, clock }) {
 
   const enqueueLive = createGroupQueue({ writeGroup, ...LIVE_QUEUE_LIMITS });
   const enqueueBacklog = createGroupQueue({
-    writeGroup,
+    async writeGroup(requests) {
+      await priorityGate.waitForUrgentWork();
+      return writeGroup(requests);
+    },
     ...BACKLOG_QUEUE_LIMITS,
   });
 
