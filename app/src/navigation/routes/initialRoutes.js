@@ -12,5 +12,6 @@ export const initialRoutes = {
   stackRoutes: [
     ...signInRoutes,
     { name: "EmergencyCard", path: "emergency", component: PendingScene },
+    { name: "RollCallLink", path: "roll-call-answer", component: PendingScene },
   ],
 };
