@@ -29,3 +29,23 @@ test("Home prefers the position, then today's leg, then the chosen country", asy
   });
   await expect(header).toHaveText(/Kenya.*From your position/);
 });
+
+test("a first launch offers the location permission, then notifications", async ({
+  organisation: { traveller },
+  openApp,
+}) => {
+  const page = await openApp(traveller, {
+    phone: {
+      locationPermission: "undetermined",
+      notificationPermission: "undetermined",
+    },
+  });
+  const allowButton = page.getByRole("button", { name: /^Allow / });
+
+  await expect(allowButton).toHaveText("Allow location");
+  await allowButton.click();
+  await expect(allowButton).toHaveText("Allow notifications");
+  await allowButton.click();
+
+  await expect(allowButton).toBeHidden();
+});

@@ -172,3 +172,29 @@ test("a deleted trip leaves the list", async ({
 
   await expect(page.getByText("No trips yet")).toBeVisible();
 });
+
+test("a save that completes after the editor was left does not navigate", async ({
+  organisation: { traveller },
+  openApp,
+}) => {
+  const page = await openApp(traveller, { path: "trips" });
+  await getButton(page, "Add a trip").click();
+  await page.getByLabel("Title").fill("Site visits");
+  await fillLeg(page, 1, NAIROBI_LEG);
+  const pendingRoutes = [];
+  await page.route("**/trips/*", (route) => pendingRoutes.push(route), {
+    times: 1,
+  });
+  await getButton(page, "Save trip").click();
+  await expect.poll(() => pendingRoutes.length).toBe(1);
+  await getButton(page, "Back").click();
+  await getButton(page, "Discard").click();
+
+  await pendingRoutes[0].continue();
+  await getButton(page, "Not now").click();
+
+  await expect(
+    page.getByRole("button", { name: /^Site visits/ }),
+  ).toBeVisible();
+  await expect(page).toHaveURL(/\/trips$/);
+});

@@ -1,7 +1,17 @@
 import { Pressable, StyleSheet } from "react-native";
 
+const SELECTABLE_ROLES = ["checkbox", "radio", "tab"];
+
 /** The base of every control: a Pressable with a role and visible feedback. */
 export function Touchable({ style, disabled, ...props }) {
+  // react-native-web activates these roles on Enter only; ARIA also requires Space.
+  function handleKeyDown(event) {
+    if (event.key !== " " || disabled || !SELECTABLE_ROLES.includes(props.role))
+      return;
+    event.preventDefault();
+    if (!event.repeat) props.onPress(event);
+  }
+
   return (
     <Pressable
       role="button"
@@ -12,6 +22,7 @@ export function Touchable({ style, disabled, ...props }) {
         pressed && styles.pressed,
         disabled && styles.disabled,
       ]}
+      onKeyDown={handleKeyDown}
       {...props}
     />
   );

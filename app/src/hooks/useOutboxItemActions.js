@@ -1,7 +1,7 @@
-import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useOutboxFormat } from "~/i18n/useOutboxFormat";
 import { useAction } from "./useAction";
+import { useFocusedNavigation } from "./useFocusedNavigation";
 import { useServices } from "./useServices";
 
 /** What a traveller can do with an item of the outbox store. */
@@ -9,7 +9,7 @@ export function useOutboxItemActions(item, onDiscarded) {
   const { t } = useTranslation();
   const { outbox, reports, feedback } = useServices();
   const { formatItemTitle } = useOutboxFormat();
-  const navigation = useNavigation();
+  const navigation = useFocusedNavigation();
 
   const listIds = async () =>
     item.kind === "fix" ? outbox.listFixIds(item.status) : [item.id];

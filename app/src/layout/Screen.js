@@ -50,6 +50,8 @@ export function Screen({
   const bottomInset = hasBottomTabs ? 0 : insets.bottom;
   return (
     <KeyboardAvoidingView
+      // In a browser an inactive tab stays behind the active one, in the tab order.
+      inert={!isFocused}
       behavior="padding"
       // The keyboard covers the bottom inset.
       keyboardVerticalOffset={-bottomInset}

@@ -1,3 +1,5 @@
+import { useFocusEffect, useNavigation } from "@react-navigation/native";
+import { useCallback, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Icon } from "~/components/Icon";
@@ -8,6 +10,19 @@ import { useTheme } from "~/theme/useTheme";
 
 const MAX_BADGE_COUNT = 99;
 const useNoBadge = () => 0;
+
+/** Each scene has its own header, so the keyboard focus must follow a change of tab. */
+function ActiveHeaderTab(props) {
+  const navigation = useNavigation();
+  const ref = useRef(null);
+  useFocusEffect(
+    useCallback(() => {
+      const hasChangedTab = navigation.getState().history.length > 1;
+      if (hasChangedTab) ref.current?.focus();
+    }, [navigation]),
+  );
+  return <Touchable ref={ref} {...props} />;
+}
 
 /**
  * One tab, in the bottom bar or in a wide header.
@@ -42,8 +57,9 @@ export function TabButton({ tab, isActive, isInHeader, onPress }) {
   };
 
   if (isInHeader) {
+    const HeaderTab = isActive ? ActiveHeaderTab : Touchable;
     return (
-      <Touchable
+      <HeaderTab
         {...tabProps}
         style={[styles.headerTab, isActive && styles.activeHeaderTab]}
       >
@@ -51,7 +67,7 @@ export function TabButton({ tab, isActive, isInHeader, onPress }) {
           {label}
         </Text>
         {badge}
-      </Touchable>
+      </HeaderTab>
     );
   }
 

@@ -5,6 +5,7 @@ import { ActionButton } from "~/components/ActionButton";
 import { AssistanceButton } from "~/containers/AssistanceButton";
 import { LatestAlerts } from "~/containers/LatestAlerts";
 import { LocationNotice } from "~/containers/LocationNotice";
+import { NotificationNotice } from "~/containers/NotificationNotice";
 import { RollCallPrompt } from "~/containers/RollCallPrompt";
 import { SecureTripButton } from "~/containers/SecureTripButton";
 import { useCurrentCountry } from "~/hooks/useCurrentCountry";
@@ -13,14 +14,18 @@ import { Screen } from "~/layout/Screen";
 import { CountryHeader } from "./CountryHeader";
 import { TravelCard } from "./TravelCard";
 
+const isUndetermined = (state) => state.permission?.status === "undetermined";
+
 export function Home() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { country, basis, chooseCountry } = useCurrentCountry();
-  const isPermissionUndetermined = useStore(
-    useServices().position.store,
-    (state) => state.permission?.status === "undetermined",
-  );
+  const { position, notifications } = useServices();
+  const hasLocationNotice =
+    useStore(position.store, isUndetermined) || !country;
+  // One permission notice at a time, so that the alerts stay in view.
+  const hasNotificationNotice =
+    useStore(notifications.store, isUndetermined) && !hasLocationNotice;
 
   return (
     <Screen title={t("common.appName")}>
@@ -39,8 +44,9 @@ export function Home() {
         onPress={() => navigation.navigate("ReportRisk")}
       />
       <SecureTripButton />
-      {(isPermissionUndetermined || !country) && (
-        <LocationNotice message={t("home.locationHint")} />
+      {hasLocationNotice && <LocationNotice message={t("home.locationHint")} />}
+      {hasNotificationNotice && (
+        <NotificationNotice message={t("home.notificationHint")} />
       )}
       {country && <LatestAlerts country={country} />}
       <TravelCard country={country} />

@@ -1,13 +1,15 @@
 import { changePasswordSchema } from "@portolan/rules/accounts.js";
 import { useTranslation } from "react-i18next";
 import { TextField } from "~/components/TextField";
+import { useFocusedNavigation } from "~/hooks/useFocusedNavigation";
 import { useServices } from "~/hooks/useServices";
 import { useValidatedForm } from "~/hooks/useValidatedForm";
 import { NewPasswordField } from "./NewPasswordField";
 import { PasswordScreen } from "./PasswordScreen";
 
-export function ChangePassword({ navigation }) {
+export function ChangePassword() {
   const { t } = useTranslation();
+  const navigation = useFocusedNavigation();
   const { api, feedback } = useServices();
 
   const form = useValidatedForm({

@@ -1,12 +1,14 @@
 import { forgotPasswordSchema } from "@portolan/rules/accounts.js";
 import { useTranslation } from "react-i18next";
 import { TextField } from "~/components/TextField";
+import { useFocusedNavigation } from "~/hooks/useFocusedNavigation";
 import { useServices } from "~/hooks/useServices";
 import { useValidatedForm } from "~/hooks/useValidatedForm";
 import { PasswordScreen } from "./PasswordScreen";
 
-export function ForgotPassword({ navigation, route }) {
+export function ForgotPassword({ route }) {
   const { t } = useTranslation();
+  const navigation = useFocusedNavigation();
   const { http } = useServices();
 
   const form = useValidatedForm({

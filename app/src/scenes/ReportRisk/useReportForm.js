@@ -1,8 +1,8 @@
 import { reportFormSchema } from "@portolan/rules/reports.js";
-import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
+import { useFocusedNavigation } from "~/hooks/useFocusedNavigation";
 import { useServices } from "~/hooks/useServices";
 import { useValidatedForm } from "~/hooks/useValidatedForm";
 import { DRAFT_KEYS } from "~/stores/reports/createReportDraft";
@@ -16,7 +16,7 @@ const EMPTY_FIELDS = { category: null, severity: null, description: "" };
 export function useReportForm(position) {
   const { t } = useTranslation();
   const { reports, storage, feedback } = useServices();
-  const navigation = useNavigation();
+  const navigation = useFocusedNavigation();
 
   const form = useValidatedForm({
     schema: reportFormSchema,

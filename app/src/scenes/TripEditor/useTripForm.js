@@ -1,9 +1,9 @@
 import { tripSchema } from "@portolan/rules/trips.js";
-import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { useFieldArray, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useDiscardGuard } from "~/hooks/useDiscardGuard";
+import { useFocusedNavigation } from "~/hooks/useFocusedNavigation";
 import { useServices } from "~/hooks/useServices";
 import { useValidatedForm } from "~/hooks/useValidatedForm";
 import { useFollowOffer } from "./useFollowOffer";
@@ -18,7 +18,7 @@ const toFormValues = ({ title, legs }) => ({
 /** @param {object} [trip] the trip to edit; without it the form creates one */
 export function useTripForm(trip) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const navigation = useFocusedNavigation();
   const { trips, feedback, platform } = useServices();
   const offerToFollow = useFollowOffer();
   // Fixed for the life of the form, so that a retry cannot create a second trip.

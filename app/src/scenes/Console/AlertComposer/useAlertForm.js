@@ -3,13 +3,13 @@ import {
   isMailedSeverity,
   newAlertSchema,
 } from "@portolan/rules/alerts.js";
-import { useNavigation } from "@react-navigation/native";
 import { useRef, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import * as z from "zod";
 import { useApiQuery } from "~/hooks/useApiQuery";
 import { useDiscardGuard } from "~/hooks/useDiscardGuard";
+import { useFocusedNavigation } from "~/hooks/useFocusedNavigation";
 import { useServices } from "~/hooks/useServices";
 import { useValidatedForm } from "~/hooks/useValidatedForm";
 import { TABS_ROUTE } from "~/navigation/linking";
@@ -40,7 +40,7 @@ function useReachText(control) {
  */
 export function useAlertForm(mode, draft) {
   const { t, i18n } = useTranslation();
-  const navigation = useNavigation();
+  const navigation = useFocusedNavigation();
   const { api, alerts, feedback, platform, clock } = useServices();
   const [id] = useState(() => draft.id ?? platform.createId());
   const attemptCount = useRef(0);

@@ -1,10 +1,10 @@
 import { getEmergencyNumbers } from "@portolan/rules/countries/facts.js";
 import { emergencyCorrectionSchema } from "@portolan/rules/emergencyCorrections.js";
-import { useNavigation } from "@react-navigation/native";
 import { useFieldArray } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useAction } from "~/hooks/useAction";
 import { useDiscardGuard } from "~/hooks/useDiscardGuard";
+import { useFocusedNavigation } from "~/hooks/useFocusedNavigation";
 import { useServices } from "~/hooks/useServices";
 import { useValidatedForm } from "~/hooks/useValidatedForm";
 
@@ -14,7 +14,7 @@ const toEntry = (number = "") => ({ number, service: null });
 /** @param {object} [correction] without it, the form starts from the main bundled number */
 export function useCorrectionForm(country, correction) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const navigation = useFocusedNavigation();
   const { emergencyNumbers, feedback } = useServices();
 
   const form = useValidatedForm({

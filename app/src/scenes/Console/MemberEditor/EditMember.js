@@ -3,13 +3,13 @@ import {
   listMemberDifferences,
   mergeMemberChanges,
 } from "@portolan/rules/members.js";
-import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { QueryPlaceholder } from "~/components/QueryPlaceholder";
 import { SubmitButton } from "~/components/SubmitButton";
 import { useApiQuery } from "~/hooks/useApiQuery";
 import { useDiscardGuard } from "~/hooks/useDiscardGuard";
+import { useFocusedNavigation } from "~/hooks/useFocusedNavigation";
 import { useMemberApi } from "~/hooks/useMemberApi";
 import { useServices } from "~/hooks/useServices";
 import { useValidatedForm } from "~/hooks/useValidatedForm";
@@ -21,7 +21,7 @@ const formSchema = newMemberSchema.omit({ email: true, features: true });
 
 function EditMemberForm({ initialMember }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const navigation = useFocusedNavigation();
   const { feedback } = useServices();
   const memberApi = useMemberApi();
   const [member] = useState(initialMember);

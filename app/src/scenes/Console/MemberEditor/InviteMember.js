@@ -6,6 +6,7 @@ import { SubmitButton } from "~/components/SubmitButton";
 import { TextField } from "~/components/TextField";
 import { FeatureSwitches } from "~/containers/FeatureSwitches";
 import { useDiscardGuard } from "~/hooks/useDiscardGuard";
+import { useFocusedNavigation } from "~/hooks/useFocusedNavigation";
 import { useMemberApi } from "~/hooks/useMemberApi";
 import { useServices } from "~/hooks/useServices";
 import { useValidatedForm } from "~/hooks/useValidatedForm";
@@ -25,8 +26,9 @@ function PlanField({ control }) {
   );
 }
 
-export function InviteMember({ navigation, route }) {
+export function InviteMember({ route }) {
   const { t, i18n } = useTranslation();
+  const navigation = useFocusedNavigation();
   const { feedback } = useServices();
   const memberApi = useMemberApi();
 

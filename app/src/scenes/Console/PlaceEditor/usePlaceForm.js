@@ -1,9 +1,9 @@
 import { ownPlaceSchema } from "@portolan/rules/places.js";
-import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useAction } from "~/hooks/useAction";
 import { useDiscardGuard } from "~/hooks/useDiscardGuard";
+import { useFocusedNavigation } from "~/hooks/useFocusedNavigation";
 import { useServices } from "~/hooks/useServices";
 import { useValidatedForm } from "~/hooks/useValidatedForm";
 
@@ -21,7 +21,7 @@ const toFormValues = (place) => ({
 export function usePlaceForm(place) {
   const { t } = useTranslation();
   const { api, feedback, platform, serverCache } = useServices();
-  const navigation = useNavigation();
+  const navigation = useFocusedNavigation();
   const [path] = useState(() => `/places/${place?.id ?? platform.createId()}`);
 
   const form = useValidatedForm({

@@ -4,11 +4,11 @@ import {
   MESSAGE_TEMPLATE_BY_LOCALE,
   newRollCallSchema,
 } from "@portolan/rules/rollCalls.js";
-import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useDiscardGuard } from "~/hooks/useDiscardGuard";
+import { useFocusedNavigation } from "~/hooks/useFocusedNavigation";
 import { useServices } from "~/hooks/useServices";
 import { useValidatedForm } from "~/hooks/useValidatedForm";
 import { TABS_ROUTE } from "~/navigation/linking";
@@ -18,7 +18,7 @@ import { useRecipients } from "./useRecipients";
 /** @returns {{form: object, country: string|null, recipients: object}} */
 export function useRollCallForm(initialCountry) {
   const { t, i18n } = useTranslation();
-  const navigation = useNavigation();
+  const navigation = useFocusedNavigation();
   const { api, feedback, platform, serverCache } = useServices();
   const [id] = useState(() => platform.createId());
   const otherLocale = getOtherLocale(i18n.language);

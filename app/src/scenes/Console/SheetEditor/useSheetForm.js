@@ -1,8 +1,8 @@
 import { sheetSchema } from "@portolan/rules/sheets.js";
-import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useDiscardGuard } from "~/hooks/useDiscardGuard";
+import { useFocusedNavigation } from "~/hooks/useFocusedNavigation";
 import { useServices } from "~/hooks/useServices";
 import { useValidatedForm } from "~/hooks/useValidatedForm";
 import { TABS_ROUTE } from "~/navigation/linking";
@@ -19,7 +19,7 @@ const EMPTY_SHEET = {
 /** @param {object} [sheet] the sheet to edit; without it the form creates one */
 export function useSheetForm(sheet) {
   const { t, i18n } = useTranslation();
-  const navigation = useNavigation();
+  const navigation = useFocusedNavigation();
   const { sheets, feedback, platform } = useServices();
   const [sheetId] = useState(() => sheet?.id ?? platform.createId());
 

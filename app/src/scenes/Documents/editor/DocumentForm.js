@@ -1,5 +1,4 @@
 import { DOCUMENT_TYPES, documentSchema } from "@portolan/rules/documents.js";
-import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { ChipGroup } from "~/components/ChipGroup";
 import { FormField } from "~/components/FormField";
@@ -8,6 +7,7 @@ import { TextField } from "~/components/TextField";
 import { CountryField } from "~/containers/CountryField";
 import { DateField } from "~/containers/DateField";
 import { useDiscardGuard } from "~/hooks/useDiscardGuard";
+import { useFocusedNavigation } from "~/hooks/useFocusedNavigation";
 import { useServices } from "~/hooks/useServices";
 import { useValidatedForm } from "~/hooks/useValidatedForm";
 import { Screen } from "~/layout/Screen";
@@ -29,7 +29,7 @@ export function DocumentForm({
   pickedUri,
 }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const navigation = useFocusedNavigation();
   const { documents, feedback } = useServices();
 
   const form = useValidatedForm({
