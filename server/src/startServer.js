@@ -24,6 +24,8 @@ function createContext(core, sendPush) {
   const events = createEventListener({
     databaseUrl: core.settings.databaseUrl,
     log: core.log,
+    // Queries have no timeout, since an import or a purge can be long.
+    onProbeFailed: core.db.destroyConnections,
     // Clients refetch when they reconnect, which recovers what was missed.
     onEventsMissed() {
       for (const connection of sockets.connections) {

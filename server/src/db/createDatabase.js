@@ -1,6 +1,14 @@
+import { Socket } from "node:net";
 import pg from "pg";
 
 const CONNECT_TIMEOUT_MS = 5000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
+
+// A transaction whose connection went silent would otherwise keep its locks for hours.
+const SET_IDLE_TIMEOUT = {
+  text: "SET idle_in_transaction_session_timeout = '30s'",
+  query_timeout: CONNECT_TIMEOUT_MS,
+};
 
 // SQLSTATE classes: connection exception, transaction rollback, insufficient
 // resources and operator intervention. A retry can succeed after each.
@@ -59,20 +67,35 @@ function createQueryable(query) {
 const queryClient = (client, sql, values) =>
   client.query(sql, values).catch(rethrowClassified);
 
-/** Creates the connection pool: a Queryable with `transaction`, `withClient` and `close`. */
+/** Creates the connection pool: a Queryable that also runs transactions. */
 export function createDatabase({ databaseUrl, log, maxConnections = 10 }) {
+  const sockets = new Set();
+  const logConnectionError = (err) =>
+    log.warn({ err }, "database connection lost");
+
+  function createSocket() {
+    const socket = new Socket();
+    sockets.add(socket);
+    return socket.once("close", () => sockets.delete(socket));
+  }
+
+  function setUpClient(client) {
+    // A checked-out client emits "error" itself, which would end the process.
+    client.on("error", logConnectionError);
+    return client.query(SET_IDLE_TIMEOUT);
+  }
+
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     max: maxConnections,
+    onConnect: setUpClient,
+    stream: createSocket,
     types,
   });
-  const logConnectionError = (err) =>
-    log.warn({ err }, "database connection lost");
   pool.on("error", logConnectionError);
-  // A checked-out client emits "error" itself, which would end the process.
-  pool.on("connect", (client) => client.on("error", logConnectionError));
 
   /** Runs `work` with a pg client of its own. */
   async function withClient(work) {
@@ -113,6 +136,8 @@ export function createDatabase({ databaseUrl, log, maxConnections = 10 }) {
     ),
     transaction,
     withClient,
+    /** Fails every query in flight. Later queries open new connections. */
+    destroyConnections: () => sockets.forEach((socket) => socket.destroy()),
     close: () => pool.end(),
   };
 }

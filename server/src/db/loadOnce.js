@@ -1,3 +1,5 @@
+import { extendIdleTimeout } from "./extendIdleTimeout.js";
+
 /**
  * Runs `load(tx)` unless the bundled data set `name` is already in the database.
  * A process that starts at the same time waits for the commit.
@@ -9,6 +11,7 @@ export const loadOnce = ({ db, log }, name, load) =>
       [name],
     );
     if (rowCount === 0) return;
+    await extendIdleTimeout(tx);
     await load(tx);
     log.info({ dataSet: name }, "data set loaded");
   });

@@ -1,3 +1,4 @@
+import { extendIdleTimeout } from "../db/extendIdleTimeout.js";
 import {
   incrementAttemptCounts,
   deleteMail,
@@ -94,6 +95,7 @@ export const deliverNextMail = ({ db, clock, log }, delivery) =>
       clock.now(),
     );
     if (candidates.length === 0) return false;
+    await extendIdleTimeout(tx);
     const attempts = await attemptInOrder(candidates, delivery, log);
     await saveAttempts(tx, attempts, clock.now());
     return attempts.at(-1).result.status !== "deferred";

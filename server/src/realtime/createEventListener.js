@@ -3,14 +3,20 @@ import pg from "pg";
 import { EVENT_CHANNEL } from "./publishEvent.js";
 
 const RECONNECT_DELAY_MS = 500;
-const PROBE_INTERVAL_MS = 10_000;
+const PROBE_INTERVAL_MS = 1000;
 const DATABASE_TIMEOUT_MS = 5000;
 
 /**
  * Receives the events of every process over LISTEN, reconnecting by itself.
  * @param {() => void} options.onEventsMissed called when an event may have been lost
+ * @param {() => void} options.onProbeFailed called when the database stops answering
  */
-export function createEventListener({ databaseUrl, log, onEventsMissed }) {
+export function createEventListener({
+  databaseUrl,
+  log,
+  onEventsMissed,
+  onProbeFailed,
+}) {
   const subscriptions = [];
   const stopController = new AbortController();
   let isListening = false;
@@ -26,6 +32,17 @@ export function createEventListener({ databaseUrl, log, onEventsMissed }) {
           log.error({ err, type }, "event handler failed");
           onEventsMissed();
         });
+    }
+  }
+
+  /** A half-open connection reports nothing until it is written to. */
+  async function probeConnection(client) {
+    try {
+      await client.query("SELECT 1");
+    } catch (error) {
+      // An error that PostgreSQL sent concerns this connection only.
+      if (!(error instanceof pg.DatabaseError)) onProbeFailed();
+      throw error;
     }
   }
 
@@ -46,10 +63,9 @@ export function createEventListener({ databaseUrl, log, onEventsMissed }) {
       await client.query(`LISTEN ${EVENT_CHANNEL}`);
       isListening = true;
       onListening();
-      // A half-open connection reports nothing until it is written to.
       while (true) {
         await sleep(PROBE_INTERVAL_MS, null, { signal });
-        await client.query("SELECT 1");
+        await probeConnection(client);
       }
     } finally {
       isListening = false;
