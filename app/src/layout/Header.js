@@ -2,9 +2,10 @@ import { CONSOLE_ROLES } from "@portolan/rules/accounts.js";
 import { useNavigation, useRoute } from "@react-navigation/native";
 import { useContext } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Badge } from "~/components/Badge";
+import { Icon } from "~/components/Icon";
 import { IconButton } from "~/components/IconButton";
 import { Logo } from "~/components/Logo";
 import { Text } from "~/components/Text";
@@ -16,6 +17,9 @@ import { useTheme } from "~/theme/useTheme";
 import { TabList } from "./TabList";
 import { TabsContext } from "./TabsContext";
 
+// Below this width, a long title and the badge push Settings off the screen.
+const MIN_BADGE_WINDOW_WIDTH = 360;
+
 const BADGE_BY_SOCKET_STATUS = {
   open: { tone: "success", icon: "access-point" },
   idle: { tone: "neutral", icon: "access-point" },
@@ -25,13 +29,20 @@ const BADGE_BY_SOCKET_STATUS = {
 function SocketBadge() {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { tones } = useTheme();
   const { socketStatus } = useConnection();
+  const isIconOnly = useWindowDimensions().width < MIN_BADGE_WINDOW_WIDTH;
+  const { tone, icon } = BADGE_BY_SOCKET_STATUS[socketStatus];
+  const label = t(`common.connection.${socketStatus}`);
   return (
     <View role="status" testID="socket-status" style={styles.socketBadge}>
-      <Badge
-        label={t(`common.connection.${socketStatus}`)}
-        {...BADGE_BY_SOCKET_STATUS[socketStatus]}
-      />
+      {isIconOnly ? (
+        <View accessible role="img" aria-label={label}>
+          <Icon name={icon} color={tones.header.text} />
+        </View>
+      ) : (
+        <Badge label={label} tone={tone} icon={icon} />
+      )}
     </View>
   );
 }

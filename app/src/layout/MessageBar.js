@@ -6,13 +6,18 @@ import { useServices } from "~/hooks/useServices";
 import { RADIUS } from "~/theme/metrics";
 
 const MESSAGE_DURATION_MS = 5000;
+const MIN_DURATION_MS = 2000;
 
 /** Draws the message of `feedback.showMessage` at the bottom of its parent. */
 export function MessageBar() {
-  const { store, dismissMessage } = useServices().feedback;
+  const { clock, feedback } = useServices();
+  const { store, dismissMessage } = feedback;
   const message = useStore(store, (state) => state.message);
   useAnnouncement(message?.text);
   if (!message) return null;
+
+  // Each scene mounts its own Snackbar, which would restart the full timeout.
+  const remainingMs = MESSAGE_DURATION_MS - (clock.now() - message.createdAt);
 
   return (
     <View
@@ -24,7 +29,7 @@ export function MessageBar() {
       <Snackbar
         key={message.key}
         visible
-        duration={MESSAGE_DURATION_MS}
+        duration={Math.max(remainingMs, MIN_DURATION_MS)}
         action={message.action}
         wrapperStyle={styles.wrapper}
         style={styles.snackbar}

@@ -1,7 +1,7 @@
 import { createStore } from "zustand/vanilla";
 
 /** The app's one snackbar, confirmation dialog and browser-title count. */
-export function createFeedback({ events }) {
+export function createFeedback({ clock, events }) {
   const store = createStore(() => ({
     message: null,
     confirmation: null,
@@ -25,7 +25,9 @@ export function createFeedback({ events }) {
 
     /** @param {{label: string, onPress: () => void}} [action] */
     showMessage: (text, action) =>
-      store.setState({ message: { key: ++messageCount, text, action } }),
+      store.setState({
+        message: { key: ++messageCount, text, action, createdAt: clock.now() },
+      }),
     dismissMessage: () => store.setState({ message: null }),
 
     /**

@@ -1,8 +1,9 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Button } from "~/components/Button";
 import { EmptyState } from "~/components/EmptyState";
 import { PagedList } from "~/components/PagedList";
+import { NotificationNotice } from "~/containers/NotificationNotice";
 import { useApiPages } from "~/hooks/useApiPages";
 import { useSelectedId } from "~/hooks/useSelectedId";
 import { ListDetailScreen } from "~/layout/ListDetailScreen";
@@ -21,12 +22,14 @@ export function RollCalls({ navigation }) {
       detailTitle={t("rollCalls.detailTitle")}
       list={
         <>
-          <Button
-            icon="plus"
-            label={t("rollCalls.start")}
-            style={styles.start}
-            onPress={() => navigation.navigate("RollCallComposer")}
-          />
+          <View style={styles.controls}>
+            <NotificationNotice message={t("rollCalls.notification.off")} />
+            <Button
+              icon="plus"
+              label={t("rollCalls.start")}
+              onPress={() => navigation.navigate("RollCallComposer")}
+            />
+          </View>
           <PagedList
             query={query}
             renderRow={(rollCall) => (
@@ -60,4 +63,4 @@ export function RollCalls({ navigation }) {
   );
 }
 
-const styles = StyleSheet.create({ start: { margin: 12 } });
+const styles = StyleSheet.create({ controls: { gap: 12, padding: 12 } });
