@@ -3,6 +3,8 @@ import { createStore } from "zustand/vanilla";
 
 const CLOSED = { ownerId: null, values: {}, error: null };
 
+const getWriteKey = (ownerId, key) => `${ownerId}/${key}`;
+
 /**
  * The signed-in user's cached data, drafts and choices, as JSON values that are
  * read from memory and written through to SQLite. Sign-out erases them; a 401 does not.
@@ -29,13 +31,13 @@ export function createUserStorage({ platform, database, session }) {
     );
   }
 
-  const writeValue = (ownerId, key, value) =>
+  const writeValue = (db, ownerId, key, value) =>
     value === undefined
-      ? database.run("DELETE FROM userValues WHERE ownerId = ? AND key = ?", [
+      ? db.run("DELETE FROM userValues WHERE ownerId = ? AND key = ?", [
           ownerId,
           key,
         ])
-      : database.run("INSERT OR REPLACE INTO userValues VALUES (?, ?, ?)", [
+      : db.run("INSERT OR REPLACE INTO userValues VALUES (?, ?, ?)", [
           ownerId,
           key,
           JSON.stringify(value),
@@ -43,13 +45,13 @@ export function createUserStorage({ platform, database, session }) {
 
   /** Writes the key's newest value, unless an earlier job has already done so. */
   function scheduleWrite(ownerId, key, value) {
-    const writeKey = `${ownerId}/${key}`;
+    const writeKey = getWriteKey(ownerId, key);
     unwrittenValues.set(writeKey, value);
     return runWrite(async () => {
       if (!unwrittenValues.has(writeKey)) return;
       const newestValue = unwrittenValues.get(writeKey);
       unwrittenValues.delete(writeKey);
-      await writeValue(ownerId, key, newestValue);
+      await writeValue(database, ownerId, key, newestValue);
     });
   }
 
@@ -83,6 +85,16 @@ export function createUserStorage({ platform, database, session }) {
     setError: (error) => store.setState({ error }),
     get: (key) => store.getState().values[key],
     remove: (key) => set(key, undefined),
+
+    /** Deletes the durable copies of `keys` as part of `tx`. The values stay in memory until `remove`. */
+    async deleteRows(tx, keys) {
+      const { ownerId } = store.getState();
+      for (const key of keys) {
+        unwrittenValues.delete(getWriteKey(ownerId, key));
+        await writeValue(tx, ownerId, key, undefined);
+      }
+    },
+
     listValues: (keyPrefix) =>
       Object.entries(store.getState().values)
         .filter(

@@ -46,6 +46,8 @@ export function createReportDraft({
     };
 
     await database.transaction(async (tx) => {
+      // A draft that outlived a crash here would be sent a second time.
+      await storage.deleteRows(tx, Object.values(DRAFT_KEYS));
       if (original) await outbox.discard([original.id], tx);
       await outbox.enqueue({ kind: "report", targetId: id, payload }, tx);
       if (!photo) return;
