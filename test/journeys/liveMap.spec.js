@@ -80,7 +80,7 @@ test("a watcher is told of a silent traveller, and can end the session", async (
   await expect(
     page.getByText("No recent position from Léa Martin"),
   ).toBeVisible();
-  await page.getByRole("button", { name: "Show", exact: true }).click();
+  await page.getByRole("button", { name: "View", exact: true }).click();
   await expect(getMarker(page, "Léa Martin, Stale")).toBeVisible();
 
   await page.getByRole("button", { name: "End tracking" }).click();
