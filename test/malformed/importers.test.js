@@ -110,6 +110,13 @@ for (const [fileName, mutatedContent] of Object.entries(
   });
 }
 
+test("a GeoJSON value that cannot convert to text causes no TypeError", async () => {
+  for (const keyPath of listKeyPaths(PLACES_GEOJSON)) {
+    const content = mutateJson(PLACES_GEOJSON, keyPath, '{"toString":1}');
+    await checkImport("places.geojson", content, importPlaceFile);
+  }
+});
+
 test("a mutated CAP feed is imported, or refused with no write", () =>
   fc.assert(
     fc.asyncProperty(textMutation, (mutation) => {

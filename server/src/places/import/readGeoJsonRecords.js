@@ -14,6 +14,8 @@ const LINE_GETTERS = new Map([
   ["MultiPolygon", (polygons) => polygons.flat()],
 ]);
 
+const getText = (value) => (typeof value === "string" ? value : "");
+
 const isVertex = (value) =>
   Number.isFinite(value?.[0]) && Number.isFinite(value[1]);
 const isLine = (value) => Array.isArray(value) && value.every(isVertex);
@@ -33,7 +35,7 @@ function parseJson(bytes) {
 }
 
 function listFeatures(document) {
-  const crsName = document?.crs?.properties?.name;
+  const crsName = getText(document?.crs?.properties?.name);
   if (crsName && !WGS84_CRS_NAME.test(crsName)) {
     throw new Error(
       `Coordinates are in the projection ${crsName}, not degrees: export the file in WGS 84 (EPSG:4326)`,
@@ -49,12 +51,12 @@ function getFields(feature) {
   // osmtogeojson nests the tags, and puts the element's type where ours would be.
   const fields = pickFields(properties.tags ?? properties);
   const osmReference = [feature?.id, properties["@id"], properties.id].find(
-    (id) => OSM_REFERENCE.test(id),
+    (id) => OSM_REFERENCE.test(getText(id)),
   );
   return {
     ...fields,
     osmId: osmReference ?? fields.osmId,
-    date: fields.date || String(properties.meta?.timestamp ?? ""),
+    date: fields.date || getText(properties.meta?.timestamp),
   };
 }
 
