@@ -64,6 +64,15 @@ const YEAR_VIOLATION = describeViolation(
 const MAX_TIMESTAMP_LENGTH = 40;
 const hasSupportedOffset = (value) => !/[+-](1[6-9]|2\d):\d\d$/.test(value);
 
+const MIN_TIME = Date.UTC(1900, 0);
+const MAX_TIME = Date.UTC(3000, 0);
+
+/** Checks the year in UTC, so that a timestamp stays valid once converted. */
+function isSupportedTime(value) {
+  const time = Date.parse(value);
+  return time >= MIN_TIME && time < MAX_TIME;
+}
+
 /** An ISO 8601 date and time with a zone. */
 export const timestampSchema = z.iso
   .datetime({ offset: true, abort: true })
@@ -72,7 +81,7 @@ export const timestampSchema = z.iso
     hasSupportedOffset,
     describeViolation("invalid_date", "UTC offset must be under 16 hours"),
   )
-  .refine(isSupportedYear, YEAR_VIOLATION);
+  .refine(isSupportedTime, YEAR_VIOLATION);
 
 /** A calendar date, `YYYY-MM-DD`. */
 export const dateSchema = z.iso

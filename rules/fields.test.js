@@ -17,3 +17,9 @@ test("a UTC offset that PostgreSQL refuses is invalid", () => {
 test("a fraction of a second that PostgreSQL refuses is invalid", () => {
   assert.ok(!isTimestamp(`2027-01-08T10:00:00.${"9".repeat(200)}Z`));
 });
+
+test("the year limits apply in UTC", () => {
+  assert.ok(isTimestamp("1900-01-01T00:00:00Z"));
+  assert.ok(!isTimestamp("1900-01-01T00:00:00+14:00"));
+  assert.ok(!isTimestamp("2999-12-31T23:59:59-12:00"));
+});
