@@ -14,7 +14,7 @@ export function createUserStorage({ platform, database, session }) {
   // One write at a time enters the database's queue, so that a call for help
   // never waits behind a burst of cache updates.
   const runWrite = pLimit(1);
-  const unwrittenValues = new Map();
+  const pendingWrites = new Map();
 
   // One browser tab at a time can open SQLite, and the Console is used in several.
   const isDurable = (user) =>
@@ -31,28 +31,34 @@ export function createUserStorage({ platform, database, session }) {
     );
   }
 
-  const writeValue = (db, ownerId, key, value) =>
-    value === undefined
-      ? db.run("DELETE FROM userValues WHERE ownerId = ? AND key = ?", [
-          ownerId,
-          key,
-        ])
-      : db.run("INSERT OR REPLACE INTO userValues VALUES (?, ?, ?)", [
-          ownerId,
-          key,
-          JSON.stringify(value),
-        ]);
+  const deleteRow = (db, ownerId, key) =>
+    db.run("DELETE FROM userValues WHERE ownerId = ? AND key = ?", [
+      ownerId,
+      key,
+    ]);
 
-  /** Writes the key's newest value, unless an earlier job has already done so. */
+  /** Takes one statement for all the inserts, since the commit is what costs time. */
+  async function flushWrites() {
+    const writes = [...pendingWrites.values()];
+    pendingWrites.clear();
+    const rows = writes
+      .filter(({ value }) => value !== undefined)
+      .map(({ ownerId, key, value }) => [ownerId, key, JSON.stringify(value)]);
+    if (rows.length > 0) {
+      const placeholders = rows.map(() => "(?, ?, ?)").join();
+      await database.run(
+        `INSERT OR REPLACE INTO userValues VALUES ${placeholders}`,
+        rows.flat(),
+      );
+    }
+    for (const { ownerId, key, value } of writes) {
+      if (value === undefined) await deleteRow(database, ownerId, key);
+    }
+  }
+
   function scheduleWrite(ownerId, key, value) {
-    const writeKey = getWriteKey(ownerId, key);
-    unwrittenValues.set(writeKey, value);
-    return runWrite(async () => {
-      if (!unwrittenValues.has(writeKey)) return;
-      const newestValue = unwrittenValues.get(writeKey);
-      unwrittenValues.delete(writeKey);
-      await writeValue(database, ownerId, key, newestValue);
-    });
+    pendingWrites.set(getWriteKey(ownerId, key), { ownerId, key, value });
+    return runWrite(flushWrites);
   }
 
   /** Never rejects: when the disk is full the value stays in memory. */
@@ -90,8 +96,8 @@ export function createUserStorage({ platform, database, session }) {
     async deleteRows(tx, keys) {
       const { ownerId } = store.getState();
       for (const key of keys) {
-        unwrittenValues.delete(getWriteKey(ownerId, key));
-        await writeValue(tx, ownerId, key, undefined);
+        pendingWrites.delete(getWriteKey(ownerId, key));
+        await deleteRow(tx, ownerId, key);
       }
     },
 
