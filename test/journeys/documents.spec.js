@@ -1,6 +1,5 @@
 import sharp from "sharp";
-import { addDays } from "../../rules/calendarDates.js";
-import { getLocalDate } from "../../rules/localDate.js";
+import { addDays, getLocalDate } from "../../rules/calendarDates.js";
 import { expect, test } from "./support/fixtures.js";
 import { waitForCameraFrame } from "./support/waitForCameraFrame.js";
 

@@ -1,5 +1,4 @@
-import { addDays } from "../../rules/calendarDates.js";
-import { getLocalDate } from "../../rules/localDate.js";
+import { addDays, getLocalDate } from "../../rules/calendarDates.js";
 import { waitForCameraFrame } from "../journeys/support/waitForCameraFrame.js";
 import { defineScreens } from "./support/defineScreens.js";
 

@@ -1,4 +1,4 @@
-import { getLocalDate } from "@portolan/rules/localDate.js";
+import { getLocalDate } from "@portolan/rules/calendarDates.js";
 import DateTimePicker, {
   DateTimePickerAndroid,
 } from "@react-native-community/datetimepicker";

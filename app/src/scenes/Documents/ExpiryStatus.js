@@ -1,4 +1,4 @@
-import { getLocalDate } from "@portolan/rules/localDate.js";
+import { getLocalDate } from "@portolan/rules/calendarDates.js";
 import { getExpiry } from "@portolan/rules/documents.js";
 import { MINUTE_MS } from "@portolan/rules/durations.js";
 import { useTranslation } from "react-i18next";
