@@ -7,8 +7,8 @@ import { startWriteLoad } from "./support/startWriteLoad.js";
 
 // About 17 MB of frames: more than the kernel's buffers and the server's together.
 const ROUND_COUNT = 75;
-const EVENTS_PER_ROUND = 20;
-const FIXES_PER_EVENT = 50;
+const EVENTS_PER_ROUND = 40;
+const FIXES_PER_EVENT = 25;
 const FRAME_COUNT = ROUND_COUNT * EVENTS_PER_ROUND * FIXES_PER_EVENT;
 
 const CLOSE_ABNORMAL = 1006;
@@ -18,9 +18,18 @@ async function publishFixRound(db, orgId) {
   let fixId;
   for (let index = 0; index < EVENTS_PER_ROUND; index++) {
     fixId = randomUUID();
-    const fix = [false, randomUUID(), fixId, -1.28, 36.81, 10, 80, new Date()];
-    const fixes = Array(FIXES_PER_EVENT).fill(fix);
-    await publishEvent(db, "fixes.stored", { orgId, fixes });
+    const data = {
+      sessionId: randomUUID(),
+      id: fixId,
+      lat: -1.28,
+      lng: 36.81,
+      accuracyM: 10,
+      batteryPct: 80,
+      recordedAt: new Date(),
+    };
+    const frameText = JSON.stringify({ type: "fix.update", data });
+    const frameTexts = Array(FIXES_PER_EVENT).fill(frameText);
+    await publishEvent(db, "fixes.stored", { orgId, frameTexts });
   }
   return fixId;
 }

@@ -1,5 +1,6 @@
 import { HOUR_MS } from "@portolan/rules/durations.js";
 import { createSigner, createVerifier } from "fast-jwt";
+import { LRUCache } from "lru-cache";
 import { ApiError } from "../http/ApiError.js";
 
 const TOKEN_LIFETIME_MS = HOUR_MS;
@@ -13,7 +14,6 @@ export function createTokens({ settings, clock }) {
     key,
     algorithms: ["HS256"],
     requiredClaims: ["sub", "did", "exp"],
-    cache: VERIFIED_TOKEN_CACHE_SIZE,
     // Expiry is checked below: the library would read the system clock.
     ignoreExpiration: true,
   });
@@ -25,6 +25,12 @@ export function createTokens({ settings, clock }) {
       throw new ApiError("unauthenticated", "Missing or invalid Bearer token");
     }
   }
+
+  // fast-jwt's own cache hashes each token, which costs about as much as verifying it.
+  const payloadCache = new LRUCache({
+    max: VERIFIED_TOKEN_CACHE_SIZE,
+    memoMethod: decodeAuthorization,
+  });
 
   return {
     signToken: (user, deviceId) =>
@@ -40,7 +46,7 @@ export function createTokens({ settings, clock }) {
      * @returns {{userId: string, deviceId: string, expiresAt: number}} claims
      */
     verifyToken(authorization) {
-      const { sub, did, exp } = decodeAuthorization(authorization);
+      const { sub, did, exp } = payloadCache.memo(authorization ?? "");
       const expiresAt = exp * 1000;
       if (expiresAt <= clock.now()) {
         throw new ApiError("unauthenticated", "Bearer token has expired");

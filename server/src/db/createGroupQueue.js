@@ -1,3 +1,4 @@
+import { setImmediate as waitForImmediate } from "node:timers/promises";
 import { ApiError } from "../http/ApiError.js";
 import { DatabaseUnavailableError } from "./createDatabase.js";
 
@@ -43,6 +44,8 @@ export function createGroupQueue({
 
   async function drainQueue() {
     writerCount += 1;
+    // Requests that were read in the same turn of the event loop join the first group.
+    await waitForImmediate();
     while (waitingEntries.length > 0) {
       await settleEntries(waitingEntries.splice(0, maxGroupSize));
     }

@@ -1,3 +1,4 @@
+import { SECOND_MS } from "@portolan/rules/durations.js";
 import { idSchema } from "@portolan/rules/fields.js";
 import compression from "compression";
 import express from "express";
@@ -5,6 +6,21 @@ import { ApiError } from "./ApiError.js";
 import { toApiError } from "./toApiError.js";
 
 const JSON_BODY_LIMIT = "1mb";
+const JSON_MEDIA_TYPE = /^application\/json\s*(;|$)/i;
+
+// Cheaper than the parser's general media type matching, on every fix.
+const hasJsonBody = (req) => JSON_MEDIA_TYPE.test(req.headers["content-type"]);
+
+/** Returns a function that formats the Date header once a second. */
+function createDateFormatter(clock) {
+  let cached = {};
+  return function formatDateHeader() {
+    const now = clock.now();
+    const second = Math.floor(now.getTime() / SECOND_MS);
+    if (cached.second !== second) cached = { second, text: now.toUTCString() };
+    return cached.text;
+  };
+}
 
 function parseIdParameter(req, res, next, value) {
   const result = idSchema.safeParse(value);
@@ -36,10 +52,14 @@ export function createApp({ settings, clock, db, log }) {
   app.param("id", parseIdParameter);
   if (log.isLevelEnabled("debug")) app.use(createRequestLogger(log));
 
+  const formatDateHeader = createDateFormatter(clock);
   const compressReply = compression();
-  const parseJsonBody = express.json({ limit: JSON_BODY_LIMIT });
+  const parseJsonBody = express.json({
+    limit: JSON_BODY_LIMIT,
+    type: hasJsonBody,
+  });
   app.use((req, res, next) => {
-    res.setHeader("Date", clock.now().toUTCString());
+    res.setHeader("Date", formatDateHeader());
     res.setHeader("Cache-Control", "no-store");
     res.setHeader("X-Content-Type-Options", "nosniff");
     // A GET has no body, and the reply to a write is too small to compress.

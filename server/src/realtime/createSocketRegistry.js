@@ -27,9 +27,8 @@ function createIndex(getKey) {
   };
 }
 
-/** Sends one frame, serialised once, to each of `recipients` (connections). */
-function send(recipients, type, data) {
-  const frame = Buffer.from(JSON.stringify({ type, data }));
+function sendText(recipients, frameText) {
+  const frame = Buffer.from(frameText);
   for (const { socket } of recipients) {
     if (socket.bufferedAmount > MAX_BUFFERED_BYTES) socket.terminate();
     else socket.send(frame, TEXT_FRAME);
@@ -68,13 +67,15 @@ export function createSocketRegistry() {
     findByUser: byUser.find,
     findByRole: (orgId, role) => byRole.find(`${orgId}/${role}`),
 
-    send,
+    /** Sends one frame, serialised once, to each of `recipients` (connections). */
+    send: (recipients, type, data) =>
+      sendText(recipients, JSON.stringify({ type, data })),
 
-    /** Sends `frames` (`{type, data}`) to each recipient with one system call. */
-    sendAll(recipients, frames) {
+    /** Sends frames that are already JSON text to each recipient with one system call. */
+    sendAll(recipients, frameTexts) {
       if (recipients.length === 0) return;
       for (const { stream } of recipients) stream.cork();
-      for (const { type, data } of frames) send(recipients, type, data);
+      for (const frameText of frameTexts) sendText(recipients, frameText);
       for (const { stream } of recipients) stream.uncork();
     },
 

@@ -17,16 +17,6 @@ export const publishSessionChanges = (tx, sessions) =>
     sessions.map((session) => session.id),
   );
 
-function toFixFrame([isLate, sessionId, ...fixFields]) {
-  if (isLate) return { type: "track.update", data: { sessionId } };
-  const [id, lat, lng, accuracyM, batteryPct, timestamp] = fixFields;
-  const recordedAt = new Date(timestamp);
-  return {
-    type: "fix.update",
-    data: { sessionId, id, lat, lng, accuracyM, batteryPct, recordedAt },
-  };
-}
-
 export function addTrackingFrames(context, ingestFixes) {
   const { access, db, clock, events, sockets } = context;
   const sendToWatchers = (orgId, type, data) =>
@@ -39,11 +29,8 @@ export function addTrackingFrames(context, ingestFixes) {
     sockets.send([connection], "fix.result", { sessionId, ...result });
   });
 
-  events.subscribe("fixes.stored", ({ orgId, fixes }) =>
-    sockets.sendAll(
-      sockets.findByRole(orgId, "watcher"),
-      fixes.map(toFixFrame),
-    ),
+  events.subscribe("fixes.stored", ({ orgId, frameTexts }) =>
+    sockets.sendAll(sockets.findByRole(orgId, "watcher"), frameTexts),
   );
 
   events.subscribe("sessions.changed", async ({ ids }) => {

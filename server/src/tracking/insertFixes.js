@@ -1,8 +1,8 @@
 import { findCountryAt } from "@portolan/rules/countries/findCountryAt.js";
 import { EVENT_CHANNEL } from "../realtime/publishEvent.js";
 
-// One entry is at most 300 bytes, and NOTIFY fails at 8,000.
-const SESSIONS_PER_EVENT = 25;
+// One frame is at most 340 bytes, and NOTIFY fails at 8,000.
+const SESSIONS_PER_EVENT = 22;
 
 // `(SELECT $n)` hides the array lengths from the planner, so that it plans the
 // statement once. LIMIT and FOR KEY SHARE keep each lateral lookup on an index.
@@ -71,16 +71,22 @@ const INSERT_FIXES = {
   entry AS (
     SELECT row_number() OVER () / ${SESSIONS_PER_EVENT} AS event_index,
       (SELECT org_id FROM tracking_sessions WHERE id = newest.session_id),
-      json_build_array(
-        recorded_at < get_last_fix_time(session_id),
-        session_id, id, lat, lng, accuracy_m, battery_pct, recorded_at
-      ) AS fields
+      CASE
+        WHEN recorded_at < get_last_fix_time(session_id)
+          THEN format('{"type":"track.update","data":{"sessionId":"%s"}}', session_id)
+        ELSE format(
+          '{"type":"fix.update","data":{"sessionId":"%s","id":"%s","lat":%s,"lng":%s,'
+            '"accuracyM":%s,"batteryPct":%s,"recordedAt":"%s"}}',
+          session_id, id, lat, lng,
+          coalesce(accuracy_m::text, 'null'), coalesce(battery_pct::text, 'null'),
+          to_char(recorded_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'))
+      END AS frame_text
     FROM newest
   ),
   notification AS (
     SELECT pg_notify('${EVENT_CHANNEL}', json_build_object(
       'type', 'fixes.stored',
-      'data', json_build_object('orgId', org_id, 'fixes', json_agg(fields))
+      'data', json_build_object('orgId', org_id, 'frameTexts', json_agg(frame_text))
     )::text)
     FROM entry GROUP BY org_id, event_index
   ),
@@ -107,8 +113,8 @@ const toArrayLiteral = (values) => `{${JSON.stringify(values).slice(1, -1)}}`;
 
 /**
  * Checks, stores and publishes the fixes of many uploads in one statement.
- * The `fixes.stored` event lists each session's newest inserted fix as
- * `[isLate, sessionId, id, lat, lng, accuracyM, batteryPct, recordedAt]`.
+ * The `fixes.stored` event holds a watcher's frame for each session's newest inserted
+ * fix. PostgreSQL writes their JSON, since Node's one thread is what limits the rate.
  * @param {{deviceId, sessionId, fixes}[]} uploads `fixes` come from parseFixes
  * @returns {Promise<{errorCode, stopReason, rejectionCodes}[]>} one per upload;
  *   `rejectionCodes` is keyed by fix id, or null
