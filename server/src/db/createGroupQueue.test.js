@@ -5,10 +5,25 @@ import { createGroupQueue } from "./createGroupQueue.js";
 
 const LIMITS = { maxGroupSize: 3, maxWaitingCount: 4, concurrency: 1 };
 
-function writeItems(items, writeGroup) {
-  const enqueue = createGroupQueue({ ...LIMITS, writeGroup });
-  return Promise.allSettled(items.map(enqueue));
+/** Enqueues the first item, and the others once its write has started. */
+async function writeItems([firstItem, ...otherItems], writeGroup) {
+  let otherResults;
+  const enqueue = createGroupQueue({
+    ...LIMITS,
+    writeGroup(items) {
+      otherResults ??= Promise.allSettled(otherItems.map(enqueue));
+      return writeGroup(items);
+    },
+  });
+  const [firstResult] = await Promise.allSettled([enqueue(firstItem)]);
+  return [firstResult, ...(await otherResults)];
 }
+
+test("items that arrive in one turn of the event loop share a write", async () => {
+  const writeGroup = mock.fn(async (items) => items);
+  await Promise.all([1, 2].map(createGroupQueue({ ...LIMITS, writeGroup })));
+  assert.equal(writeGroup.mock.callCount(), 1);
+});
 
 test("items that arrive during a write share the next one", async () => {
   const writeGroup = mock.fn(async (items) => items);
