@@ -5,7 +5,7 @@ import react from "eslint-plugin-react";
 import reactHooks from "eslint-plugin-react-hooks";
 import globals from "globals";
 
-const TESTS = ["**/*.test.js"];
+const TESTS = ["**/*.{test,spec}.js"];
 const REACT_SOURCES = ["app/**/*.js", "dev/index*.js", "dev/app/**/*.js"];
 const HEADLESS_LAYERS = [
   "db",
@@ -102,7 +102,6 @@ export default [
       "no-unused-vars": ["error", { ignoreRestSiblings: true }],
       "prefer-const": "error",
       "import/named": "error",
-      "import/no-cycle": ["error", { ignoreExternal: true }],
       "import/no-duplicates": "error",
       // The resolver does not read package "exports", so only our own paths are checked.
       "import/no-unresolved": ["error", { ignore: ["^(?![.~]|@portolan/)"] }],
@@ -148,7 +147,10 @@ export default [
   },
   {
     ignores: TESTS,
-    rules: { "import/no-restricted-paths": ["error", { zones: IMPORT_ZONES }] },
+    rules: {
+      "import/no-cycle": ["error", { ignoreExternal: true }],
+      "import/no-restricted-paths": ["error", { zones: IMPORT_ZONES }],
+    },
   },
   {
     // Documents never leave the phone.

@@ -6,7 +6,7 @@ export default defineConfig({
   globalSetup: "./test/journeys/support/buildDevApp.js",
   fullyParallel: true,
   forbidOnly: true,
-  workers: "75%",
+  workers: 3,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: "list",

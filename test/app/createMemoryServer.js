@@ -92,7 +92,7 @@ export function createMemoryServer(replies = {}) {
     return reply ? createJsonResponse(reply) : createErrorResponse("not_found");
   }
 
-  async function respond(request, signal) {
+  async function createReply(request, signal) {
     switch (request.behaviour) {
       case "ok":
         return handleRequest(request);
@@ -158,7 +158,7 @@ export function createMemoryServer(replies = {}) {
       request.userId = request.body?.refreshToken ?? readUserId(headers);
       request.behaviour = getBehaviour(request);
       requests.push(request);
-      return respond(request, signal);
+      return createReply(request, signal);
     },
   };
 }

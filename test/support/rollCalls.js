@@ -48,7 +48,7 @@ export const listBoard = async (watcher, rollCall, query = "") =>
 export const isRollCallMail = ({ text }) => text.includes("/roll-call-answer?");
 
 /** @returns {{token: string, urlByStatus: Record<string, string>}} */
-export function readRollCallMail({ text }) {
+function readRollCallMail({ text }) {
   const urls = text.match(ANSWER_LINK).map((address) => new URL(address));
   return {
     token: urls[0].searchParams.get("token"),

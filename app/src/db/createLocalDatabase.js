@@ -31,7 +31,7 @@ async function runTransaction(handle, work) {
   }
 }
 
-async function migrate(handle) {
+async function applyMigrations(handle) {
   await handle.execAsync(`
     PRAGMA busy_timeout = 5000;
     PRAGMA journal_mode = WAL;
@@ -62,7 +62,7 @@ export function createLocalDatabase({ platform }) {
   const withHandle = (work) =>
     runQueued(async () => {
       handle ??= await platform.openDatabase();
-      if (!isMigrated) await migrate(handle);
+      if (!isMigrated) await applyMigrations(handle);
       isMigrated = true;
       return work(handle);
     });

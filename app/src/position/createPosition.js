@@ -55,7 +55,7 @@ export function createPosition({
     addReading(await location.getCurrentReading());
   }
 
-  async function locate() {
+  async function locateDevice() {
     store.setState({ isLocating: true });
     await resolveWithin(readDevicePosition(), GPS_TIMEOUT_MS);
     pendingRefresh = null;
@@ -68,7 +68,7 @@ export function createPosition({
    * @returns {Promise<Position|null>} the last known position after GPS_TIMEOUT_MS
    */
   function refresh() {
-    pendingRefresh ??= locate();
+    pendingRefresh ??= locateDevice();
     return pendingRefresh;
   }
 

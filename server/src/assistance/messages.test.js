@@ -107,10 +107,21 @@ test("a message to a closed case joins the unclosed one", async () => {
 });
 
 test("the pin is the newest position by recordedAt, not by arrival", async () => {
-  const at = (minute) => `2020-01-01T10:0${minute}:00Z`;
-  const caseId = await openCase(traveller, { ...NAIROBI, recordedAt: at(0) });
-  await postMessage(traveller, caseId, { lat: 2, lng: 2, recordedAt: at(2) });
-  await postMessage(traveller, caseId, { lat: 1, lng: 1, recordedAt: at(1) });
+  const createTimestamp = (minute) => `2020-01-01T10:0${minute}:00Z`;
+  const caseId = await openCase(traveller, {
+    ...NAIROBI,
+    recordedAt: createTimestamp(0),
+  });
+  await postMessage(traveller, caseId, {
+    lat: 2,
+    lng: 2,
+    recordedAt: createTimestamp(2),
+  });
+  await postMessage(traveller, caseId, {
+    lat: 1,
+    lng: 1,
+    recordedAt: createTimestamp(1),
+  });
   await postMessage(traveller, caseId);
   assert.equal((await getCase(operator, caseId)).lat, 2);
 });

@@ -10,15 +10,15 @@ const MEMBER_COLUMNS = `${ACCOUNT_COLUMNS}, u.member_status AS status`;
 function buildCondition(orgId, criteria) {
   const { ids, excludedIds, emails, role, status, afterKey, q } = criteria;
   const values = [];
-  const bind = (value) => `$${values.push(value)}`;
+  const bindValue = (value) => `$${values.push(value)}`;
   const conditions = [
-    `u.org_id = ${bind(orgId)}`,
-    ids && `u.id = ANY (${bind(ids)})`,
-    excludedIds && `u.id <> ALL (${bind(excludedIds)})`,
-    emails && `u.email = ANY (${bind(emails)})`,
-    role && `u.role = ${bind(role)}`,
-    status && `u.member_status = ${bind(status)}`,
-    afterKey && `u.member_search_text > ${bind(afterKey)}`,
+    `u.org_id = ${bindValue(orgId)}`,
+    ids && `u.id = ANY (${bindValue(ids)})`,
+    excludedIds && `u.id <> ALL (${bindValue(excludedIds)})`,
+    emails && `u.email = ANY (${bindValue(emails)})`,
+    role && `u.role = ${bindValue(role)}`,
+    status && `u.member_status = ${bindValue(status)}`,
+    afterKey && `u.member_search_text > ${bindValue(afterKey)}`,
     buildNameCondition(q, values),
   ];
   return { condition: conditions.filter(Boolean).join(" AND "), values };

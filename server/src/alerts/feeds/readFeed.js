@@ -22,8 +22,9 @@ function parseLinkedDocument(bytes, source) {
  */
 export async function readFeed(feed, clock) {
   const deadline = clock.now().getTime() + POLL_TIME_LIMIT_MS;
-  const download = (url) => downloadDocument(url, feed.url, REQUEST_TIMEOUT_MS);
-  const entries = parseCapItems(await download(feed.url), feed.url);
+  const downloadFeedDocument = (url) =>
+    downloadDocument(url, feed.url, REQUEST_TIMEOUT_MS);
+  const entries = parseCapItems(await downloadFeedDocument(feed.url), feed.url);
 
   const knownKeys = new Set(feed.readEntryKeys);
   const isRead = ({ entryKey }) => knownKeys.has(entryKey);
@@ -38,7 +39,7 @@ export async function readFeed(feed, clock) {
       break;
     }
     try {
-      items.push(parseLinkedDocument(await download(link), link));
+      items.push(parseLinkedDocument(await downloadFeedDocument(link), link));
       readEntryKeys.push(entryKey);
     } catch (error) {
       items.push({ source: link, reason: error.message });
