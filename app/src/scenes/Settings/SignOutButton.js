@@ -10,6 +10,19 @@ import { useAction } from "~/hooks/useAction";
 import { useDocuments } from "~/hooks/useDocuments";
 import { useOutboxSummary } from "~/hooks/useOutboxSummary";
 import { useServices } from "~/hooks/useServices";
+import { useTracking } from "~/hooks/useTracking";
+
+function TrackingNotice() {
+  const { t } = useTranslation();
+  const { activeSession } = useTracking();
+  if (!activeSession) return null;
+  return (
+    <Notice
+      icon="shield-off-outline"
+      message={t("settings.signOut.tracking")}
+    />
+  );
+}
 
 function UnsentNotice() {
   const { t } = useTranslation();
@@ -31,8 +44,6 @@ function SignOutDialog({ onDismiss }) {
   const { t } = useTranslation();
   const services = useServices();
   const { documents, unreadableIds } = useDocuments();
-  const isTracking =
-    services.tracker?.store?.getState().trackingSession?.stoppedAt === null;
   const [shouldEraseDocuments, setShouldEraseDocuments] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
 
@@ -59,12 +70,7 @@ function SignOutDialog({ onDismiss }) {
       onDismiss={onDismiss}
     >
       <Text>{t("settings.signOut.message")}</Text>
-      {isTracking && (
-        <Notice
-          icon="shield-off-outline"
-          message={t("settings.signOut.tracking")}
-        />
-      )}
+      {services.tracker && <TrackingNotice />}
       <UnsentNotice />
       {documents.length + unreadableIds.length > 0 && (
         <Card>
