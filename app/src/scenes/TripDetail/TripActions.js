@@ -1,27 +1,29 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { IconButton } from "~/components/IconButton";
-import { useAction } from "~/hooks/useAction";
+import { useConfirmedAction } from "~/hooks/useConfirmedAction";
+import { useFocusedNavigation } from "~/hooks/useFocusedNavigation";
 import { useServices } from "~/hooks/useServices";
 
 /** The header's Edit and Delete buttons. */
 export function TripActions({ trip }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { goBack } = useFocusedNavigation();
   const { trips, feedback } = useServices();
 
-  const deletion = useAction(async () => {
-    const isConfirmed = await feedback.confirm({
+  const deletion = useConfirmedAction(
+    {
       title: t("trips.delete.title"),
       message: t("trips.delete.message", { title: trip.title }),
       confirmLabel: t("common.delete"),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await trips.deleteTrip(trip.id);
-    if (navigation.isFocused()) navigation.goBack();
-    feedback.showMessage(t("trips.delete.done"));
-  });
+    },
+    async () => {
+      await trips.deleteTrip(trip.id);
+      goBack();
+      feedback.showMessage(t("trips.delete.done"));
+    },
+  );
 
   return (
     <>

@@ -11,8 +11,8 @@ import { QueryPlaceholder } from "~/components/QueryPlaceholder";
 import { Row } from "~/components/Row";
 import { AlertCard } from "~/containers/AlertCard";
 import { AlertFacts } from "~/containers/AlertFacts";
-import { useAction } from "~/hooks/useAction";
 import { useAlert } from "~/hooks/useAlerts";
+import { useConfirmedAction } from "~/hooks/useConfirmedAction";
 import { useNow } from "~/hooks/useNow";
 import { useServices } from "~/hooks/useServices";
 import { ScrollColumn } from "~/layout/Column";
@@ -22,17 +22,17 @@ function AlertActions({ alertId }) {
   const navigation = useNavigation();
   const { api, alerts, feedback } = useServices();
 
-  const withdrawal = useAction(async () => {
-    const isConfirmed = await feedback.confirm({
+  const withdrawal = useConfirmedAction(
+    {
       title: t("alerts.withdrawal.question"),
       message: t("alerts.withdrawal.consequence"),
       confirmLabel: t("alerts.withdrawal.confirm"),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    alerts.applyAlert(await api.post(`/alerts/${alertId}/withdraw`));
-    feedback.showMessage(t("alerts.withdrawal.done"));
-  });
+    },
+    async () => {
+      alerts.applyAlert(await api.post(`/alerts/${alertId}/withdraw`));
+      feedback.showMessage(t("alerts.withdrawal.done"));
+    },
+  );
 
   return (
     <Row>

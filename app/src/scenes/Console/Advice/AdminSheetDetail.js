@@ -8,6 +8,7 @@ import { SwitchRow } from "~/components/SwitchRow";
 import { SheetArticle } from "~/containers/Sheets/SheetArticle";
 import { SheetText } from "~/containers/Sheets/SheetText";
 import { useAction } from "~/hooks/useAction";
+import { useConfirmedAction } from "~/hooks/useConfirmedAction";
 import { useSelectedId } from "~/hooks/useSelectedId";
 import { useServices } from "~/hooks/useServices";
 import { ScrollColumn } from "~/layout/Column";
@@ -38,18 +39,18 @@ function OwnSheetActions({ sheet }) {
   const { sheets, feedback } = useServices();
   const [, setSelectedId] = useSelectedId();
 
-  const deletion = useAction(async () => {
-    const isConfirmed = await feedback.confirm({
+  const deletion = useConfirmedAction(
+    {
       title: t("sheets.admin.delete.title"),
       message: t("sheets.admin.delete.message", { title: sheet.title }),
       confirmLabel: t("common.delete"),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await sheets.deleteSheet(sheet.id);
-    setSelectedId(undefined);
-    feedback.showMessage(t("sheets.admin.delete.done"));
-  });
+    },
+    async () => {
+      await sheets.deleteSheet(sheet.id);
+      setSelectedId(undefined);
+      feedback.showMessage(t("sheets.admin.delete.done"));
+    },
+  );
 
   return (
     <Row>

@@ -1,7 +1,7 @@
 import { ownPlaceSchema } from "@portolan/rules/places.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useAction } from "~/hooks/useAction";
+import { useConfirmedAction } from "~/hooks/useConfirmedAction";
 import { useDiscardGuard } from "~/hooks/useDiscardGuard";
 import { useFocusedNavigation } from "~/hooks/useFocusedNavigation";
 import { useServices } from "~/hooks/useServices";
@@ -42,17 +42,17 @@ export function usePlaceForm(place) {
     navigation.popTo("Places");
   }
 
-  const deletion = useAction(async () => {
-    const isConfirmed = await feedback.confirm({
+  const deletion = useConfirmedAction(
+    {
       title: t("places.editor.deleteTitle"),
-      message: t("places.editor.deleteMessage", { name: place.name }),
+      message: t("places.editor.deleteMessage", { name: place?.name }),
       confirmLabel: t("common.delete"),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await api.delete(path);
-    closeEditor(t("places.editor.deleted"));
-  });
+    },
+    async () => {
+      await api.delete(path);
+      closeEditor(t("places.editor.deleted"));
+    },
+  );
 
   return { form, deletion };
 }
