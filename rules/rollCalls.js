@@ -48,15 +48,19 @@ export const getRollCallMessage = ({ message, translations }, locale) =>
 const textSchema = createTextSchema(MAX_TEXT_LENGTH);
 const userIdsSchema = z.array(idSchema).max(MAX_EDITED_USER_COUNT).default([]);
 
-export const newRollCallSchema = z.object({
+/** The watcher's exceptions to asking everyone in the country. */
+export const recipientChangesSchema = z.object({
+  addedUserIds: userIdsSchema,
+  removedUserIds: userIdsSchema,
+});
+
+export const newRollCallSchema = recipientChangesSchema.extend({
   id: idSchema,
   country: countrySchema,
   message: textSchema,
   translations: z
     .partialRecord(z.enum(LOCALES), allowBlank(textSchema))
     .default({}),
-  addedUserIds: userIdsSchema,
-  removedUserIds: userIdsSchema,
 });
 
 const statusSchema = z.enum(ANSWER_STATUSES);

@@ -1,7 +1,7 @@
 import { publishEvent } from "../realtime/publishEvent.js";
 import { listStatuses } from "./peopleQueries.js";
 
-/** Announces a start, a reminder or a closure. */
+/** Announces a start, added people, a reminder or a closure. */
 export const publishRollCallChange = (tx, orgId, id) =>
   publishEvent(tx, "rollCall.changed", { id, orgId });
 

@@ -15,15 +15,16 @@ const SELECT_OWN_ROLL_CALLS = `
 
 const toUserIds = (rows) => rows.map(({ userId }) => userId);
 
-/** Inserts those of `userIds` who are active travellers of `orgId`, and returns their ids. */
-export const insertPeople = (tx, { rollCallId, orgId, userIds }) =>
+/** Appends those of `userIds` who are not in the roll call, by name, and returns their ids. */
+export const insertPeople = (tx, rollCallId, userIds) =>
   tx
     .queryRows(
       `INSERT INTO roll_call_people (user_id, roll_call_id, name_index)
-       SELECT id, $1, row_number() OVER (ORDER BY member_search_text) FROM users
-       WHERE id = ANY ($3) AND org_id = $2 AND role = 'traveller' AND active
-       RETURNING user_id`,
-      [rollCallId, orgId, userIds],
+       SELECT id, $1, row_number() OVER (ORDER BY member_search_text) + (
+         SELECT coalesce(max(name_index), 0) FROM roll_call_people WHERE roll_call_id = $1)
+       FROM users WHERE id = ANY ($2)
+       ON CONFLICT DO NOTHING RETURNING user_id`,
+      [rollCallId, userIds],
     )
     .then(toUserIds);
 
@@ -92,12 +93,11 @@ export const findOwnRollCall = (db, userId, rollCallId) =>
 /** Selects what the watchers' mail says of a person who asked for help. */
 export const findHelpRequest = (db, rollCallId, nameIndex) =>
   db.queryRow(
-    `SELECT u.display_name, u.phone, p.status, r.country,
-       EXISTS (
-         SELECT FROM roll_call_answers
-         WHERE user_id = p.user_id AND roll_call_id = r.id AND case_id IS NOT NULL) AS has_case
+    `SELECT u.display_name, u.phone, p.status, r.country, a.case_id IS NOT NULL AS has_case
      FROM roll_call_people p
+     JOIN roll_call_answers a USING (user_id, roll_call_id)
      JOIN roll_calls r ON r.id = p.roll_call_id JOIN users u ON u.id = p.user_id
-     WHERE p.roll_call_id = $1 AND p.name_index = $2`,
+     WHERE p.roll_call_id = $1 AND p.name_index = $2 AND a.status = 'need_help'
+     ORDER BY has_case DESC LIMIT 1`,
     [rollCallId, nameIndex],
   );

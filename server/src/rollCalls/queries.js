@@ -36,15 +36,16 @@ export const listRollCalls = (db, orgId, cursor) =>
     [orgId, ...(cursor ?? [])],
   );
 
-export const findRollCallId = (db, orgId, id) =>
-  db.queryRow("SELECT id FROM roll_calls WHERE org_id = $1 AND id = $2", [
-    orgId,
-    id,
-  ]);
+/** Cheaper than findRollCall, which counts every person. */
+export const findRollCallScope = (db, orgId, id) =>
+  db.queryRow(
+    "SELECT org_id, country FROM roll_calls WHERE org_id = $1 AND id = $2",
+    [orgId, id],
+  );
 
 export const lockRollCall = (tx, orgId, id) =>
   tx.queryRow(
-    `SELECT reminded_at, closed_at FROM roll_calls
+    `SELECT country, reminded_at, closed_at FROM roll_calls
      WHERE org_id = $1 AND id = $2 FOR NO KEY UPDATE`,
     [orgId, id],
   );

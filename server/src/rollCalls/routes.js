@@ -7,6 +7,7 @@ import {
   markSchema,
   newRollCallSchema,
   PERSON_STATUSES,
+  recipientChangesSchema,
 } from "@portolan/rules/rollCalls.js";
 import * as z from "zod";
 import { requireFound } from "../http/ApiError.js";
@@ -16,12 +17,13 @@ import { exportRollCall } from "./exportRollCall.js";
 import { getPersonSortKey, listPeople, listStatuses } from "./peopleQueries.js";
 import {
   findRollCall,
-  findRollCallId,
+  findRollCallScope,
   getRollCallSortKey,
   listRollCalls,
 } from "./queries.js";
 import {
   closeRollCall,
+  extendRollCall,
   markPerson,
   sendReminder,
   startRollCall,
@@ -52,7 +54,10 @@ export function addRollCallRoutes(context) {
   });
 
   async function requireRollCall({ user, params }, res, next) {
-    requireFound(await findRollCallId(db, user.orgId, params.id), "Roll call");
+    requireFound(
+      await findRollCallScope(db, user.orgId, params.id),
+      "Roll call",
+    );
     next();
   }
 
@@ -87,6 +92,15 @@ export function addRollCallRoutes(context) {
       res.json(toPage(rows, getPersonSortKey));
     },
   );
+
+  router.post("/roll-calls/:id/people", allowWatcher, async (req, res) => {
+    const { id } = req.params;
+    const changes = parseInput(recipientChangesSchema, req.body);
+    await db.transaction((tx) =>
+      extendRollCall(context, tx, req.user, id, changes),
+    );
+    res.json(await getSummary(req.user, id));
+  });
 
   router.get(
     "/roll-calls/:id/export",

@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import { after, beforeEach, test } from "node:test";
+import { after, beforeEach, describe, test } from "node:test";
 import {
   buildMark,
   buildRollCall,
@@ -167,15 +167,17 @@ test("closing makes nobody safe", async () => {
   });
 });
 
-test("a closed roll call refuses marks and reminders", async () => {
-  const rollCall = await startRollCall(watcher, [traveller]);
-  await postAction(rollCall, "close");
-  assert.equal(
-    (await postAction(rollCall, "marks", buildMark(traveller, "safe"))).status,
-    409,
-  );
-  assert.equal((await postAction(rollCall, "remind")).status, 409);
-});
+for (const [action, buildBody] of [
+  ["marks", () => buildMark(traveller, "safe")],
+  ["remind", () => ({})],
+  ["people", () => ({})],
+]) {
+  test(`a closed roll call refuses POST /${action}`, async () => {
+    const rollCall = await startRollCall(watcher, [traveller]);
+    await postAction(rollCall, "close");
+    assert.equal((await postAction(rollCall, action, buildBody())).status, 409);
+  });
+}
 
 test("a closed roll call exports to CSV, with formulas escaped", async () => {
   const rollCall = await startRollCall(watcher, [traveller]);
@@ -186,4 +188,52 @@ test("a closed roll call exports to CSV, with formulas escaped", async () => {
     body.toString(),
     /\r\nLéa Martin,.*,Safe,.*,Wanda Kamau,'=1\+1,/,
   );
+});
+
+describe("a traveller who arrives after the start", () => {
+  let rollCall, newcomer;
+  beforeEach(async () => {
+    await createTrip(traveller, [buildLeg(new Date())]);
+    rollCall = await startRollCall(watcher, []);
+    [newcomer] = await createTravellers(["Ana"]);
+    await createTrip(newcomer, [buildLeg(new Date())]);
+  });
+
+  test("is listed as unasked", async () => {
+    const { body } = await watcher.get(`/roll-calls/${rollCall.id}/unasked`);
+    assert.deepEqual(
+      [body.count, body.items.map(({ userId }) => userId)],
+      [1, [newcomer.id]],
+    );
+  });
+
+  test("is the only one mailed, once, by simultaneous requests", async () => {
+    await Promise.all([1, 2].map(() => postAction(rollCall, "people")));
+    await server.waitForEmptyMailQueue();
+    assert.equal(server.listMail(newcomer.email).length, 1);
+    assert.equal(server.listMail(traveller.email).length, 1);
+  });
+
+  test("can be left out", async () => {
+    const { body } = await postAction(rollCall, "people", {
+      removedUserIds: [newcomer.id],
+    });
+    assert.equal(body.counts.total, 1);
+  });
+
+  test("is the one named to watchers when they need help", async () => {
+    await postAction(rollCall, "people");
+    await postAnswer(newcomer, rollCall, "need_help");
+    const { subject } = await server.waitForMail(watcher.email);
+    assert.equal(subject, "Ana needs help (Kenya)");
+  });
+});
+
+test("adding someone who is already asked keeps their answer", async () => {
+  const rollCall = await startRollCall(watcher, [traveller]);
+  await postAnswer(traveller, rollCall, "safe");
+  const { body } = await postAction(rollCall, "people", {
+    addedUserIds: [traveller.id],
+  });
+  assert.deepEqual([body.counts.total, body.counts.safe], [1, 1]);
 });

@@ -1,9 +1,10 @@
 import { isReminderAllowed } from "@portolan/rules/rollCalls.js";
 import { findUser } from "../accounts/queries.js";
 import { ApiError, createFieldError, requireFound } from "../http/ApiError.js";
+import { askPeople } from "./askPeople.js";
 import { publishRollCallChange } from "./frames.js";
 import { rollCallMail } from "./mailTemplates.js";
-import { insertPeople, listUserIdsToRemind } from "./peopleQueries.js";
+import { listUserIdsToRemind } from "./peopleQueries.js";
 import {
   insertRollCall,
   lockRollCall,
@@ -11,7 +12,6 @@ import {
   markRollCallReminded,
 } from "./queries.js";
 import { recordAnswer } from "./recordAnswer.js";
-import { listUserIdsInCountry } from "./whereabouts.js";
 
 async function lockOpenRollCall(tx, { orgId }, id) {
   const rollCall = requireFound(await lockRollCall(tx, orgId, id), "Roll call");
@@ -21,39 +21,27 @@ async function lockOpenRollCall(tx, { orgId }, id) {
 
 /**
  * Starts a roll call, unless its id is taken.
- * @param rollCall parsed by newRollCallSchema
+ * @param input parsed by newRollCallSchema
  */
-export async function startRollCall({ clock, mail }, tx, watcher, rollCall) {
-  const { id: rollCallId, country, addedUserIds, removedUserIds } = rollCall;
-  const { orgId } = watcher;
-  const now = clock.now();
-  if (!(await insertRollCall(tx, watcher, rollCall, now))) return;
+export async function startRollCall(context, tx, watcher, input) {
+  if (!(await insertRollCall(tx, watcher, input, context.clock.now()))) return;
 
-  const listedUserIds = await listUserIdsInCountry(tx, orgId, country, now);
-  const selectedIds = new Set([...listedUserIds, ...addedUserIds]);
-  for (const userId of removedUserIds) selectedIds.delete(userId);
-
-  const userIds = await insertPeople(tx, {
-    rollCallId,
-    orgId,
-    userIds: [...selectedIds],
-  });
-  const insertedIds = new Set(userIds);
-  if (addedUserIds.some((id) => selectedIds.has(id) && !insertedIds.has(id))) {
-    throw createFieldError(
-      "addedUserIds",
-      "Must be active travellers of the organisation",
-    );
-  }
-  if (userIds.length === 0) {
+  const askedCount = await askPeople(context, tx, watcher, input);
+  if (askedCount === 0) {
     throw createFieldError(
       "country",
       "Has no traveller to ask; add some with addedUserIds",
     );
   }
+}
 
-  await mail.enqueue(tx, rollCallMail, userIds, { rollCallId });
-  await publishRollCallChange(tx, orgId, rollCallId);
+/**
+ * Extends an open roll call to the people that it has not asked yet.
+ * @param changes parsed by recipientChangesSchema
+ */
+export async function extendRollCall(context, tx, watcher, id, changes) {
+  const { country } = await lockOpenRollCall(tx, watcher, id);
+  await askPeople(context, tx, watcher, { ...changes, id, country });
 }
 
 export async function sendReminder({ clock, mail }, tx, watcher, rollCallId) {

@@ -11,6 +11,8 @@ import {
   listWatchedPositions,
 } from "./whereaboutsQueries.js";
 
+/** @typedef {import("./whereaboutsQueries.js").TravellerSearch} TravellerSearch */
+
 const indexByUserId = (rows) => new Map(rows.map((row) => [row.userId, row]));
 
 async function listTrackedPositions(db, orgId) {
@@ -20,31 +22,32 @@ async function listTrackedPositions(db, orgId) {
     .filter(({ country }) => country !== null);
 }
 
-/** The candidate's position, or null when they have left `country`. */
+/** The visitor's position, or null when they have left `country`. */
 function findPositionIn(country, { userId, position }) {
   if (!position || findCountryAt(position) !== country) return null;
   return { ...position, userId, recordedAt: new Date(position.recordedAt) };
 }
 
-/** Lists by name who has a `leg` or a `position` in `country`; everyone, without a `limit`. */
-async function listPresentTravellers(db, orgId, country, page, now) {
-  const criteria = { country, ...getPresenceWindow(country, now) };
+/** Lists by name who has a `leg` or a `position` in the country. */
+async function listPresentTravellers(db, search, now) {
+  const { country, limit } = search;
+  const presenceWindow = getPresenceWindow(country, now);
   const travellers = [];
-  let { afterKey } = page;
+  let { afterKey } = search;
   while (true) {
-    const candidates = await listVisitors(db, orgId, criteria, {
-      ...page,
-      afterKey,
-    });
-    for (const candidate of candidates) {
-      const position = findPositionIn(country, candidate);
-      if (position || candidate.leg)
-        travellers.push({ ...candidate, position });
+    const visitors = await listVisitors(
+      db,
+      { ...search, afterKey },
+      presenceWindow,
+    );
+    for (const visitor of visitors) {
+      const position = findPositionIn(country, visitor);
+      if (position || visitor.leg) travellers.push({ ...visitor, position });
     }
-    if (candidates.length !== page.limit || travellers.length >= page.limit) {
-      return travellers.slice(0, page.limit);
+    if (visitors.length !== limit || travellers.length >= limit) {
+      return travellers.slice(0, limit);
     }
-    afterKey = candidates.at(-1).sortKey;
+    afterKey = visitors.at(-1).sortKey;
   }
 }
 
@@ -93,12 +96,12 @@ export async function listCountries(db, orgId, now) {
 }
 
 /**
- * Lists a page of the people in `country`, each once, with the basis for listing them.
- * @param {{searchText: string, afterKey: string, limit: number}} page
+ * Lists the people in the country, each once, with the basis for listing them.
+ * @param {TravellerSearch} search
  */
-export async function listPeopleInCountry(db, orgId, country, page, now) {
-  const { latestDate } = getPresenceWindow(country, now);
-  const travellers = await listPresentTravellers(db, orgId, country, page, now);
+export async function listPeopleInCountry(db, search, now) {
+  const { latestDate } = getPresenceWindow(search.country, now);
+  const travellers = await listPresentTravellers(db, search, now);
   const positions = travellers.flatMap(({ position }) => position ?? []);
   const positionByUserId = indexByUserId(await addTownNames(db, positions));
 
@@ -111,12 +114,16 @@ export async function listPeopleInCountry(db, orgId, country, page, now) {
   }));
 }
 
-/** Lists a page of all the organisation's travellers, each with `isInCountry`. */
-export async function listCandidates(db, orgId, country, page, now) {
-  const travellers = await listTravellers(db, orgId, page);
+/**
+ * Lists the organisation's travellers wherever they are, each with `isInCountry`.
+ * @param {TravellerSearch} search
+ */
+export async function listCandidates(db, search, now) {
+  const { orgId, country } = search;
+  const travellers = await listTravellers(db, search);
   const userIds = travellers.map(({ userId }) => userId);
   const peopleInCountry = indexByUserId(
-    await listPresentTravellers(db, orgId, country, { userIds }, now),
+    await listPresentTravellers(db, { orgId, country, userIds }, now),
   );
   return travellers.map((traveller) => ({
     ...traveller,
@@ -125,7 +132,7 @@ export async function listCandidates(db, orgId, country, page, now) {
 }
 
 /** The ids of everyone that listPeopleInCountry lists. */
-export async function listUserIdsInCountry(db, orgId, country, now) {
-  const travellers = await listPresentTravellers(db, orgId, country, {}, now);
+export async function listUserIdsInCountry(db, search, now) {
+  const travellers = await listPresentTravellers(db, search, now);
   return travellers.map(({ userId }) => userId);
 }

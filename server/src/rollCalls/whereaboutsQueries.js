@@ -1,24 +1,59 @@
 import { buildNameCondition } from "../members/nameSearch.js";
 
+/**
+ * @typedef {object} TravellerSearch
+ * @property {string} orgId
+ * @property {string} country
+ * @property {string} [searchText]
+ * @property {string[]} [userIds] only these travellers
+ * @property {string} [notInRollCall] leaves out the people that this roll call has asked
+ * @property {string} [afterKey] the sort key of the last row seen
+ * @property {number} [limit] none by default
+ */
+
 const IS_ACTIVE_TRAVELLER =
   "u.org_id = $1 AND u.role = 'traveller' AND u.active";
-
-/** $2 is the sort key of the last row seen. */
-const buildPageCondition = (searchText, values) => `
-  ${IS_ACTIVE_TRAVELLER} AND u.member_search_text > $2
-  AND ${buildNameCondition(searchText, values)}`;
 
 const TRAVELLER_COLUMNS = `
   u.id AS user_id, u.display_name, u.email, u.phone, u.member_search_text AS sort_key`;
 
+/**
+ * Builds the condition on `users u` for every part of `search` but its country.
+ * @param {unknown[]} values the statement's parameters, with `orgId` first; more are appended
+ */
+function buildSearchCondition(search, values) {
+  const { searchText, userIds, notInRollCall, afterKey } = search;
+  const bindValue = (value) => `$${values.push(value)}`;
+  const conditions = [
+    IS_ACTIVE_TRAVELLER,
+    buildNameCondition(searchText, values),
+    userIds && `u.id = ANY (${bindValue(userIds)})`,
+    afterKey && `u.member_search_text > ${bindValue(afterKey)}`,
+    notInRollCall &&
+      `NOT EXISTS (
+         SELECT FROM roll_call_people
+         WHERE user_id = u.id AND roll_call_id = ${bindValue(notInRollCall)})`,
+  ];
+  return conditions.filter(Boolean).join(" AND ");
+}
+
 /** Selects active travellers by name, including those who are only invited. */
-export function listTravellers(db, orgId, { searchText, afterKey, limit }) {
-  const values = [orgId, afterKey, limit];
+export function listTravellers(db, search) {
+  const values = [search.orgId, search.limit];
   return db.queryRows(
     `SELECT ${TRAVELLER_COLUMNS} FROM users u
-     WHERE ${buildPageCondition(searchText, values)} ORDER BY sort_key LIMIT $3`,
+     WHERE ${buildSearchCondition(search, values)} ORDER BY sort_key LIMIT $2`,
     values,
   );
+}
+
+/** Counts those of `userIds` who are active travellers of `orgId`. */
+export async function countTravellers(db, orgId, userIds) {
+  const { count } = await db.queryRow(
+    `SELECT count(*) FROM users u WHERE ${IS_ACTIVE_TRAVELLER} AND u.id = ANY ($2)`,
+    [orgId, userIds],
+  );
+  return count;
 }
 
 /** Selects the newest fix of each session that watchers may see. */
@@ -28,51 +63,48 @@ export const listWatchedPositions = (db, orgId) =>
     [orgId],
   );
 
-const IS_IN_WINDOW = "country = $4 AND end_date >= $5 AND start_date <= $6";
+const IS_IN_WINDOW = "country = $3 AND end_date >= $4 AND start_date <= $5";
 
 /**
- * Selects by name the travellers with a leg in the presence window of `country`,
- * and those whose session has been there. Each has their newest fix, and their
+ * Selects by name the travellers with a leg in the country's presence window, and
+ * those whose session has been there. Each has their newest fix, and their
  * current leg (the later one on a connection day), else their next.
- * @param {string[]} [page.userIds] limits the search to these travellers
+ * @param {TravellerSearch} search
  */
 export function listVisitors(
   db,
-  orgId,
-  { country, earliestDate, latestDate, lastArrivalDate },
-  { searchText, afterKey = "", limit, userIds },
+  search,
+  { earliestDate, latestDate, lastArrivalDate },
 ) {
+  const { orgId, limit, country } = search;
   const values = [
     orgId,
-    afterKey,
     limit,
     country,
     earliestDate,
     lastArrivalDate,
     latestDate,
-    userIds,
   ];
   return db.queryRows(
-    `SELECT candidate.*,
+    `SELECT visitor.*,
        (SELECT json_build_object('city', city, 'startDate', start_date, 'endDate', end_date)
-        FROM trip_legs WHERE user_id = candidate.user_id AND ${IS_IN_WINDOW}
-        ORDER BY start_date > $7, abs(start_date - $7::date), leg_index DESC LIMIT 1) AS leg,
+        FROM trip_legs WHERE user_id = visitor.user_id AND ${IS_IN_WINDOW}
+        ORDER BY start_date > $6, abs(start_date - $6::date), leg_index DESC LIMIT 1) AS leg,
        (SELECT json_build_object(
           'sessionId', id, 'intervalMin', interval_min,
           'lat', lat, 'lng', lng, 'recordedAt', recorded_at)
-        FROM watched_sessions WHERE user_id = candidate.user_id AND lat IS NOT NULL) AS position
+        FROM watched_sessions WHERE user_id = visitor.user_id AND lat IS NOT NULL) AS position
      FROM (
        SELECT ${TRAVELLER_COLUMNS} FROM users u
-       WHERE ${buildPageCondition(searchText, values)}
-         AND ($8::uuid[] IS NULL OR u.id = ANY ($8))
+       WHERE ${buildSearchCondition(search, values)}
          AND u.id IN (
            SELECT user_id FROM (
              SELECT user_id, country::text, start_date, end_date FROM trip_legs
              UNION ALL
              SELECT user_id, country, '-infinity'::date, 'infinity'::date FROM session_countries
            ) visit WHERE ${IS_IN_WINDOW})
-       ORDER BY sort_key LIMIT $3
-     ) candidate
+       ORDER BY sort_key LIMIT $2
+     ) visitor
      ORDER BY sort_key`,
     values,
   );

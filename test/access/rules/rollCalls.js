@@ -70,7 +70,7 @@ export const rules = [
     isolation: "hidden",
     prepare: prepareList,
   },
-  ...["", "/summary", "/people", "/export"].map((suffix) => ({
+  ...["", "/summary", "/people", "/unasked", "/export"].map((suffix) => ({
     route: `GET /roll-calls/:id${suffix}`,
     roles,
     prepare: prepareRecord(suffix),
@@ -80,6 +80,11 @@ export const rules = [
     roles,
     prepare: prepareRecord(suffix),
   })),
+  {
+    route: "POST /roll-calls/:id/people",
+    roles,
+    prepare: prepareRecord("/people", ({ id }) => ({ addedUserIds: [id] })),
+  },
   {
     route: "POST /roll-calls/:id/marks",
     roles,
