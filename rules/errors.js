@@ -11,3 +11,6 @@ export const STATUS_BY_ERROR_CODE = {
   internal: 500,
   unavailable: 503,
 };
+
+/** Set on every reply of the API, so that a client can tell it from a captive portal's. */
+export const API_REPLY_HEADER = "Portolan-Api";

@@ -1,4 +1,5 @@
 import { SECOND_MS } from "@portolan/rules/durations.js";
+import { API_REPLY_HEADER } from "@portolan/rules/errors.js";
 import { idSchema } from "@portolan/rules/fields.js";
 import compression from "compression";
 import express from "express";
@@ -59,6 +60,7 @@ export function createApp({ settings, clock, db, log }) {
     type: hasJsonBody,
   });
   app.use((req, res, next) => {
+    res.setHeader(API_REPLY_HEADER, "1");
     res.setHeader("Date", formatDateHeader());
     res.setHeader("Cache-Control", "no-store");
     res.setHeader("X-Content-Type-Options", "nosniff");

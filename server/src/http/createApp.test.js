@@ -35,6 +35,11 @@ test("replies carry the clock's time and forbid caching", async () => {
   assert.equal(headers.get("Cache-Control"), "no-store");
 });
 
+test("a refusal carries the API's header", async () => {
+  const { headers } = await traveller.patch("/me", "{", JSON_HEADERS);
+  assert.equal(headers.get("Portolan-Api"), "1");
+});
+
 test("the request log holds neither the token nor the query string", async () => {
   await traveller.get("/me?lat=-1.2864");
   const logText = logLines.join("");
