@@ -1,8 +1,15 @@
 import { ROLES } from "@portolan/rules/accounts.js";
-import { countrySchema, createStringSchema } from "@portolan/rules/fields.js";
+import {
+  countrySchema,
+  createNumberTextSchema,
+  createStringSchema,
+  latitudeSchema,
+  longitudeSchema,
+} from "@portolan/rules/fields.js";
 import { bboxSchema } from "@portolan/rules/geometry.js";
 import * as z from "zod";
 import { parseInput } from "../http/parseInput.js";
+import { describePositions } from "./describePositions.js";
 import { listTownsInBounds, searchTowns } from "./queries.js";
 
 const MAX_TOWNS_IN_BOUNDS = 120;
@@ -19,6 +26,11 @@ const townQuerySchema = z
     path: ["country"],
   });
 
+const positionQuerySchema = z.object({
+  lat: createNumberTextSchema(latitudeSchema),
+  lng: createNumberTextSchema(longitudeSchema),
+});
+
 export function addTownRoutes({ router, access, db, settings }) {
   const allowSignedIn = access.allowRoles(...ROLES);
 
@@ -28,6 +40,12 @@ export function addTownRoutes({ router, access, db, settings }) {
       ? await listTownsInBounds(db, bbox, MAX_TOWNS_IN_BOUNDS)
       : await searchTowns(db, { country, text: q, limit: MAX_SEARCH_RESULTS });
     res.json({ items, next: null });
+  });
+
+  router.get("/vicinity", allowSignedIn, async (req, res) => {
+    const position = parseInput(positionQuerySchema, req.query);
+    const [vicinity] = await describePositions(db, [position]);
+    res.json(vicinity);
   });
 
   router.get("/map-settings", allowSignedIn, (req, res) =>

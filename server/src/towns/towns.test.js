@@ -10,7 +10,7 @@ after(server.stop);
 const { traveller } = await server.createOrganisation();
 
 const describePosition = async (lat, lng) =>
-  (await describePositions(server.db, [{ lat, lng }]))[0];
+  (await traveller.get(`/vicinity?lat=${lat}&lng=${lng}`)).body;
 
 async function listTownNames(query) {
   const { body } = await traveller.get(`/towns?${query}`);
