@@ -8,6 +8,7 @@ import {
   describeViolation,
 } from "./fields.js";
 import { getDistanceM } from "./geometry.js";
+import { parseLatitude, parseLongitude } from "./parseCoordinates.js";
 
 export const PLACE_TYPES = ["embassy", "hospital", "airport", "police"];
 export const MAX_PLACE_TEXT_LENGTH = 200;
@@ -15,7 +16,6 @@ export const MAX_PLACE_QUERY_LENGTH = 200;
 
 const SEARCH_POSITION_DECIMALS = 2;
 const MAX_NEARBY_PLACE_DISTANCE_M = 150_000;
-const DECIMAL_DEGREES = /^([+-]?\d*\.?\d+)°?([NSEWO]?)$/;
 const SHORT_PHONE_NUMBER = /^\d{2,5}$/;
 
 /** Rounds a position to about a kilometre, so that a search does not reveal an address. */
@@ -38,23 +38,6 @@ export const isPlaceInReach = (place, country) =>
     place.country === country);
 
 /**
- * Reads decimal degrees as people write them: "-1.29", "−1,29" or "1.29° S".
- * @returns {number} NaN when `text` is anything else
- */
-export function parseDegrees(text) {
-  const [, digits, hemisphere] =
-    text
-      .normalize("NFKC")
-      .toUpperCase()
-      .replace(/\s/g, "")
-      .replace(",", ".")
-      .replace(/[−–]/, "-")
-      .match(DECIMAL_DEGREES) ?? [];
-  // "O" is the French "ouest".
-  return /[SWO]/.test(hemisphere) ? -Math.abs(digits) : Number(digits);
-}
-
-/**
  * Reads the first of a source's phone numbers, which may be in national format.
  * @returns {string|null} E.164 or a short number; null when it cannot be dialled
  */
@@ -65,7 +48,7 @@ export function parsePlacePhone(text, country) {
   return phone?.isValid() ? phone.number : null;
 }
 
-const createDegreesSchema = (limit, code) =>
+const createDegreesSchema = (parseDegrees, limit, code) =>
   z
     .union([z.number(), z.string().transform(parseDegrees)])
     .refine(
@@ -80,6 +63,6 @@ export const ownPlaceSchema = z.object({
   address: allowBlank(createTextSchema(MAX_PLACE_TEXT_LENGTH)),
   phone: allowBlank(phoneSchema),
   representedCountry: allowBlank(countrySchema),
-  lat: createDegreesSchema(90, "invalid_latitude"),
-  lng: createDegreesSchema(180, "invalid_longitude"),
+  lat: createDegreesSchema(parseLatitude, 90, "invalid_latitude"),
+  lng: createDegreesSchema(parseLongitude, 180, "invalid_longitude"),
 });

@@ -126,7 +126,7 @@ for (const [fault, rows, expectedMessage] of [
   ["a shifted row", [HEADER, HOSPITAL_ROW, "B,police,-1,3,36,8"], /Line 3/],
   ["no latitude column", ["name,longitude", "A,1"], /"latitude"/],
   ["no type", ["name,lat,lng", "A,1,1"], /--type/],
-  ["no decimal degrees", [HEADER, "A,police,1°17'S,36°49'E"], /decimal/],
+  ["swapped coordinates", [HEADER, "A,police,36°49'E,1°17'S"], /in degrees/],
   ["no row", [HEADER], /no places/],
 ]) {
   test(`a file with ${fault} is refused and changes nothing`, async () => {

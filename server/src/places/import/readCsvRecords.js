@@ -1,4 +1,7 @@
-import { parseDegrees } from "@portolan/rules/places.js";
+import {
+  parseLatitude,
+  parseLongitude,
+} from "@portolan/rules/parseCoordinates.js";
 import { readTable } from "../../csv/readTable.js";
 import { readWholeFile } from "./readWholeFile.js";
 import { ALIASES_BY_FIELD } from "./sourceFields.js";
@@ -26,7 +29,9 @@ export async function* readCsvRecords(filePath) {
       location: `Line ${line}`,
       fields: cells,
       position:
-        lat || lng ? { lat: parseDegrees(lat), lng: parseDegrees(lng) } : null,
+        lat || lng
+          ? { lat: parseLatitude(lat), lng: parseLongitude(lng) }
+          : null,
     };
   }
 }

@@ -43,7 +43,7 @@ function findPositionProblem({ location, position }) {
 
 function findWarning({ fields }, skipReason) {
   if (skipReason === "invalid_position") {
-    return "skipped, as its latitude or longitude is not valid decimal degrees";
+    return "skipped, as its latitude or longitude is not valid degrees";
   }
   return fields.date && !skipReason && !parseSourceDate(fields.date)
     ? `imported without its date ${JSON.stringify(fields.date)}, which is not YYYY-MM-DD`
@@ -59,7 +59,7 @@ function validateCounts(recordCount, skipCounts) {
   }
   if (no_position + invalid_position === recordCount) {
     throw new Error(
-      "No record has a latitude and longitude in decimal degrees, such as -1.2864 and 36.8172",
+      "No record has a latitude and longitude in degrees, such as -1.2864 and 36.8172",
     );
   }
 }
