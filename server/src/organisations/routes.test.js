@@ -5,6 +5,8 @@ import {
   createMemberFile,
   importMemberFile,
 } from "../../../test/support/memberFiles.js";
+import { createOwnPlace, OWN_PLACE } from "../../../test/support/places.js";
+import { buildSheet, createSheet } from "../../../test/support/sheets.js";
 import { startTestServer } from "../../../test/support/startTestServer.js";
 
 const server = await startTestServer();
@@ -18,6 +20,12 @@ beforeEach(async () => {
 const changeTraveller = (changes) =>
   admin.patch(`/members/${traveller.id}`, changes);
 const listEntries = async () => (await admin.get("/audit-entries")).body.items;
+
+/** The log's actions with their details, oldest first. */
+const listChanges = async () =>
+  (await listEntries())
+    .map(({ action, details }) => [action, details])
+    .reverse();
 
 test("a new assistance number reaches open apps", async () => {
   const socket = await traveller.openSocket();
@@ -47,6 +55,53 @@ test("a request that changes nothing is not logged", async () => {
   await changeTraveller({ role: "traveller" });
   await admin.patch("/organisation", { name: admin.organisation.name });
   assert.deepEqual(await listEntries(), []);
+});
+
+test("each change to a sheet is logged once", async () => {
+  const path = `/sheets/${(await createSheet(admin)).id}`;
+  await admin.put(path, buildSheet());
+  await admin.put(path, buildSheet({ country: "*" }));
+  await admin.delete(path);
+  await admin.delete(path);
+  assert.deepEqual(await listChanges(), [
+    ["sheet.added", { title: "Approved hotels", country: "KE" }],
+    ["sheet.updated", { title: "Approved hotels", country: null }],
+    ["sheet.deleted", { title: "Approved hotels", country: null }],
+  ]);
+});
+
+test("each change to a starter sheet's visibility is logged once", async () => {
+  const [{ id }] = (await admin.get("/sheets")).body.items;
+  for (const hidden of [true, true, false]) {
+    await admin.put(`/sheets/${id}/visibility`, { hidden });
+  }
+  const actions = (await listChanges()).map(([action]) => action);
+  assert.deepEqual(actions, ["sheet.hidden", "sheet.shown"]);
+});
+
+test("each change to a place is logged once", async () => {
+  const path = `/places/${(await createOwnPlace(admin)).id}`;
+  await admin.put(path, OWN_PLACE);
+  await admin.put(path, { ...OWN_PLACE, name: "Baobab clinic" });
+  await admin.delete(path);
+  await admin.delete(path);
+  assert.deepEqual(await listChanges(), [
+    ["place.added", { title: OWN_PLACE.name, country: "KE" }],
+    ["place.updated", { title: "Baobab clinic", country: "KE" }],
+    ["place.deleted", { title: "Baobab clinic", country: "KE" }],
+  ]);
+});
+
+test("each change to emergency numbers is logged once", async () => {
+  const path = "/emergency-numbers/KE";
+  await admin.put(path, { numbers: [{ number: "1199" }] });
+  await admin.put(path, { numbers: [{ number: "1199" }] });
+  await admin.delete(path);
+  await admin.delete(path);
+  assert.deepEqual(await listChanges(), [
+    ["emergencyNumbers.updated", { country: "KE", numbers: ["1199"] }],
+    ["emergencyNumbers.reset", { country: "KE" }],
+  ]);
 });
 
 test("the log keeps no name or phone of an erased member", async () => {

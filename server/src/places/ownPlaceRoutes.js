@@ -1,4 +1,3 @@
-import { findCountryAt } from "@portolan/rules/countries/findCountryAt.js";
 import {
   COUNTRY_CODES,
   createTextSchema,
@@ -9,18 +8,12 @@ import {
   ownPlaceSchema,
 } from "@portolan/rules/places.js";
 import * as z from "zod";
-import { ApiError, requireFound } from "../http/ApiError.js";
+import { requireFound } from "../http/ApiError.js";
 import { createCursorSchema, toPage } from "../http/pagination.js";
 import { parseInput } from "../http/parseInput.js";
+import { removeOwnPlace, saveOwnPlace } from "./ownPlaceWrites.js";
 import { presentPlace } from "./presentPlace.js";
-import {
-  deleteOwnPlace,
-  findOwnPlace,
-  hasPlace,
-  listCoverage,
-  listOwnPlaces,
-  upsertPlaces,
-} from "./queries.js";
+import { findOwnPlace, listCoverage, listOwnPlaces } from "./queries.js";
 
 const pageQuerySchema = z.object({
   cursor: createCursorSchema([
@@ -29,26 +22,9 @@ const pageQuerySchema = z.object({
   ]),
 });
 
-function toOwnPlace(id, fields) {
-  const isEmbassy = fields.type === "embassy";
-  return {
-    ...fields,
-    id,
-    country: findCountryAt(fields),
-    representedCountry: isEmbassy ? fields.representedCountry : null,
-    isConsulate: isEmbassy && /consul/i.test(fields.name),
-    source: "organisation",
-  };
-}
-
 /** Routes by which an admin manages the organisation's own places. */
 export function addOwnPlaceRoutes({ router, access, db, clock }) {
   const allowAdmin = access.allowRoles("admin");
-
-  async function readPlace({ orgId, locale }, id) {
-    const row = requireFound(await findOwnPlace(db, orgId, id), "Place");
-    return presentPlace(row, { locale });
-  }
 
   router.get("/places", allowAdmin, async (req, res) => {
     const { cursor } = parseInput(pageQuerySchema, req.query);
@@ -63,23 +39,24 @@ export function addOwnPlaceRoutes({ router, access, db, clock }) {
   });
 
   router.get("/places/:id", allowAdmin, async (req, res) => {
-    res.json(await readPlace(req.user, req.params.id));
+    const row = await findOwnPlace(db, req.user.orgId, req.params.id);
+    res.json(presentPlace(requireFound(row, "Place"), req.user));
   });
 
   router.put("/places/:id", allowAdmin, async (req, res) => {
-    const { orgId } = req.user;
-    const fields = parseInput(ownPlaceSchema, req.body);
-    const place = toOwnPlace(req.params.id, fields);
-    await upsertPlaces(db, orgId, [place], clock.now());
-    res.json(await readPlace(req.user, place.id));
+    const fields = {
+      ...parseInput(ownPlaceSchema, req.body),
+      id: req.params.id,
+    };
+    const row = await db.transaction((tx) =>
+      saveOwnPlace(tx, req.user, fields, clock.now()),
+    );
+    res.json(presentPlace(row, req.user));
   });
 
   router.delete("/places/:id", allowAdmin, async (req, res) => {
     const { id } = req.params;
-    await deleteOwnPlace(db, req.user.orgId, id);
-    // A repeated delete succeeds; a place that remains has another owner.
-    if (await hasPlace(db, id))
-      throw new ApiError("not_found", "Place not found");
+    await db.transaction((tx) => removeOwnPlace(tx, req.user, id, clock.now()));
     res.json({ id, deleted: true });
   });
 }

@@ -87,8 +87,12 @@ export const listOwnPlaces = (db, orgId, cursor = [null, null]) =>
     [orgId, ...cursor],
   );
 
+/** @returns the deleted place, or null when the organisation has none with that id */
 export const deleteOwnPlace = (db, orgId, id) =>
-  db.query("DELETE FROM places WHERE org_id = $1 AND id = $2", [orgId, id]);
+  db.queryRow(
+    `DELETE FROM places WHERE org_id = $1 AND id = $2 RETURNING ${PLACE_COLUMNS}`,
+    [orgId, id],
+  );
 
 export const hasPlace = async (db, id) =>
   (await db.queryRow("SELECT 1 FROM places WHERE id = $1", [id])) !== null;

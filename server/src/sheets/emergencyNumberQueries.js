@@ -7,6 +7,13 @@ export const listCorrections = (db, orgId) =>
     [orgId],
   );
 
+export const findCorrection = (db, orgId, country) =>
+  db.queryRow(
+    `SELECT ${CORRECTION_COLUMNS} FROM emergency_number_corrections
+     WHERE org_id = $1 AND country = $2`,
+    [orgId, country],
+  );
+
 export const saveCorrection = (db, orgId, { country, numbers }, now) =>
   db.queryRow(
     `INSERT INTO emergency_number_corrections (org_id, country, numbers, updated_at)
@@ -16,8 +23,11 @@ export const saveCorrection = (db, orgId, { country, numbers }, now) =>
     [orgId, country, JSON.stringify(numbers), now],
   );
 
-export const deleteCorrection = (db, orgId, country) =>
-  db.query(
+/** @returns {Promise<boolean>} false when there was none */
+export async function deleteCorrection(db, orgId, country) {
+  const { rowCount } = await db.query(
     "DELETE FROM emergency_number_corrections WHERE org_id = $1 AND country = $2",
     [orgId, country],
   );
+  return rowCount > 0;
+}

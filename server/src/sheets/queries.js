@@ -76,11 +76,12 @@ export const saveSheet = (db, orgId, sheet, now) =>
     ],
   );
 
+/** @returns the deleted sheet, or null when the organisation has none with that id */
 export const deleteSheet = (db, orgId, sheetId) =>
-  db.query("DELETE FROM sheets WHERE org_id = $1 AND id = $2", [
-    orgId,
-    sheetId,
-  ]);
+  db.queryRow(
+    `DELETE FROM sheets s WHERE org_id = $1 AND id = $2 RETURNING ${SHEET_COLUMNS}`,
+    [orgId, sheetId],
+  );
 
 export const setSheetHidden = (db, orgId, sheetId, isHidden) =>
   db.query(

@@ -6,17 +6,14 @@ import {
   sheetSchema,
 } from "@portolan/rules/sheets.js";
 import * as z from "zod";
-import { ApiError, requireFound } from "../http/ApiError.js";
 import { createCursorSchema } from "../http/pagination.js";
 import { parseInput } from "../http/parseInput.js";
-import { publishEvent } from "../realtime/publishEvent.js";
+import { listSheets } from "./queries.js";
 import {
-  deleteSheet,
-  findSheet,
-  listSheets,
-  saveSheet,
-  setSheetHidden,
-} from "./queries.js";
+  deleteOwnSheet,
+  saveOwnSheet,
+  setStarterSheetHidden,
+} from "./writes.js";
 
 const listQuerySchema = z.object({
   country: allowBlank(sheetCountrySchema),
@@ -28,14 +25,6 @@ const visibilitySchema = z.object({ hidden: z.boolean() });
 export function addSheetRoutes({ router, access, db, clock }) {
   const allowAdmin = access.allowRoles("admin");
 
-  /** Runs `write(tx)`, then tells the organisation's open apps to refetch. */
-  const writeAndPublish = (orgId, write) =>
-    db.transaction(async (tx) => {
-      const result = await write(tx);
-      await publishEvent(tx, "sheets.changed", { orgId });
-      return result;
-    });
-
   router.get("/sheets", access.allowRoles(...ROLES), async (req, res) => {
     const { orgId, role, locale } = req.user;
     const query = parseInput(listQuerySchema, req.query);
@@ -46,37 +35,25 @@ export function addSheetRoutes({ router, access, db, clock }) {
   });
 
   router.put("/sheets/:id", allowAdmin, async (req, res) => {
-    const { orgId } = req.user;
-    const sheet = { ...parseInput(sheetSchema, req.body), id: req.params.id };
-    const saved = await writeAndPublish(orgId, async (tx) =>
-      requireFound(await saveSheet(tx, orgId, sheet, clock.now()), "Sheet"),
+    const input = { ...parseInput(sheetSchema, req.body), id: req.params.id };
+    const sheet = await db.transaction((tx) =>
+      saveOwnSheet(tx, req.user, input, clock.now()),
     );
-    res.json(saved);
+    res.json(sheet);
   });
 
   router.delete("/sheets/:id", allowAdmin, async (req, res) => {
-    const { orgId } = req.user;
     const { id } = req.params;
-    await writeAndPublish(orgId, async (tx) => {
-      await deleteSheet(tx, orgId, id);
-      // A repeated delete succeeds; a sheet that remains has another owner.
-      if (await findSheet(tx, orgId, id)) {
-        throw new ApiError("not_found", "Sheet not found");
-      }
-    });
+    await db.transaction((tx) => deleteOwnSheet(tx, req.user, id, clock.now()));
     res.json({ id, deleted: true });
   });
 
   router.put("/sheets/:id/visibility", allowAdmin, async (req, res) => {
-    const { orgId } = req.user;
+    const { id } = req.params;
     const { hidden } = parseInput(visibilitySchema, req.body);
-    const sheet = await findSheet(db, orgId, req.params.id);
-    if (sheet?.orgId !== null) {
-      throw new ApiError("not_found", "Starter sheet not found");
-    }
-    await writeAndPublish(orgId, (tx) =>
-      setSheetHidden(tx, orgId, sheet.id, hidden),
+    const sheet = await db.transaction((tx) =>
+      setStarterSheetHidden(tx, req.user, { id, hidden }, clock.now()),
     );
-    res.json({ ...sheet, hidden });
+    res.json(sheet);
   });
 }
