@@ -53,21 +53,22 @@ export const MEMBER_RECORDS = `
     locale text, phone text, features jsonb, active boolean)`;
 
 /**
- * @param members parsed by newMemberSchema, each with an optional `passwordHash`
- * @returns {Promise<{id, role, status}[]>} the users whose email was not taken
+ * @param members parsed by newMemberSchema, each with an optional `id` and `passwordHash`
+ * @returns {Promise<{id, email, role, status}[]>} the users whose id and email were not taken
  */
 export const insertUsers = (db, orgId, members) =>
   db.queryRows(
     `INSERT INTO users (
-       org_id, role, email, password_hash, display_name, locale, phone,
+       id, org_id, role, email, password_hash, display_name, locale, phone,
        feature_assistance, feature_tracking, feature_secure_trip)
-     SELECT $2, role, email, "passwordHash", "displayName", locale, phone,
+     SELECT coalesce(id, gen_random_uuid()), $2, role, email, "passwordHash",
+       "displayName", locale, phone,
        coalesce((features -> 'assistance')::boolean, true),
        coalesce((features -> 'tracking')::boolean, true),
        coalesce((features -> 'secureTrip')::boolean, true)
      FROM ${MEMBER_RECORDS}
-     ON CONFLICT (email) DO NOTHING
-     RETURNING id, role, member_status AS status`,
+     ON CONFLICT DO NOTHING
+     RETURNING id, email, role, member_status AS status`,
     [JSON.stringify(members), orgId],
   );
 

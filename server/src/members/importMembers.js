@@ -4,10 +4,12 @@ import {
 } from "@portolan/rules/members.js";
 import { changeMembers } from "./changeMembers.js";
 import { addMembers } from "./invitations.js";
-import { listForeignEmails, listMembers, lockMembers } from "./queries.js";
+import { listMembers, lockMembers } from "./queries.js";
 import { readMemberFile } from "./readMemberFile.js";
 
-/** Adds to each row what the database and the earlier rows hold for its email. */
+const EMAIL_TAKEN_PLAN = { action: "error", errors: [{ code: "email_taken" }] };
+
+/** Adds to each row what the organisation and the earlier rows hold for its email. */
 async function matchRows(db, orgId, rows) {
   const firstLineByEmail = new Map();
   for (const { line, fields } of rows) {
@@ -20,19 +22,16 @@ async function matchRows(db, orgId, rows) {
   const memberByEmail = new Map(
     members.map((member) => [member.email, member]),
   );
-  const foreignEmails = new Set(await listForeignEmails(db, orgId, emails));
 
   return rows.map((row) => ({
     ...row,
     member: memberByEmail.get(row.fields.email),
     firstLine: firstLineByEmail.get(row.fields.email),
-    isForeign: foreignEmails.has(row.fields.email),
   }));
 }
 
-function findConflict({ line, firstLine, fields, member, isForeign }, actor) {
+function findConflict({ line, firstLine, fields, member }, actor) {
   if (firstLine !== line) return { code: "duplicate", line: firstLine };
-  if (isForeign) return { code: "email_taken" };
   if (!member && !fields.displayName) {
     return { code: "required", column: "displayName" };
   }
@@ -63,6 +62,11 @@ function planRow(row, actor) {
 const filterByAction = (rows, action) =>
   rows.filter(({ plan }) => plan.action === action);
 
+/**
+ * Only the insert finds an email that another organisation uses, so a dry run
+ * cannot be used to look up its members.
+ * @returns `rows`, each with the plan that was carried out
+ */
 async function applyRows(context, tx, actor, rows) {
   const newMembers = filterByAction(rows, "create").map(({ fields, plan }) => ({
     locale: actor.locale,
@@ -72,8 +76,15 @@ async function applyRows(context, tx, actor, rows) {
   const changeRequests = filterByAction(rows, "update").map(
     ({ member, fields }) => ({ member, changes: fields }),
   );
-  await addMembers(context, tx, actor, newMembers);
+  const addedMembers = await addMembers(context, tx, actor, newMembers);
   await changeMembers(context, tx, actor, changeRequests);
+
+  const addedEmails = new Set(addedMembers.map(({ email }) => email));
+  return rows.map((row) =>
+    row.plan.action === "create" && !addedEmails.has(row.fields.email)
+      ? { ...row, plan: EMAIL_TAKEN_PLAN }
+      : row,
+  );
 }
 
 /**
@@ -90,8 +101,7 @@ export async function importMembers(context, actor, bytes, { isDryRun }) {
       ...row,
       plan: planRow(row, actor),
     }));
-    if (!isDryRun) await applyRows(context, tx, actor, plannedRows);
-    return plannedRows;
+    return isDryRun ? plannedRows : applyRows(context, tx, actor, plannedRows);
   });
 
   return {

@@ -107,13 +107,22 @@ test("a new member needs a name", async () => {
 
 test("a member of another organisation is neither shown nor changed", async () => {
   const outsider = (await server.createOrganisation()).traveller;
-  const [row] = (await importLines("email,role", `${outsider.email},admin`))
-    .rows;
+  const { rows } = await importLines(
+    "email,name,role",
+    `${outsider.email},Sam,admin`,
+  );
   assert.deepEqual(
-    [row.displayName, row.errors],
-    [null, [{ code: "email_taken" }]],
+    [rows[0].displayName, rows[0].errors],
+    ["Sam", [{ code: "email_taken" }]],
   );
   assert.equal((await outsider.get("/me")).body.role, "traveller");
+});
+
+test("a dry run takes another organisation's email for a new one", async () => {
+  const outsider = (await server.createOrganisation()).traveller;
+  const file = `email,name\n${outsider.email},Sam`;
+  const { body } = await importMemberFile(admin, file, "?dryRun=true");
+  assert.equal(body.rows[0].action, "create");
 });
 
 test("a file cannot change the importing admin's role", async () => {

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { invitationMail } from "../accounts/passwordMails.js";
 import { insertUsers } from "../accounts/queries.js";
 import { insertAuditEntries } from "../audit/queries.js";
@@ -36,7 +37,7 @@ const isInvited = ({ status }) => status === "invited";
 /**
  * Creates members, and invites those without a `passwordHash`.
  * @param {Actor} actor
- * @returns {Promise<{id: string}[]>} the members whose email was not taken
+ * @returns {Promise<{id, email}[]>} the members whose email was not taken
  */
 export async function addMembers(context, tx, actor, newMembers) {
   const members = await insertUsers(tx, actor.orgId, newMembers);
@@ -45,17 +46,22 @@ export async function addMembers(context, tx, actor, newMembers) {
   return members;
 }
 
-/** Like addMembers for one; returns the member, or throws 409 when the email is taken. */
+/**
+ * Like addMembers for one. Returns the member, also when `newMember.id` is a repeat.
+ * The 409 for a taken email is the same whichever organisation uses it.
+ */
 export const addMember = (context, actor, newMember) =>
   context.db.transaction(async (tx) => {
-    const [member] = await addMembers(context, tx, actor, [newMember]);
-    if (!member) {
-      throw new ApiError("conflict", "email: Already has an account", {
-        reason: "email_taken",
-        fields: { email: "Already has an account" },
-      });
-    }
-    return findMember(tx, actor.orgId, member.id);
+    const { id = randomUUID(), email } = newMember;
+    await addMembers(context, tx, actor, [{ ...newMember, id }]);
+    const member = await findMember(tx, actor.orgId, id);
+    if (member?.email === email) return member;
+
+    const problem = "Cannot be used for a new member";
+    throw new ApiError("conflict", `email: ${problem}`, {
+      reason: "email_taken",
+      fields: { email: problem },
+    });
   });
 
 /**

@@ -60,15 +60,6 @@ export function countMembers(db, orgId, criteria) {
 export const findMember = async (db, orgId, id) =>
   (await listMembers(db, orgId, { ids: [id] }))[0] ?? null;
 
-/** Returns those of `emails` that belong to another organisation than `orgId`. */
-export async function listForeignEmails(db, orgId, emails) {
-  const rows = await db.queryRows(
-    "SELECT email FROM users WHERE email = ANY ($2) AND org_id <> $1",
-    [orgId, emails],
-  );
-  return rows.map((row) => row.email);
-}
-
 /** Makes changes to one organisation's members run one at a time, until `tx` ends. */
 export const lockMembers = (tx, orgId) => acquireLock(tx, `members/${orgId}`);
 

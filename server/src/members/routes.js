@@ -1,4 +1,5 @@
 import { isDeviceExpired, newMemberSchema } from "@portolan/rules/accounts.js";
+import { idSchema } from "@portolan/rules/fields.js";
 import {
   canEraseMember,
   memberChangesSchema,
@@ -8,6 +9,7 @@ import {
   listUnrevokedDevices,
   revokeDevices,
 } from "../accounts/deviceQueries.js";
+import { findUser } from "../accounts/queries.js";
 import { recordAuditEntry } from "../audit/recordAuditEntry.js";
 import { ApiError, requireFound } from "../http/ApiError.js";
 import { parseInput } from "../http/parseInput.js";
@@ -26,6 +28,8 @@ import {
 const pageQuerySchema = memberFilterSchema.extend({
   cursor: nameCursorSchema,
 });
+
+const invitationSchema = newMemberSchema.extend({ id: idSchema.optional() });
 
 const requireMember = async (db, { user, params }) =>
   requireFound(await findMember(db, user.orgId, params.id), "Member");
@@ -60,7 +64,7 @@ export function addMemberRoutes(context) {
   });
 
   router.post("/members", allowAdmin, async (req, res) => {
-    const newMember = parseInput(newMemberSchema, req.body);
+    const newMember = parseInput(invitationSchema, req.body);
     res.status(201).json(await addMember(context, req.user, newMember));
   });
 
@@ -93,7 +97,12 @@ export function addMemberRoutes(context) {
   });
 
   router.delete("/members/:id", allowAdmin, async (req, res) => {
-    await withLockedMember(req, async (tx, member) => {
+    await db.transaction(async (tx) => {
+      await lockMembers(tx, req.user.orgId);
+      const isRepeat = !(await findUser(tx, req.params.id));
+      if (isRepeat) return;
+
+      const member = await requireMember(tx, req);
       if (!canEraseMember(member)) {
         throw new ApiError("conflict", "Set active to false before erasing", {
           reason: "member_active",

@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
 import { after, beforeEach, test } from "node:test";
 import {
   createMemberFile,
@@ -22,6 +23,17 @@ async function listNames(filter) {
   const { body } = await admin.get(`/members?${new URLSearchParams(filter)}`);
   return body.items.map(({ displayName }) => displayName);
 }
+
+test("an invitation repeated with its id returns the member and mails once", async () => {
+  const email = `new.${admin.email}`;
+  const invitation = { id: randomUUID(), email, displayName: "Sam" };
+  const first = await admin.post("/members", invitation);
+  await server.waitForMail(email);
+  const second = await admin.post("/members", invitation);
+  await server.waitForEmptyMailQueue();
+  assert.deepEqual(second.body, first.body);
+  assert.equal(server.listMail(email).length, 1);
+});
 
 test("members are sorted by name, ignoring case and accents", async () => {
   await createMember({ displayName: "émile Zola" });
@@ -69,6 +81,13 @@ test("inviting an email that has an account is a conflict", async () => {
     displayName: "Léa",
   });
   assert.deepEqual([status, body.error.reason], [409, "email_taken"]);
+});
+
+test("a taken email gets the same reply whichever organisation uses it", async () => {
+  const outsider = (await server.createOrganisation()).traveller;
+  const inviteMember = async ({ email }) =>
+    (await admin.post("/members", { email, displayName: "Sam" })).body;
+  assert.deepEqual(await inviteMember(outsider), await inviteMember(traveller));
 });
 
 test("a partial feature change reaches the member's open socket", async () => {
@@ -176,4 +195,10 @@ test("two admins who demote each other at once leave one admin", async () => {
 test("an active member cannot be erased", async () => {
   const { status, body } = await admin.delete(`/members/${traveller.id}`);
   assert.deepEqual([status, body.error.reason], [409, "member_active"]);
+});
+
+test("erasing a member twice succeeds", async () => {
+  await changeMember(traveller, { active: false });
+  await admin.delete(`/members/${traveller.id}`);
+  assert.equal((await admin.delete(`/members/${traveller.id}`)).status, 200);
 });
