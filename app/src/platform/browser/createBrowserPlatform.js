@@ -11,6 +11,7 @@ import { files } from "./files";
 import { links } from "./links";
 import { openDatabase } from "./openDatabase";
 import { playChime } from "./playChime";
+import { preventUnload } from "./preventUnload";
 
 const loadDeferredModules = () => import("./deferredModules");
 
@@ -43,6 +44,7 @@ export function createBrowserPlatform() {
     definePeriodicTask: null,
     playChime,
     links,
+    preventUnload,
     loadRoutes: loadDeferredModules,
     MapView,
     DateInput,
