@@ -1,13 +1,16 @@
 import pLimit from "p-limit";
 import { createStore } from "zustand/vanilla";
+import { toJsonStore } from "./toJsonStore";
 
 const CLOSED = { ownerId: null, values: {}, error: null };
 
 const getWriteKey = (ownerId, key) => `${ownerId}/${key}`;
+const getTabKey = (ownerId) => `userValues/${ownerId}`;
 
 /**
  * The signed-in user's cached data, drafts and choices, as JSON values that are
- * read from memory and written through to SQLite. Sign-out erases them; a 401 does not.
+ * read from memory and written through to SQLite, or to the tab's storage for the
+ * Console in a browser. Sign-out erases them; a 401 does not.
  */
 export function createUserStorage({ platform, database, session }) {
   const store = createStore(() => CLOSED);
@@ -15,13 +18,16 @@ export function createUserStorage({ platform, database, session }) {
   // never waits behind a burst of cache updates.
   const runWrite = pLimit(1);
   const pendingWrites = new Map();
+  const tabStore = toJsonStore(platform.preferences);
 
   // One browser tab at a time can open SQLite, and the Console is used in several.
-  const isDurable = (user) =>
+  const hasDatabase = (user) =>
     platform.deviceKind === "phone" || user.role === "traveller";
 
   async function readValues(user) {
-    if (!isDurable(user)) return {};
+    if (!hasDatabase(user)) {
+      return (await tabStore.read(getTabKey(user.id))) ?? {};
+    }
     const rows = await database.queryRows(
       "SELECT key, json FROM userValues WHERE ownerId = ?",
       [user.id],
@@ -66,9 +72,10 @@ export function createUserStorage({ platform, database, session }) {
     const { ownerId, values } = store.getState();
     if (!ownerId) return;
     store.setState({ values: { ...values, [key]: value } });
-    if (isDurable(session.getUser())) {
-      await scheduleWrite(ownerId, key, value).catch(console.warn);
-    }
+    const write = hasDatabase(session.getUser())
+      ? scheduleWrite(ownerId, key, value)
+      : tabStore.write(getTabKey(ownerId), store.getState().values);
+    await write.catch(console.warn);
   }
 
   const close = () => store.setState(CLOSED);
@@ -77,10 +84,12 @@ export function createUserStorage({ platform, database, session }) {
     if (reason !== "signOut" || !store.getState().ownerId) return;
     // Closed first, so that a late reply cannot be written after the erasure.
     close();
-    if (isDurable(user)) {
+    if (hasDatabase(user)) {
       await runWrite(() =>
         database.run("DELETE FROM userValues WHERE ownerId = ?", [user.id]),
       );
+    } else {
+      await tabStore.remove(getTabKey(user.id));
     }
   });
 
