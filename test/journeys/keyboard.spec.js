@@ -28,8 +28,8 @@ test("an operator answers and closes a case by keyboard alone", async ({
   const page = await openApp(operator);
   const { keyboard } = page;
 
-  await tabTo(page.getByRole("radio", { name: /^Open/ }));
-  await keyboard.press("Space");
+  await tabTo(page.getByRole("radio", { name: /^All/ }));
+  await keyboard.press("ArrowRight");
   await expect(page.getByRole("radio", { name: /^Open/ })).toBeChecked();
 
   await tabTo(getButton(page, "Léa Martin"));
@@ -45,11 +45,24 @@ test("an operator answers and closes a case by keyboard alone", async ({
   await keyboard.press("Enter");
   await expect(page.getByRole("dialog")).toBeHidden();
 
-  await tabTo(page.getByRole("tab", { name: "Closed" }));
-  await keyboard.press("Enter");
+  await tabTo(page.getByRole("tab", { name: "Cases" }));
+  await keyboard.press("ArrowRight");
   await expect(
     page.getByRole("tab", { name: "Closed", selected: true }),
   ).toBeFocused();
   await tabTo(getButton(page, "Léa Martin"));
-  await tabTo(page.getByRole("tab", { name: "Cases" }));
+});
+
+test("the focus returns to the button that opened a screen", async ({
+  organisation,
+  openApp,
+}) => {
+  const page = await openApp(organisation.admin, { path: "members" });
+  const inviteButton = page.getByRole("button", { name: "Invite" });
+
+  await inviteButton.press("Enter");
+  await tabTo(getButton(page, "Back"));
+  await page.keyboard.press("Enter");
+
+  await expect(inviteButton).toBeFocused();
 });

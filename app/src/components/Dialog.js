@@ -1,9 +1,10 @@
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, Modal, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { defineStyles } from "~/theme/defineStyles";
 import { RADIUS } from "~/theme/metrics";
 import { Button } from "./Button";
+import { Modal } from "./Modal";
 import { Row } from "./Row";
 import { Text } from "./Text";
 
@@ -29,14 +30,7 @@ export function Dialog({
   };
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      supportedOrientations={["portrait", "landscape"]}
-      onRequestClose={onDismiss}
-    >
+    <Modal transparent label={title} onDismiss={onDismiss}>
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
         <View style={[styles.dialog, isList && styles.listDialog, margins]}>
           <Text

@@ -1,17 +1,44 @@
 import { FlashList } from "@shopify/flash-list";
+import { FlatList, Platform } from "react-native";
 import { Divider } from "react-native-paper";
 import { QueryPlaceholder } from "./QueryPlaceholder";
 
 // By default FlashList keeps its scroll position, hiding a new first row.
 const SHOW_PREPENDED_ROWS = { autoscrollToTopThreshold: 80 };
 
+function PhoneList({ isScrollAnchored, ...props }) {
+  return (
+    <FlashList
+      maintainVisibleContentPosition={{
+        ...SHOW_PREPENDED_ROWS,
+        disabled: !isScrollAnchored,
+      }}
+      {...props}
+    />
+  );
+}
+
+/** FlashList recycles rows out of DOM order, which makes Tab and screen readers skip some. */
+function BrowserList({ isScrollAnchored, ...props }) {
+  return (
+    <FlatList
+      windowSize={3}
+      style={{ overflowAnchor: isScrollAnchored ? "auto" : "none" }}
+      {...props}
+    />
+  );
+}
+
+const List = Platform.select({ web: BrowserList, default: PhoneList });
+
 /**
  * A full-height list of a useApiPages query that loads pages as it scrolls.
- * Other props go to FlashList.
+ * Other props are those that FlashList and FlatList share.
  * @param {(item: object) => import("react").ReactElement} props.renderRow
  * @param {import("react").ReactElement} props.emptyState
  * @param {import("react").ReactElement} [props.header] scrolls with the rows, and
  *   stays mounted when there are none
+ * @param {boolean} [props.isScrollAnchored] the rows in view stay there when those above change
  */
 export function PagedList({
   query,
@@ -19,6 +46,7 @@ export function PagedList({
   emptyState,
   header,
   hasDividers = true,
+  isScrollAnchored = true,
   ...props
 }) {
   const placeholder = query.data ? (
@@ -33,7 +61,7 @@ export function PagedList({
   }
 
   return (
-    <FlashList
+    <List
       data={query.data ?? []}
       keyExtractor={(item) => item.id}
       // FlashList's own separators go missing when a row is prepended.
@@ -48,8 +76,9 @@ export function PagedList({
       ListFooterComponent={
         query.hasNextPage ? <QueryPlaceholder query={query} /> : null
       }
-      maintainVisibleContentPosition={SHOW_PREPENDED_ROWS}
+      isScrollAnchored={isScrollAnchored}
       keyboardShouldPersistTaps="handled"
+      onEndReachedThreshold={0.5}
       onEndReached={loadNextPage}
       {...props}
     />

@@ -1,10 +1,11 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Image, Modal, View } from "react-native";
+import { Image, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { defineStyles } from "~/theme/defineStyles";
 import { RADIUS } from "~/theme/metrics";
 import { IconButton } from "./IconButton";
+import { Modal } from "./Modal";
 import { Spinner } from "./Spinner";
 import { Touchable } from "./Touchable";
 
@@ -45,13 +46,7 @@ export function Photo({ uri, label }) {
         {image}
       </Touchable>
       {isEnlarged && (
-        <Modal
-          statusBarTranslucent
-          navigationBarTranslucent
-          aria-label={label}
-          supportedOrientations={["portrait", "landscape"]}
-          onRequestClose={closeViewer}
-        >
+        <Modal label={label} onDismiss={closeViewer}>
           <View style={styles.viewer}>
             {image}
             <IconButton

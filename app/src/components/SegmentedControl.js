@@ -5,11 +5,17 @@ import { useTheme } from "~/theme/useTheme";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+import { useRovingFocus } from "./useRovingFocus";
 
 /** One choice among two or three short options. Props are those of ChipGroup. */
 export function SegmentedControl({ label, options, value, onChange }) {
   const styles = useStyles();
   const selectedColor = useTheme().tones.primary.text;
+  const getOptionProps = useRovingFocus({
+    values: options.map((option) => option.value),
+    selectedValue: value,
+    onSelect: onChange,
+  });
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option, index) => {
@@ -24,7 +30,7 @@ export function SegmentedControl({ label, options, value, onChange }) {
               index > 0 && styles.divided,
               isSelected && styles.selected,
             ]}
-            onPress={() => onChange(option.value)}
+            {...getOptionProps(index)}
           >
             {isSelected && (
               <Icon name="check" size={16} color={selectedColor} />

@@ -1,14 +1,25 @@
+import { useTranslation } from "react-i18next";
 import { Button } from "./Button";
 import { Notice } from "./Notice";
 
 /**
  * The main button of a useValidatedForm, under its error. Other props go to Button.
  * @param {string} [props.error] by default, why the submission failed
+ * @param {boolean} [props.hasErrorSummary] also reports field errors, which may be scrolled out of view
  */
-export function SubmitButton({ form, error = form.submitError, ...props }) {
+export function SubmitButton({
+  form,
+  error = form.submitError,
+  hasErrorSummary,
+  ...props
+}) {
+  const { t } = useTranslation();
+  const isIncomplete =
+    hasErrorSummary && Object.keys(form.formState.errors).length > 0;
+  const message = error || (isIncomplete && t("common.formIncomplete"));
   return (
     <>
-      {error && <Notice tone="error" message={error} />}
+      {message && <Notice tone="error" message={message} />}
       <Button isBusy={form.isBusy} onPress={form.submit} {...props} />
     </>
   );

@@ -3,11 +3,13 @@ import { Pressable, StyleSheet } from "react-native";
 const SELECTABLE_ROLES = ["checkbox", "radio", "tab"];
 
 /** The base of every control: a Pressable with a role and visible feedback. */
-export function Touchable({ style, disabled, ...props }) {
-  // react-native-web activates these roles on Enter only; ARIA also requires Space.
+export function Touchable({ style, disabled, onKeyDown, ...props }) {
+  const isSelectable = !disabled && SELECTABLE_ROLES.includes(props.role);
+
   function handleKeyDown(event) {
-    if (event.key !== " " || disabled || !SELECTABLE_ROLES.includes(props.role))
-      return;
+    onKeyDown?.(event);
+    // react-native-web activates these roles on Enter only; ARIA also requires Space.
+    if (event.key !== " " || !isSelectable) return;
     event.preventDefault();
     if (!event.repeat) props.onPress(event);
   }

@@ -3,6 +3,7 @@ import { Button } from "~/components/Button";
 import { Dialog } from "~/components/Dialog";
 import { Text } from "~/components/Text";
 import { useServices } from "~/hooks/useServices";
+import { ModalProvider } from "./ModalProvider";
 
 /** Draws the question of `feedback.confirm`. */
 export function ConfirmationDialog() {
@@ -13,20 +14,22 @@ export function ConfirmationDialog() {
   const { title, message, confirmLabel, dismissLabel, isDestructive } =
     confirmation;
   return (
-    <Dialog
-      title={title}
-      dismissLabel={dismissLabel}
-      actions={
-        <Button
-          isCompact
-          label={confirmLabel}
-          isDestructive={isDestructive}
-          onPress={() => answerConfirmation(true)}
-        />
-      }
-      onDismiss={() => answerConfirmation(false)}
-    >
-      <Text>{message}</Text>
-    </Dialog>
+    <ModalProvider isVisible>
+      <Dialog
+        title={title}
+        dismissLabel={dismissLabel}
+        actions={
+          <Button
+            isCompact
+            label={confirmLabel}
+            isDestructive={isDestructive}
+            onPress={() => answerConfirmation(true)}
+          />
+        }
+        onDismiss={() => answerConfirmation(false)}
+      >
+        <Text>{message}</Text>
+      </Dialog>
+    </ModalProvider>
   );
 }

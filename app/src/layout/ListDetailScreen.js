@@ -1,8 +1,11 @@
+import { useEffect } from "react";
 import { View } from "react-native";
 import { useIsWide } from "~/hooks/useIsWide";
 import { useSelectedId } from "~/hooks/useSelectedId";
 import { defineStyles } from "~/theme/defineStyles";
+import { DetailPane } from "./DetailPane";
 import { Screen } from "./Screen";
+import { useFocusRestoration } from "./useFocusRestoration";
 
 /**
  * A Console tab with a list and the record chosen through useSelectedId: side by
@@ -21,13 +24,18 @@ export function ListDetailScreen({
   const isWide = useIsWide();
   const [selectedId, setSelectedId] = useSelectedId();
   const isDetailAlone = !isWide && Boolean(selectedId);
+  const closeRecord = () => setSelectedId(undefined);
+  const { recordFocus, restoreFocus } = useFocusRestoration();
+  useEffect(() => {
+    if (!selectedId) restoreFocus();
+  }, [selectedId, restoreFocus]);
 
   return (
     <Screen
       layout="full"
       title={isDetailAlone ? detailTitle : title}
       actions={!isDetailAlone && actions}
-      onBack={isDetailAlone ? () => setSelectedId(undefined) : undefined}
+      onBack={isDetailAlone ? closeRecord : undefined}
     >
       <View style={styles.panes}>
         <View
@@ -35,11 +43,18 @@ export function ListDetailScreen({
             isWide ? styles.sideList : styles.fullList,
             isDetailAlone && styles.hidden,
           ]}
+          onFocus={recordFocus}
         >
           {list}
         </View>
         {(isWide || isDetailAlone) && (
-          <View style={styles.detail}>{detail}</View>
+          <DetailPane
+            recordId={selectedId}
+            label={detailTitle}
+            onClose={closeRecord}
+          >
+            {detail}
+          </DetailPane>
         )}
       </View>
     </Screen>
@@ -56,5 +71,4 @@ const useStyles = defineStyles(({ colors }) => ({
     borderRightWidth: 1,
   },
   hidden: { display: "none" },
-  detail: { flex: 1 },
 }));

@@ -1,5 +1,7 @@
+import { useEffect, useId } from "react";
 import { StyleSheet, View } from "react-native";
 import { Snackbar } from "react-native-paper";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 import { useAnnouncement } from "~/components/useAnnouncement";
 import { useServices } from "~/hooks/useServices";
@@ -8,15 +10,14 @@ import { RADIUS } from "~/theme/metrics";
 const MESSAGE_DURATION_MS = 5000;
 const MIN_DURATION_MS = 2000;
 
-/** Draws the message of `feedback.showMessage` at the bottom of its parent. */
-export function MessageBar() {
+function CurrentMessage({ style }) {
   const { clock, feedback } = useServices();
   const { store, dismissMessage } = feedback;
   const message = useStore(store, (state) => state.message);
   useAnnouncement(message?.text);
   if (!message) return null;
 
-  // Each scene mounts its own Snackbar, which would restart the full timeout.
+  // Each scene and modal mounts its own Snackbar, which would restart the full timeout.
   const remainingMs = MESSAGE_DURATION_MS - (clock.now() - message.createdAt);
 
   return (
@@ -31,7 +32,7 @@ export function MessageBar() {
         visible
         duration={Math.max(remainingMs, MIN_DURATION_MS)}
         action={message.action}
-        wrapperStyle={styles.wrapper}
+        wrapperStyle={[styles.wrapper, style]}
         style={styles.snackbar}
         onDismiss={dismissMessage}
       >
@@ -39,6 +40,24 @@ export function MessageBar() {
       </Snackbar>
     </View>
   );
+}
+
+/** Draws the message of `feedback.showMessage` at the bottom of its parent, unless a modal is open. */
+export function MessageBar() {
+  const { store } = useServices().feedback;
+  const isCovered = useStore(store, (state) => state.modalIds.length > 0);
+  return isCovered ? null : <CurrentMessage />;
+}
+
+/** Draws that message in the topmost modal, at the top, clear of its buttons and the keyboard. */
+export function ModalMessageBar() {
+  const { store, registerModal } = useServices().feedback;
+  const { top } = useSafeAreaInsets();
+  const id = useId();
+  useEffect(() => registerModal(id), [registerModal, id]);
+  const isTopmost = useStore(store, (state) => state.modalIds.at(-1) === id);
+  if (!isTopmost) return null;
+  return <CurrentMessage style={{ position: "relative", marginTop: top }} />;
 }
 
 const styles = StyleSheet.create({

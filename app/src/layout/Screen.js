@@ -9,7 +9,9 @@ import { defineStyles } from "~/theme/defineStyles";
 import { Column, ScrollColumn } from "./Column";
 import { Header } from "./Header";
 import { MessageBar } from "./MessageBar";
+import { ModalProvider } from "./ModalProvider";
 import { TabsContext } from "./TabsContext";
+import { useFocusRestoration } from "./useFocusRestoration";
 
 const BODY_BY_LAYOUT = { scroll: ScrollColumn, column: Column, full: View };
 
@@ -46,6 +48,13 @@ export function Screen({
     [navigation, title, gestureEnabled],
   );
 
+  const { recordFocus, restoreFocus } = useFocusRestoration();
+  useEffect(() => {
+    // A tab listens to the stack, since a change of tab keeps the focus in the tab list.
+    const stackNavigation = navigation.getParent() ?? navigation;
+    return stackNavigation.addListener("focus", restoreFocus);
+  }, [navigation, restoreFocus]);
+
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
   const bottomInset = hasBottomTabs ? 0 : insets.bottom;
   return (
@@ -56,18 +65,21 @@ export function Screen({
       // The keyboard covers the bottom inset.
       keyboardVerticalOffset={-bottomInset}
       style={[styles.screen, sideInsets]}
+      onFocus={recordFocus}
     >
-      <Header title={title} actions={actions} onBack={onBack} />
-      <ConnectivityStrip />
-      <View style={styles.body}>
-        <Body role="main" style={styles.body}>
-          {children}
-        </Body>
-        {isFocused && <MessageBar />}
-      </View>
-      <View style={[footer && styles.footer, { paddingBottom: bottomInset }]}>
-        {footer && <Column style={styles.footerContent}>{footer}</Column>}
-      </View>
+      <ModalProvider isVisible={isFocused}>
+        <Header title={title} actions={actions} onBack={onBack} />
+        <ConnectivityStrip />
+        <View style={styles.body}>
+          <Body role="main" style={styles.body}>
+            {children}
+          </Body>
+          {isFocused && <MessageBar />}
+        </View>
+        <View style={[footer && styles.footer, { paddingBottom: bottomInset }]}>
+          {footer && <Column style={styles.footerContent}>{footer}</Column>}
+        </View>
+      </ModalProvider>
     </KeyboardAvoidingView>
   );
 }

@@ -1,5 +1,5 @@
-import { useFocusEffect, useNavigation } from "@react-navigation/native";
-import { useCallback, useRef } from "react";
+import { useNavigationState, useRoute } from "@react-navigation/native";
+import { useEffect, useImperativeHandle, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Icon } from "~/components/Icon";
@@ -12,23 +12,24 @@ const MAX_BADGE_COUNT = 99;
 const useNoBadge = () => 0;
 
 /** Each scene has its own header, so the keyboard focus must follow a change of tab. */
-function ActiveHeaderTab(props) {
-  const navigation = useNavigation();
-  const ref = useRef(null);
-  useFocusEffect(
-    useCallback(() => {
-      const hasChangedTab = navigation.getState().history.length > 1;
-      if (hasChangedTab) ref.current?.focus();
-    }, [navigation]),
+function ActiveHeaderTab({ ref, ...props }) {
+  const route = useRoute();
+  const isSelectedByUser = useNavigationState(
+    ({ history }) => history.length > 1 && history.at(-1).key === route.key,
   );
-  return <Touchable ref={ref} {...props} />;
+  const elementRef = useRef(null);
+  useImperativeHandle(ref, () => elementRef.current);
+  useEffect(() => {
+    if (isSelectedByUser) elementRef.current.focus();
+  }, [isSelectedByUser]);
+  return <Touchable ref={elementRef} {...props} />;
 }
 
 /**
- * One tab, in the bottom bar or in a wide header.
+ * One tab, in the bottom bar or in a wide header. Other props go to Touchable.
  * @param {import("~/navigation/routes").Route["tab"]} props.tab
  */
-export function TabButton({ tab, isActive, isInHeader, onPress }) {
+export function TabButton({ tab, isActive, isInHeader, ...props }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { tones } = useTheme();
@@ -53,7 +54,7 @@ export function TabButton({ tab, isActive, isInHeader, onPress }) {
     "aria-selected": isActive,
     "aria-label":
       count > 0 ? t("common.tabWithCount", { label, count }) : label,
-    onPress,
+    ...props,
   };
 
   if (isInHeader) {

@@ -5,6 +5,7 @@ export function createFeedback({ clock, events }) {
   const store = createStore(() => ({
     message: null,
     confirmation: null,
+    modalIds: [],
     titleCount: 0,
   }));
   let messageCount = 0;
@@ -29,6 +30,18 @@ export function createFeedback({ clock, events }) {
         message: { key: ++messageCount, text, action, createdAt: clock.now() },
       }),
     dismissMessage: () => store.setState({ message: null }),
+
+    /**
+     * Records an open modal, since the snackbar must be drawn inside the topmost one.
+     * @returns {() => void} call it when the modal closes
+     */
+    registerModal(id) {
+      store.setState(({ modalIds }) => ({ modalIds: [...modalIds, id] }));
+      return () =>
+        store.setState(({ modalIds }) => ({
+          modalIds: modalIds.filter((otherId) => otherId !== id),
+        }));
+    },
 
     /**
      * Asks a yes-or-no question. iOS cannot show it above another open Dialog.

@@ -21,9 +21,32 @@ import { MemberRow } from "./MemberRow";
 import { SelectionActions } from "./SelectionActions";
 import { useMemberSelection } from "./useMemberSelection";
 
-export function MemberList() {
+function AddMemberButtons() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  return (
+    <Row>
+      <Button
+        isCompact
+        variant="outlined"
+        icon="file-upload-outline"
+        label={t("members.list.import")}
+        style={styles.action}
+        onPress={() => navigation.navigate("ImportMembers")}
+      />
+      <Button
+        isCompact
+        icon="account-plus-outline"
+        label={t("members.list.invite")}
+        style={styles.action}
+        onPress={() => navigation.navigate("InviteMember")}
+      />
+    </Row>
+  );
+}
+
+export function MemberList() {
+  const { t } = useTranslation();
   const [openId, setOpenId] = useSelectedId();
   const [enteredFilter, setEnteredFilter] = useState({ q: "" });
   const filter = useDebouncedValue(enteredFilter, 150);
@@ -65,50 +88,38 @@ export function MemberList() {
         onChange={setEnteredFilter}
       />
       <Divider />
-      <View style={styles.list}>
-        <PagedList
-          // A new filter starts at the top.
-          key={JSON.stringify(filter)}
-          query={query}
-          renderRow={renderRow}
-          emptyState={
-            <EmptyState
-              icon="account-search-outline"
-              title={t("members.list.emptyTitle")}
-              message={t("members.list.emptyMessage")}
-            />
-          }
-        />
-      </View>
-      <Divider />
-      <View style={styles.footer}>
-        {selection.isActive ? (
-          <SelectionActions selection={selection} />
-        ) : (
-          <Row>
-            <Button
-              isCompact
-              variant="outlined"
-              icon="file-upload-outline"
-              label={t("members.list.import")}
-              style={styles.action}
-              onPress={() => navigation.navigate("ImportMembers")}
-            />
-            <Button
-              isCompact
-              icon="account-plus-outline"
-              label={t("members.list.invite")}
-              style={styles.action}
-              onPress={() => navigation.navigate("InviteMember")}
-            />
-          </Row>
-        )}
+      <View style={styles.body}>
+        <View style={styles.footer}>
+          {selection.isActive ? (
+            <SelectionActions selection={selection} />
+          ) : (
+            <AddMemberButtons />
+          )}
+        </View>
+        <Divider />
+        <View style={styles.list}>
+          <PagedList
+            // A new filter starts at the top.
+            key={JSON.stringify(filter)}
+            query={query}
+            renderRow={renderRow}
+            emptyState={
+              <EmptyState
+                icon="account-search-outline"
+                title={t("members.list.emptyTitle")}
+                message={t("members.list.emptyMessage")}
+              />
+            }
+          />
+        </View>
       </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  // Reversed, so that a keyboard reaches the footer without passing every row.
+  body: { flex: 1, flexDirection: "column-reverse" },
   list: { flex: 1 },
   footer: { paddingHorizontal: 12, paddingVertical: 8 },
   action: { flexGrow: 1 },
