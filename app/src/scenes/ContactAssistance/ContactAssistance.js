@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ActionButton } from "~/components/ActionButton";
 import { Card } from "~/components/Card";
 import { ListRow } from "~/components/ListRow";
+import { CurrentCaseCard } from "~/containers/CurrentCaseCard";
 import { NotificationNotice } from "~/containers/NotificationNotice";
 import { OwnPosition } from "~/containers/OwnPosition";
 import { useAssistancePhone } from "~/hooks/useAssistancePhone";
@@ -10,7 +11,6 @@ import { useCurrentCase } from "~/hooks/useCurrentCase";
 import { usePosition } from "~/hooks/usePosition";
 import { Screen } from "~/layout/Screen";
 import { CallButton } from "./CallButton";
-import { CurrentCaseCard } from "./CurrentCaseCard";
 import { UnsentNotice } from "./UnsentNotice";
 
 function getMessageHint(t, currentCase, position) {

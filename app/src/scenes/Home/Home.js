@@ -2,16 +2,16 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { ActionButton } from "~/components/ActionButton";
-import { AssistanceButton } from "~/containers/AssistanceButton";
-import { LatestAlerts } from "~/containers/LatestAlerts";
 import { LocationNotice } from "~/containers/LocationNotice";
 import { NotificationNotice } from "~/containers/NotificationNotice";
-import { RollCallPrompt } from "~/containers/RollCallPrompt";
-import { SecureTripButton } from "~/containers/SecureTripButton";
 import { useCurrentCountry } from "~/hooks/useCurrentCountry";
 import { useServices } from "~/hooks/useServices";
 import { Screen } from "~/layout/Screen";
+import { AssistanceButton } from "./AssistanceButton";
 import { CountryHeader } from "./CountryHeader";
+import { LatestAlerts } from "./LatestAlerts";
+import { RollCallPrompt } from "./RollCallPrompt";
+import { SecureTripButton } from "./SecureTripButton";
 import { TravelCard } from "./TravelCard";
 
 const isUndetermined = (state) => state.permission?.status === "undetermined";
@@ -39,7 +39,7 @@ export function Home() {
       <ActionButton
         tone="report"
         icon="alert"
-        title={t("home.report")}
+        title={t("reports.form.title")}
         subtitle={t("home.reportHint")}
         onPress={() => navigation.navigate("ReportRisk")}
       />

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { RouteCard } from "~/containers/RouteCard";
+import { TrackingHistoryLinks } from "~/containers/TrackingHistoryLinks";
 import { useAction } from "~/hooks/useAction";
 import { useLocalTrack } from "~/hooks/useLocalTrack";
 import { useServices } from "~/hooks/useServices";
@@ -8,7 +9,6 @@ import { BatteryNotice } from "./BatteryNotice";
 import { DeviceAdvice } from "./DeviceAdvice";
 import { HealthCard } from "./HealthCard";
 import { IntervalField } from "./IntervalField";
-import { PrivacyLinks } from "./PrivacyLinks";
 import { SessionStats } from "./SessionStats";
 import { ShareNotice } from "./ShareNotice";
 import { StopButton } from "./StopButton";
@@ -50,7 +50,7 @@ export function RunningSession({ trackingSession, device }) {
         isForced={isIntervalForced}
         onChange={intervalChange.run}
       />
-      <PrivacyLinks />
+      <TrackingHistoryLinks />
     </Screen>
   );
 }

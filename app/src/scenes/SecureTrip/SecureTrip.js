@@ -2,13 +2,13 @@ import { SECOND_MS } from "@portolan/rules/durations.js";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "~/components/EmptyState";
 import { Spinner } from "~/components/Spinner";
+import { TrackingHistoryLinks } from "~/containers/TrackingHistoryLinks";
 import { TrackingStopNotice } from "~/containers/TrackingStopNotice";
 import { useForegroundPolling } from "~/hooks/useForegroundPolling";
 import { useServices } from "~/hooks/useServices";
 import { useTracking } from "~/hooks/useTracking";
 import { useUser } from "~/hooks/useUser";
 import { Screen } from "~/layout/Screen";
-import { PrivacyLinks } from "./PrivacyLinks";
 import { RunningSession } from "./RunningSession";
 import { SessionSetup } from "./SessionSetup";
 
@@ -21,7 +21,7 @@ function Unavailable({ children, ...emptyState }) {
     <Screen title={t("tracking.title")}>
       {children}
       <EmptyState {...emptyState} />
-      <PrivacyLinks />
+      <TrackingHistoryLinks />
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { isBatteryLow } from "@portolan/rules/tracking.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "~/components/Button";
+import { TrackingHistoryLinks } from "~/containers/TrackingHistoryLinks";
 import { TrackingStopNotice } from "~/containers/TrackingStopNotice";
 import { useAction } from "~/hooks/useAction";
 import { useServices } from "~/hooks/useServices";
@@ -13,7 +14,6 @@ import { BatteryNotice } from "./BatteryNotice";
 import { DeviceAdvice } from "./DeviceAdvice";
 import { IntervalField } from "./IntervalField";
 import { PermissionSteps } from "./PermissionSteps";
-import { PrivacyLinks } from "./PrivacyLinks";
 
 const DEFAULT_INTERVAL_MIN = 5;
 
@@ -70,7 +70,7 @@ export function SessionSetup({ user, device }) {
         onChange={setIntervalMin}
       />
       <DeviceAdvice device={device} />
-      <PrivacyLinks />
+      <TrackingHistoryLinks />
     </Screen>
   );
 }

@@ -2,12 +2,12 @@ import { MINUTE_MS } from "@portolan/rules/durations.js";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { ActionButton } from "~/components/ActionButton";
+import { TrackingStopNotice } from "~/containers/TrackingStopNotice";
 import { useNow } from "~/hooks/useNow";
 import { useServices } from "~/hooks/useServices";
 import { useTracking } from "~/hooks/useTracking";
 import { useUser } from "~/hooks/useUser";
 import { useFormat } from "~/i18n/useFormat";
-import { TrackingStopNotice } from "./TrackingStopNotice";
 
 function OpenButton(props) {
   const { t } = useTranslation();

@@ -3,11 +3,11 @@ import { useTranslation } from "react-i18next";
 import { Card } from "~/components/Card";
 import { IconTile } from "~/components/IconTile";
 import { ListRow } from "~/components/ListRow";
+import { AnswerForm } from "~/containers/RollCall/AnswerForm";
+import { describeAnswer } from "~/containers/RollCall/describeAnswer";
+import { APPEARANCE_BY_STATUS } from "~/containers/RollCall/statusAppearance";
 import { useOwnRollCalls } from "~/hooks/useOwnRollCalls";
 import { useServices } from "~/hooks/useServices";
-import { AnswerForm } from "./RollCall/AnswerForm";
-import { describeAnswer } from "./RollCall/describeAnswer";
-import { APPEARANCE_BY_STATUS } from "./RollCall/statusAppearance";
 
 const UNSENT_APPEARANCE = { tone: "warning", icon: "cloud-upload-outline" };
 

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { SectionTitle } from "~/components/SectionTitle";
-import { NewestAlertsCard } from "./NewestAlertsCard";
+import { NewestAlertsCard } from "~/containers/NewestAlertsCard";
 
 /** Home's section of the current country's newest alerts. */
 export function LatestAlerts({ country }) {

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Card } from "~/components/Card";
 import { ListRow } from "~/components/ListRow";
 
-export function PrivacyLinks() {
+export function TrackingHistoryLinks() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
