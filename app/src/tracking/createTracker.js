@@ -1,5 +1,5 @@
-import { DAY_MS, SECOND_MS } from "@portolan/rules/durations.js";
-import { RETENTION_DAYS } from "@portolan/rules/tracking.js";
+import { SECOND_MS } from "@portolan/rules/durations.js";
+import { getRetentionCutoff } from "@portolan/rules/tracking.js";
 import pLimit from "p-limit";
 import { createStore } from "zustand/vanilla";
 import { createFixRecorder } from "./createFixRecorder";
@@ -85,7 +85,7 @@ export function createTracker(services) {
 
   function purgeExpiredSessions() {
     if (session.getUser()?.role !== "traveller") return;
-    const cutoff = new Date(clock.now() - RETENTION_DAYS * DAY_MS);
+    const cutoff = getRetentionCutoff(clock.now());
     queries.deleteSessionsStoppedBefore(database, cutoff).catch(console.warn);
   }
 

@@ -5,11 +5,6 @@ export const TRACKING_NOTIFICATION = {
 
 const TOPICS = ["stop", "battery", "health", "sharing"];
 
-function getBatteryKey({ isIntervalForced, intervalMin, chosenIntervalMin }) {
-  if (isIntervalForced) return "lowBattery";
-  return intervalMin !== chosenIntervalMin && "notifications.batteryRecovered";
-}
-
 /** The `{title, body}` of each notification that a session calls for, by topic. */
 function describeNotifications({ t }, trackingSession) {
   const { stoppedAt, stopReason, isStopUnread } = trackingSession;
@@ -19,14 +14,15 @@ function describeNotifications({ t }, trackingSession) {
   }
   if (stoppedAt) return {};
 
-  const { intervalMin, healthWarning, wasUnshared } = trackingSession;
+  const { intervalMin, isIntervalForced, healthWarning, wasUnshared } =
+    trackingSession;
   const translateKey = (key) =>
     key && {
       title: t(`tracking.${key}.title`),
       body: t(`tracking.${key}.message`, { intervalMin }),
     };
   return {
-    battery: translateKey(getBatteryKey(trackingSession)),
+    battery: translateKey(isIntervalForced && "lowBattery"),
     health: translateKey(healthWarning && `health.${healthWarning}`),
     sharing: translateKey(wasUnshared && "notifications.unshared"),
   };
