@@ -86,7 +86,7 @@
  * @property {string} title
  * @property {string} body
  * @property {string} path the screen that a tap opens, such as "alerts/<id>"
- * @property {boolean} [isQuiet] on iOS, listed with no sound or banner
+ * @property {boolean} [isOngoing] listed with no sound or banner; on Android, only `dismiss` removes it
  *
  * @typedef {object} PushGateway
  * @property {() => Promise<string|null>} register null when refused

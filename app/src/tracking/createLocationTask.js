@@ -23,7 +23,7 @@ export function createLocationTask({ platform, notifications, i18n }) {
         id: NOTIFICATION_ID,
         title,
         body,
-        isQuiet: true,
+        isOngoing: true,
       });
     },
 

@@ -1,7 +1,7 @@
 // Import this file before any app module. Its fakes read and write `phoneState`.
 import "intl-pluralrules";
 import "react-native-gesture-handler/jestSetup";
-import { AppState } from "react-native";
+import { AppState, Platform } from "react-native";
 import { openSqlite as mockOpenSqlite } from "../createTestDevice";
 import { phoneState as mockPhoneState } from "./phoneState";
 
@@ -55,6 +55,11 @@ jest.mock(
 );
 jest.mock("react-native-maps", () => require("./maps"));
 
+if (Platform.OS === "android") {
+  Object.defineProperty(Platform, "Version", {
+    get: () => mockPhoneState.androidApiLevel,
+  });
+}
 Object.defineProperty(AppState, "currentState", {
   get: () => mockPhoneState.appState,
 });

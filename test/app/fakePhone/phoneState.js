@@ -7,6 +7,7 @@ const createProcessState = () => ({
 });
 
 const createSystemState = () => ({
+  androidApiLevel: 35,
   appState: "active",
   /** Null makes `getCurrentPositionAsync` hang. */
   coords: { latitude: -1.2864, longitude: 36.8172, accuracy: 12 },

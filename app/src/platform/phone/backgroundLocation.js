@@ -19,11 +19,16 @@ import { toReading } from "../common/location";
 // The system stores this name: renaming it unregisters the task on installed apps.
 const TASK_NAME = "portolan-secure-trip";
 
+const ANDROID_8_API_LEVEL = 26;
+
 const isAndroid = Platform.OS === "android";
 
 /** @type {BackgroundLocation} */
 export const backgroundLocation = {
-  hasOwnNotification: isAndroid,
+  // expo-location starts no foreground service on Android 7.
+  get hasOwnNotification() {
+    return isAndroid && Platform.Version >= ANDROID_8_API_LEVEL;
+  },
 
   // iOS reports a failure as an event with `error` and no `data`.
   defineTask: (listener) =>

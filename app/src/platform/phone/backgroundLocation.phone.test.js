@@ -48,6 +48,15 @@ test("only iOS gets a local notification, since Android has the service's", asyn
   );
 });
 
+test("Android 7, which has no foreground service, gets a notification that cannot be dismissed", async () => {
+  phoneState.androidApiLevel = 25;
+  await driver.startSession(1);
+
+  expect([...phoneState.notifications.values()]).toMatchObject([
+    { content: { sticky: true, autoDismiss: false } },
+  ]);
+});
+
 test("600 callbacks a second apart at interval 5 give three fixes", async () => {
   await startInBackground(5);
   for (let index = 0; index < 600; index += 1)

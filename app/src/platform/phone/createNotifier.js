@@ -7,9 +7,9 @@ const { HIGH, DEFAULT } = Notifications.AndroidImportance;
 export function createNotifier() {
   Notifications.setNotificationHandler({
     handleNotification: async ({ request }) => ({
-      shouldShowBanner: !request.content.data?.isQuiet,
+      shouldShowBanner: !request.content.data?.isOngoing,
       shouldShowList: true,
-      shouldPlaySound: !request.content.data?.isQuiet,
+      shouldPlaySound: !request.content.data?.isOngoing,
       shouldSetBadge: false,
     }),
   });
@@ -35,15 +35,17 @@ export function createNotifier() {
       await Notifications.requestPermissionsAsync();
     },
 
-    async show({ id, channel, title, body, path, isQuiet = false }) {
+    async show({ id, channel, title, body, path, isOngoing = false }) {
       await Notifications.scheduleNotificationAsync({
         identifier: id,
         content: {
           title,
           body,
-          data: { path, isQuiet },
-          sound: !isQuiet,
-          interruptionLevel: isQuiet ? "passive" : "active",
+          data: { path, isOngoing },
+          sound: !isOngoing,
+          interruptionLevel: isOngoing ? "passive" : "active",
+          sticky: isOngoing,
+          autoDismiss: !isOngoing,
         },
         trigger: { channelId: channel },
       });

@@ -118,10 +118,10 @@ describe("notifier", () => {
     });
   });
 
-  test("a quiet notification is listed with no banner or sound", async () => {
+  test("an ongoing notification is listed with no banner or sound", async () => {
     await driver.services.notifications.show({
       ...notification,
-      isQuiet: true,
+      isOngoing: true,
     });
 
     expect(phoneState.notifications.get(notification.id)).toMatchObject({
