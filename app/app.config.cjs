@@ -45,13 +45,14 @@ module.exports = {
       backgroundColor: brandColor,
     },
     permissions: ["android.permission.RECEIVE_BOOT_COMPLETED"],
-    // WRITE_EXTERNAL_STORAGE stays: below Android 10 the picker's camera requires it.
     blockedPermissions: [
       "android.permission.READ_EXTERNAL_STORAGE",
       "android.permission.SYSTEM_ALERT_WINDOW",
     ],
   },
   plugins: [
+    "./plugins/withLimitedStoragePermission.cjs",
+    "./plugins/withoutDeviceTransfer.cjs",
     "expo-background-task",
     "expo-sqlite",
     ["expo-localization", { supportedLocales: ["en", "fr"] }],

@@ -40,6 +40,20 @@ test("Android backups are off", () => {
   assert.equal(manifest.application[0].$["android:allowBackup"], "false");
 });
 
+test("Android asks for storage only up to Android 9", () => {
+  const permission = manifest["uses-permission"].find(({ $ }) =>
+    $["android:name"].endsWith("WRITE_EXTERNAL_STORAGE"),
+  );
+  assert.equal(permission.$["android:maxSdkVersion"], "28");
+});
+
+test("Android has rules against a transfer to a new phone", () => {
+  assert.equal(
+    manifest.application[0].$["android:dataExtractionRules"],
+    "@xml/data_extraction_rules",
+  );
+});
+
 test("iOS asks only for permissions that are explained in both languages", () => {
   const keys = Object.keys(ios.infoPlist)
     .filter((key) => key.endsWith("UsageDescription"))
