@@ -20,6 +20,7 @@
  * @property {() => Promise<SqliteHandle>} openDatabase
  * @property {Files} files
  * @property {FileExchange} fileExchange
+ * @property {(cutoffTime: number) => Promise<void>} [purgeTemporaryFiles] deletes those written before a device time
  * @property {Location} location
  * @property {object|null} backgroundLocation see phone/backgroundLocation.js
  * @property {{getPercent: () => Promise<number|null>, isSaverOn: () => Promise<boolean>}} battery

@@ -1,3 +1,5 @@
+import { scheduleFilePurge } from "./scheduleFilePurge";
+
 /**
  * Loads the stored session and turns what happens to the app into `events`:
  *
@@ -54,8 +56,14 @@ export function createLifecycle({ platform, events, clock, session, storage }) {
   /** Resolves when the stored session, if any, is loaded. Background tasks await it first. */
   async function waitUntilReady() {
     await loadSession();
+    // In the background nobody can press the failure screen's retry button.
+    const hasFailed = storage.store.getState().error !== null;
+    if (hasFailed && !platform.appState.isActive()) retryUserLoad();
     await userLoad;
   }
+
+  /** Registers `async task()` for the system's periodic wake-ups, while signed in. */
+  const addPeriodicTask = (task) => periodicTasks.push(task);
 
   async function runPeriodicTasks() {
     await waitUntilReady();
@@ -70,14 +78,14 @@ export function createLifecycle({ platform, events, clock, session, storage }) {
     waitUntilReady,
     /** Tries again after the session or the user's storage failed to load. */
     retryUserLoad,
-    /** Registers `async task()` for the system's periodic wake-ups, while signed in. */
-    addPeriodicTask: (task) => periodicTasks.push(task),
+    addPeriodicTask,
 
     start() {
       session.store.subscribe(handleSessionChange);
       events.on("foreground", session.deliverLogouts);
       events.on("networkAvailable", session.deliverLogouts);
       events.on("socketOpened", session.deliverLogouts);
+      scheduleFilePurge({ platform, events }, addPeriodicTask);
 
       loadSession().then(session.deliverLogouts, console.warn);
       platform.definePeriodicTask?.(runPeriodicTasks);

@@ -26,12 +26,19 @@ export class File extends Entry {
   write(bytes) {
     const directory = new Directory(this.uri.replace(/\/[^/]+$/, ""));
     if (!directory.exists) throw new Error(`${directory.uri} does not exist`);
-    phoneState.fileEntries.set(this.containerPath, bytes);
+    phoneState.fileEntries.set(this.containerPath, {
+      bytes,
+      lastModified: Date.now(),
+    });
+  }
+
+  get lastModified() {
+    return phoneState.fileEntries.get(this.containerPath)?.lastModified ?? null;
   }
 
   async bytes() {
     if (!this.exists) throw new Error(`${this.uri} does not exist`);
-    return phoneState.fileEntries.get(this.containerPath);
+    return phoneState.fileEntries.get(this.containerPath).bytes;
   }
 }
 
@@ -51,5 +58,8 @@ export class Directory extends Entry {
 export const Paths = {
   get document() {
     return new Directory(phoneState.containerUri, "Documents");
+  },
+  get cache() {
+    return new Directory(phoneState.containerUri, "Caches");
   },
 };

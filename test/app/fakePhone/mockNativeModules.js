@@ -5,6 +5,7 @@ import { AppState, Platform } from "react-native";
 import { openSqlite as mockOpenSqlite } from "../createTestDevice";
 import { phoneState as mockPhoneState } from "./phoneState";
 
+jest.mock("expo-background-task", () => require("./backgroundTask"));
 jest.mock("expo-battery", () => require("./battery"));
 jest.mock("expo-file-system", () => require("./fileSystem"));
 jest.mock("expo-location", () => require("./location"));
@@ -18,10 +19,6 @@ jest.mock("@react-native-community/datetimepicker", () => ({
   __esModule: true,
   default: "DateTimePicker",
   DateTimePickerAndroid: { open: jest.fn() },
-}));
-jest.mock("expo-background-task", () => ({
-  BackgroundTaskResult: { Success: 1, Failed: 2 },
-  registerTaskAsync: async () => {},
 }));
 jest.mock("expo-constants", () => ({
   ...jest.requireActual("expo-constants"),

@@ -20,6 +20,7 @@ const createSystemState = () => ({
   isLocationEnabled: true,
   isLocationPrecise: true,
   optionsByTaskName: new Map(),
+  periodicTaskNames: new Set(),
   /** From 0 to 1, or -1 when unknown. */
   batteryLevel: 0.62,
   isLowPowerMode: false,
@@ -30,7 +31,7 @@ const createSystemState = () => ({
   database: null,
   /** iOS moves the container at each update of the app. */
   containerUri: "file:///containers/first",
-  /** Bytes, or null for a directory, by path in the container. */
+  /** `{bytes, lastModified}`, or null for a directory, by path in the container. */
   fileEntries: new Map(),
   notificationPermission: "granted",
   notificationChannels: new Map(),

@@ -4,6 +4,7 @@ import { Vibration } from "react-native";
 import { createCommonPlatform } from "../common/createCommonPlatform";
 import { appState } from "./appState";
 import { backgroundLocation } from "./backgroundLocation";
+import { createNotifier } from "./createNotifier";
 import { DateInput } from "./DateInput";
 import { definePeriodicTask } from "./definePeriodicTask";
 import { fileExchange } from "./fileExchange";
@@ -11,7 +12,7 @@ import { files } from "./files";
 import { keychain } from "./keychain";
 import { links } from "./links";
 import { MapView } from "./map/MapView";
-import { createNotifier } from "./createNotifier";
+import { purgeTemporaryFiles } from "./purgeTemporaryFiles";
 
 /** @returns {import("../interface").Platform} */
 export const createPhonePlatform = (serverUrl) => ({
@@ -30,6 +31,7 @@ export const createPhonePlatform = (serverUrl) => ({
   openDatabase: () => openDatabaseAsync("portolan.db"),
   files,
   fileExchange,
+  purgeTemporaryFiles,
   backgroundLocation,
   notifier: createNotifier(),
   definePeriodicTask,

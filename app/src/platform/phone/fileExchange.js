@@ -1,7 +1,9 @@
 import { getDocumentAsync } from "expo-document-picker";
-import { File, Paths } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { files } from "./files";
+
+export const EXPORT_DIRECTORY_NAME = "exports";
 
 /** @type {import("../interface").FileExchange} */
 export const fileExchange = {
@@ -14,10 +16,11 @@ export const fileExchange = {
     return { name, bytes };
   },
 
-  // The copy stays in the cache: on Android the receiving app reads it later.
+  // The receiving app may read the copy later, so purgeTemporaryFiles deletes it.
   async saveFile({ name, mimeType, bytes }) {
-    const file = new File(Paths.cache, name);
-    file.create({ overwrite: true });
+    const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
+    directory.create({ idempotent: true });
+    const file = new File(directory, name);
     file.write(bytes);
     await shareAsync(file.uri, { mimeType });
   },

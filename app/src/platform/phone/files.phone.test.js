@@ -1,8 +1,14 @@
 import { createPhoneAppDriver } from "../../../../test/app/fakePhone/createPhoneAppDriver";
+import { HOUR_MS } from "@portolan/rules/durations.js";
+import { Directory, File, Paths } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+import { runPeriodicTasks } from "../../../../test/app/fakePhone/backgroundTask";
 import { phoneState } from "../../../../test/app/fakePhone/phoneState";
+import { fileExchange } from "./fileExchange";
 import { files } from "./files";
 
 jest.useFakeTimers();
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 
 let driver;
 beforeEach(async () => {
@@ -35,4 +41,47 @@ test("an absent file reads as null", async () => {
 
 test("removing an absent file succeeds", async () => {
   await expect(files.remove("absent")).resolves.toBeUndefined();
+});
+
+describe("an exported file", () => {
+  const bytes = Uint8Array.of(1, 2, 3);
+  let sharedFile;
+
+  beforeEach(async () => {
+    await fileExchange.saveFile({
+      name: "reports.csv",
+      mimeType: "text/csv",
+      bytes,
+    });
+    sharedFile = new File(shareAsync.mock.lastCall[0]);
+  });
+
+  test("stays readable by the receiving app after a return to ours", async () => {
+    await driver.setAppState("active");
+    expect(await sharedFile.bytes()).toEqual(bytes);
+  });
+
+  test.each([
+    ["a return to the app", () => driver.setAppState("active")],
+    ["a launch", () => driver.restart("active")],
+    ["the periodic task", runPeriodicTasks],
+  ])("is deleted after an hour by %s", async (name, trigger) => {
+    jest.setSystemTime(Date.now() + HOUR_MS + 1);
+    await trigger();
+    expect(sharedFile.exists).toBe(false);
+  });
+
+  test("is deleted at sign-out", async () => {
+    await driver.services.session.signOut();
+    expect(sharedFile.exists).toBe(false);
+  });
+});
+
+test("a photo left by a crash during a scan is deleted at sign-out", async () => {
+  const directory = new Directory(Paths.cache, "Camera");
+  directory.create();
+  new File(directory, "passport.jpg").write(Uint8Array.of(1));
+
+  await driver.services.session.signOut();
+  expect(directory.list()).toEqual([]);
 });
