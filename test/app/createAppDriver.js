@@ -65,6 +65,12 @@ export async function createAppDriver({
           await driver.services.outbox.enqueue(item, tx);
       }),
     ),
+    /** Enqueues `items` while the server has `behaviour`, then restores the server. */
+    async enqueueDuring(behaviour, ...items) {
+      server.setBehaviour(behaviour);
+      await driver.enqueue(...items);
+      server.setBehaviour("ok");
+    },
     /** The outbox items that the screens see. */
     listItems: () => driver.services.outbox.store.getState().items,
     /** The outbox rows of every owner. */

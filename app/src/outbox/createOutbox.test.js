@@ -6,10 +6,8 @@ import { buildItem } from "../../../test/app/outboxItems";
 jest.useFakeTimers();
 
 let driver;
-let server;
 beforeEach(async () => {
   driver = await createAppDriver();
-  server = driver.server;
 });
 
 test("an acknowledged item stays listed until its handler has finished", async () => {
@@ -38,7 +36,7 @@ test("an item enqueued in a transaction that rolls back is never sent", async ()
 });
 
 test("the store lists fixes as one item and counts every kind", async () => {
-  server.setBehaviour("offline");
+  driver.server.setBehaviour("offline");
   await driver.enqueue(
     buildItem.sessionStart("trip"),
     buildItem.fix("trip"),
@@ -51,34 +49,32 @@ test("the store lists fixes as one item and counts every kind", async () => {
 });
 
 test("a 401 pauses the queue until its owner signs in again", async () => {
-  server.setBehaviour("unauthenticated");
-  await driver.enqueue(buildItem.report("report"));
-  server.setBehaviour("ok");
+  await driver.enqueueDuring("unauthenticated", buildItem.report("report"));
   await advanceTime(HOUR_MS);
   expect(driver.listRows()).toMatchObject([{ status: "queued", attempts: 0 }]);
 
   await driver.signIn("lea");
-  expect(server.records.report.has("report")).toBe(true);
+  expect(driver.server.records.report.has("report")).toBe(true);
 });
 
 test("the next user neither sees nor sends the previous user's items", async () => {
-  server.setBehaviour("offline");
+  driver.server.setBehaviour("offline");
   await driver.enqueue(buildItem.report("report"));
   await driver.signIn("tom");
-  server.setBehaviour("ok");
+  driver.server.setBehaviour("ok");
   await driver.restart();
 
   expect(driver.listItems()).toEqual([]);
-  expect(server.records.report.size).toBe(0);
+  expect(driver.server.records.report.size).toBe(0);
 
   await driver.signIn("lea");
-  expect(server.records.report.get("report").userId).toBe("lea");
+  expect(driver.server.records.report.get("report").userId).toBe("lea");
 });
 
 test("a slow reply for the previous user reaches no handler", async () => {
   const handler = jest.fn();
   driver.services.outbox.onAcknowledged("report", handler);
-  server.setBehaviour("slow");
+  driver.server.setBehaviour("slow");
   await driver.enqueue(buildItem.report("report"));
   await driver.signIn("tom");
   await advanceTime(MINUTE_MS);
@@ -95,14 +91,14 @@ test("an item queued while the keychain throws is sent once it opens", async () 
 
   readKeychain.mockRestore();
   await advanceTime(MINUTE_MS);
-  expect(server.records.report.has("report")).toBe(true);
+  expect(driver.server.records.report.has("report")).toBe(true);
 });
 
 test("the previous user's hung token renewal holds up no message", async () => {
   const behaviours = ["unauthenticated", "timeout"];
-  server.setBehaviour(() => behaviours.shift() ?? "ok");
+  driver.server.setBehaviour(() => behaviours.shift() ?? "ok");
   await driver.enqueue(buildItem.message("fromLea"));
   await driver.signIn("tom");
   await driver.enqueue(buildItem.message("fromTom"));
-  expect([...server.records.message.keys()]).toEqual(["fromTom"]);
+  expect([...driver.server.records.message.keys()]).toEqual(["fromTom"]);
 });

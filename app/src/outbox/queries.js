@@ -22,6 +22,8 @@ const ITEM_COLUMNS = `
   errorCode, attempts, nextTryAt, createdAt, payload`;
 
 const IS_QUEUED = "ownerId = ? AND status = 'queued'";
+const HAS_NO_PARENT =
+  "NOT EXISTS (SELECT 1 FROM outboxItems WHERE id = item.parentId)";
 const JSON_LIST = "(SELECT value FROM json_each(?))";
 
 const parseRows = (rows) =>
@@ -78,9 +80,9 @@ export const listStreamHeads = (db, ownerId) =>
        FROM streams WHERE name IS NOT NULL
      )
      SELECT ownerId, kind, priority, stream, attempts, nextTryAt
-     FROM streams JOIN outboxItems head ON head.sequence =
+     FROM streams JOIN outboxItems item ON item.sequence =
        (SELECT min(sequence) FROM outboxItems WHERE ${IS_QUEUED} AND stream = name)
-     WHERE NOT EXISTS (SELECT 1 FROM outboxItems WHERE id = head.parentId)
+     WHERE ${HAS_NO_PARENT}
      ORDER BY priority, sequence`,
     [ownerId, ownerId],
   );
@@ -89,8 +91,9 @@ export const listStreamHeads = (db, ownerId) =>
 export const listBatch = (db, { ownerId, kind, stream }) =>
   db
     .queryRows(
-      `SELECT ${ITEM_COLUMNS}, attachment FROM outboxItems
-       WHERE ${IS_QUEUED} AND stream = ? ORDER BY sequence LIMIT ?`,
+      `SELECT ${ITEM_COLUMNS}, attachment FROM outboxItems item
+       WHERE ${IS_QUEUED} AND stream = ? AND ${HAS_NO_PARENT}
+       ORDER BY sequence LIMIT ?`,
       [ownerId, stream, kind === "fix" ? MAX_FIXES_PER_REQUEST : 1],
     )
     .then(parseRows);

@@ -6,40 +6,35 @@ import { buildItem } from "../../../test/app/outboxItems";
 jest.useFakeTimers();
 
 let driver;
-let server;
 beforeEach(async () => {
   driver = await createAppDriver();
-  server = driver.server;
 });
-
-/** Enqueues `items` while the server answers 403, then restores it. */
-async function enqueueRefused(...items) {
-  server.setBehaviour("forbidden");
-  await driver.enqueue(...items);
-  server.setBehaviour("ok");
-}
 
 test("after replies of 400, 403 and 200, two items are rejected and the third is sent", async () => {
   const behaviourById = { first: "invalid", second: "not_in_plan" };
-  server.setBehaviour(({ body }) => behaviourById[body?.id] ?? "ok");
+  driver.server.setBehaviour(({ body }) => behaviourById[body?.id] ?? "ok");
   await driver.enqueue(...["first", "second", "third"].map(buildItem.message));
 
   expect(driver.listItems()).toMatchObject([
     { id: "first", status: "rejected", errorCode: "invalid" },
     { id: "second", status: "rejected", errorCode: "not_in_plan" },
   ]);
-  expect([...server.records.message.keys()]).toEqual(["third"]);
+  expect([...driver.server.records.message.keys()]).toEqual(["third"]);
 });
 
 test("a rejected item is not retried by itself", async () => {
-  await enqueueRefused(buildItem.report("report"));
+  await driver.enqueueDuring("forbidden", buildItem.report("report"));
   await driver.restart();
   await advanceTime(HOUR_MS);
   expect(driver.listWrites()).toHaveLength(1);
 });
 
 test("a photo shares its report's rejection", async () => {
-  await enqueueRefused(buildItem.report("report"), buildItem.photo("report"));
+  await driver.enqueueDuring(
+    "forbidden",
+    buildItem.report("report"),
+    buildItem.photo("report"),
+  );
   expect(driver.listItems()[1]).toMatchObject({
     kind: "photo",
     status: "rejected",
@@ -48,7 +43,7 @@ test("a photo shares its report's rejection", async () => {
 });
 
 test("a fix written after its session was rejected shares the rejection", async () => {
-  await enqueueRefused(buildItem.sessionStart("trip"));
+  await driver.enqueueDuring("forbidden", buildItem.sessionStart("trip"));
   await driver.enqueue(buildItem.fix("trip"));
   expect(driver.listItems()[1]).toMatchObject({
     kind: "fix",
@@ -73,15 +68,23 @@ test("a fix that the server refuses is rejected alone", async () => {
 test.each(["report", "photo-report"])(
   "retrying %s sends both the report and its photo",
   async (itemId) => {
-    await enqueueRefused(buildItem.report("report"), buildItem.photo("report"));
+    await driver.enqueueDuring(
+      "forbidden",
+      buildItem.report("report"),
+      buildItem.photo("report"),
+    );
     await driver.services.outbox.retry([itemId]);
     await advanceTime();
-    expect(server.records.photo.has("report")).toBe(true);
+    expect(driver.server.records.photo.has("report")).toBe(true);
   },
 );
 
 test("discarding a report discards its photo", async () => {
-  await enqueueRefused(buildItem.report("report"), buildItem.photo("report"));
+  await driver.enqueueDuring(
+    "forbidden",
+    buildItem.report("report"),
+    buildItem.photo("report"),
+  );
   await driver.services.outbox.discard(["report"]);
   expect(driver.listRows()).toEqual([]);
 });
@@ -89,7 +92,11 @@ test("discarding a report discards its photo", async () => {
 test("a rejected handler receives the items and the error code", async () => {
   const handler = jest.fn();
   driver.services.outbox.onRejected("report", handler);
-  await enqueueRefused(buildItem.message("help"), buildItem.report("report"));
+  await driver.enqueueDuring(
+    "forbidden",
+    buildItem.message("help"),
+    buildItem.report("report"),
+  );
   expect(handler.mock.calls).toMatchObject([
     [[{ id: "report" }], "forbidden", undefined],
   ]);

@@ -11,22 +11,13 @@ import { buildItem, PHOTO_BYTES } from "../../../test/app/outboxItems";
 jest.useFakeTimers();
 
 let driver;
-let server;
 beforeEach(async () => {
   driver = await createAppDriver();
-  server = driver.server;
 });
-
-/** Enqueues `items` while the server cannot be reached, then restores it. */
-async function enqueueOffline(...items) {
-  server.setBehaviour("offline");
-  await driver.enqueue(...items);
-  server.setBehaviour("ok");
-}
 
 test("the waits are 60, 120, 240, 480, 960, then 1,800 s", async () => {
   const attemptTimes = [];
-  server.setBehaviour(({ path }) => {
+  driver.server.setBehaviour(({ path }) => {
     if (path === "/reports") attemptTimes.push(Date.now() / SECOND_MS);
     return "offline";
   });
@@ -49,32 +40,30 @@ test.each([
   "internal",
   "unavailable",
 ])("an item stays queued after %s", async (behaviour) => {
-  server.setBehaviour(behaviour);
+  driver.server.setBehaviour(behaviour);
   await driver.enqueue(buildItem.report("report"));
   expect(driver.listItems()).toMatchObject([{ status: "queued", attempts: 1 }]);
 });
 
 test("a request that hangs times out, and the queue drains with no restart", async () => {
-  server.setBehaviour("timeout");
-  await driver.enqueue(buildItem.message("help"), buildItem.report("report"));
-  server.setBehaviour("ok");
+  await driver.enqueueDuring(
+    "timeout",
+    buildItem.message("help"),
+    buildItem.report("report"),
+  );
   await advanceTime(2 * MINUTE_MS);
   expect(driver.listRows()).toEqual([]);
 });
 
 test("a reconnection during a hung request retries it as soon as it times out", async () => {
-  server.setBehaviour("timeout");
-  await driver.enqueue(buildItem.message("help"));
-  server.setBehaviour("ok");
+  await driver.enqueueDuring("timeout", buildItem.message("help"));
   driver.services.events.emit("networkAvailable");
   await advanceTime(15 * SECOND_MS);
-  expect(server.records.message.has("help")).toBe(true);
+  expect(driver.server.records.message.has("help")).toBe(true);
 });
 
 test("a request whose timer was suspended is abandoned by the next task", async () => {
-  server.setBehaviour("timeout");
-  await driver.enqueue(buildItem.message("help"));
-  server.setBehaviour("ok");
+  await driver.enqueueDuring("timeout", buildItem.message("help"));
   jest.setSystemTime(Date.now() + 5 * MINUTE_MS);
   await driver.enqueue(buildItem.report("report"));
   expect(driver.listRows()).toEqual([]);
@@ -83,7 +72,7 @@ test("a request whose timer was suspended is abandoned by the next task", async 
 test("items are sent although the system reports no network", async () => {
   driver.services.events.emit("networkLost");
   await driver.enqueue(buildItem.report("report"));
-  expect(server.records.report.has("report")).toBe(true);
+  expect(driver.server.records.report.has("report")).toBe(true);
 });
 
 test.each([
@@ -93,27 +82,31 @@ test.each([
   ["a reply to another request", () => driver.services.api.get("/me")],
   ["Send now", () => driver.services.outbox.sendNow()],
 ])("%s ends the wait", async (name, trigger) => {
-  await enqueueOffline(buildItem.report("report"));
+  await driver.enqueueDuring("offline", buildItem.report("report"));
   await trigger();
   await advanceTime();
-  expect(server.records.report.has("report")).toBe(true);
+  expect(driver.server.records.report.has("report")).toBe(true);
 });
 
 test("the periodic task sends what became due while timers were suspended", async () => {
-  await enqueueOffline(buildItem.report("report"), buildItem.photo("report"));
+  await driver.enqueueDuring(
+    "offline",
+    buildItem.report("report"),
+    buildItem.photo("report"),
+  );
   jest.setSystemTime(Date.now() + 15 * MINUTE_MS);
   await driver.services.platform.runPeriodicTask();
   expect(driver.listRows()).toEqual([]);
 });
 
 test("a drain leaves an item that is not due", async () => {
-  await enqueueOffline(buildItem.report("report"));
+  await driver.enqueueDuring("offline", buildItem.report("report"));
   await driver.services.outbox.drain();
   expect(driver.listWrites()).toHaveLength(1);
 });
 
 test("a drain returns at its timeout while a request hangs", async () => {
-  server.setBehaviour("timeout");
+  driver.server.setBehaviour("timeout");
   await driver.enqueue(buildItem.report("report"));
   const onDrained = jest.fn();
   driver.services.outbox.drain({ timeoutMs: 3000 }).then(onDrained);
@@ -122,24 +115,26 @@ test("a drain returns at its timeout while a request hangs", async () => {
 });
 
 test("setting the clock back a day does not postpone a retry", async () => {
-  await enqueueOffline(buildItem.report("report"));
+  await driver.enqueueDuring("offline", buildItem.report("report"));
   await driver.setPhoneState({ clockOffsetMs: -DAY_MS });
   await advanceTime(MINUTE_MS);
-  expect(server.records.report.has("report")).toBe(true);
+  expect(driver.server.records.report.has("report")).toBe(true);
 });
 
 test("lost replies and four restarts give one report and one photo", async () => {
-  server.setBehaviour("lostReply");
+  driver.server.setBehaviour("lostReply");
   await driver.enqueue(buildItem.report("report"), buildItem.photo("report"));
   await driver.restart();
-  server.setBehaviour(({ method }) => (method === "PUT" ? "lostReply" : "ok"));
+  driver.server.setBehaviour(({ method }) =>
+    method === "PUT" ? "lostReply" : "ok",
+  );
   await driver.restart();
   await driver.restart();
-  server.setBehaviour("ok");
+  driver.server.setBehaviour("ok");
   await driver.restart();
 
-  expect([...server.records.report.keys()]).toEqual(["report"]);
-  expect([...server.records.photo.values()]).toMatchObject([
+  expect([...driver.server.records.report.keys()]).toEqual(["report"]);
+  expect([...driver.server.records.photo.values()]).toMatchObject([
     { bytes: PHOTO_BYTES },
   ]);
   expect(driver.listRows()).toEqual([]);
@@ -150,7 +145,7 @@ test("a full disk does not make a failed request repeat in a loop", async () => 
   driver.device.database.sqlite.exec(`
     CREATE TRIGGER failUpdates BEFORE UPDATE ON outboxItems
     BEGIN SELECT RAISE(FAIL, 'database or disk is full'); END`);
-  await enqueueOffline(buildItem.report("report"));
+  await driver.enqueueDuring("offline", buildItem.report("report"));
   expect(driver.listWrites()).toHaveLength(1);
   warn.mockRestore();
 });
