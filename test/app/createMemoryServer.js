@@ -1,32 +1,32 @@
-import { STATUS_BY_ERROR_CODE } from "../../rules/errors.js";
+import { randomUUID } from "node:crypto";
+import { API_REPLY_HEADER, STATUS_BY_ERROR_CODE } from "../../rules/errors.js";
 import { createMemoryRecords } from "./createMemoryRecords";
 
 const PORTAL_PAGE = "<!doctype html><title>Hotel Wi-Fi</title>";
 
 // Unsigned, and valid until the year 2286: tests end a session with a 401 instead.
-const TOKEN_CLAIMS = btoa(JSON.stringify({ exp: 1e10 }));
-const createToken = (userId) => `${userId}.${TOKEN_CLAIMS}.`;
-const readUserId = (headers) => headers.Authorization.match(/ (.*?)\./)[1];
+const createToken = (userId) =>
+  `.${btoa(JSON.stringify({ sub: userId, exp: 1e10 }))}.`;
+const readUserId = (headers) =>
+  JSON.parse(atob(headers.Authorization.split(".")[1])).sub;
 
-function createResponse(status, text, contentType = "application/json") {
-  const headers = {
-    "Content-Type": contentType,
+const createResponse = (status, text, headers = {}) => ({
+  status,
+  ok: status < 400,
+  headers: new Map(Object.entries(headers)),
+  json: async () => JSON.parse(text),
+});
+
+const createApiResponse = (body, status = 200) =>
+  createResponse(status, JSON.stringify(body), {
+    [API_REPLY_HEADER]: "1",
     Date: new Date().toUTCString(),
-  };
-  return {
-    status,
-    ok: status < 400,
-    headers: new Map(Object.entries(headers)),
-    json: async () => JSON.parse(text),
-  };
-}
-
-const createJsonResponse = (body) => createResponse(200, JSON.stringify(body));
+  });
 
 const createErrorResponse = (code) =>
-  createResponse(
+  createApiResponse(
+    { error: { code, message: code } },
     STATUS_BY_ERROR_CODE[code],
-    JSON.stringify({ error: { code, message: code } }),
   );
 
 /** Resolves after `delayMs`, or never when it is omitted; rejects when `signal` aborts. */
@@ -66,30 +66,32 @@ export function createMemoryServer(replies = {}) {
   let getBehaviour = () => "ok";
 
   const createLoginReply = (user) => ({
-    user,
+    user: { ...user },
     token: createToken(user.id),
-    refreshToken: user.id,
+    refreshToken: `${user.id}/${randomUUID()}`,
   });
 
   function handleRequest(request) {
     request.isHandled = true;
     const cannedReply = replies[`${request.method} ${request.path}`];
     if (cannedReply) {
-      return createJsonResponse(
+      return createApiResponse(
         typeof cannedReply === "function" ? cannedReply(request) : cannedReply,
       );
     }
     const user = usersById.get(request.userId);
-    if (request.path === "/me") return createJsonResponse(user);
+    if (request.path === "/me") {
+      return createApiResponse(Object.assign(user, request.body));
+    }
     if (request.path.startsWith("/auth/")) {
-      return createJsonResponse(createLoginReply(user));
+      return createApiResponse(createLoginReply(user));
     }
     if (request.method === "GET") {
       // An empty list. The alert inbox also names its countries.
-      return createJsonResponse({ items: [], next: null, countries: [] });
+      return createApiResponse({ items: [], next: null, countries: [] });
     }
     const reply = handleWrite(request);
-    return reply ? createJsonResponse(reply) : createErrorResponse("not_found");
+    return reply ? createApiResponse(reply) : createErrorResponse("not_found");
   }
 
   async function createReply(request, signal) {
@@ -109,11 +111,11 @@ export function createMemoryServer(replies = {}) {
       case "timeout":
         return waitUnlessAborted(signal);
       case "portal":
-        return createResponse(200, PORTAL_PAGE, "text/html");
+        return createResponse(200, PORTAL_PAGE);
       case "portalForbidden":
-        return createResponse(403, PORTAL_PAGE, "text/html");
+        return createResponse(403, PORTAL_PAGE);
       case "portalJson":
-        return createJsonResponse({ captive: true });
+        return createResponse(200, JSON.stringify({ captive: true }));
       default:
         return createErrorResponse(request.behaviour);
     }
@@ -155,7 +157,8 @@ export function createMemoryServer(replies = {}) {
         params: Object.fromEntries(searchParams),
         body: typeof body === "string" ? JSON.parse(body) : body,
       };
-      request.userId = request.body?.refreshToken ?? readUserId(headers);
+      request.userId =
+        request.body?.refreshToken?.split("/")[0] ?? readUserId(headers);
       request.behaviour = getBehaviour(request);
       requests.push(request);
       return createReply(request, signal);

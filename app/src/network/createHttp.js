@@ -1,5 +1,5 @@
-import { STATUS_BY_ERROR_CODE } from "@portolan/rules/errors.js";
 import { createStore } from "zustand/vanilla";
+import { readReply } from "./readReply";
 import { RequestError } from "./RequestError";
 
 const DEFAULT_TIMEOUT_MS = 15_000;
@@ -27,20 +27,6 @@ function toFetchOptions({ body, contentType, token }) {
   if (body === undefined) return { headers };
   headers["Content-Type"] = contentType ?? "application/json";
   return { headers, body: contentType ? body : JSON.stringify(body) };
-}
-
-/** Returns `{data}` or the API's `{error}`; throws when the reply is not ours. */
-async function readReply(response, accept) {
-  if (!response.ok) {
-    const { error } = await response.json();
-    if (STATUS_BY_ERROR_CODE[error?.code] === response.status) return { error };
-    throw new Error(`Status ${response.status} without an API error`);
-  }
-  if (!accept) return { data: await response.json() };
-  if (!response.headers.get("Content-Type")?.startsWith(accept)) {
-    throw new Error(`Content-Type is not ${accept}`);
-  }
-  return { data: new Uint8Array(await response.arrayBuffer()) };
 }
 
 /** The one HTTP client. It knows nothing of the session: screens use `api`. */

@@ -69,6 +69,8 @@ export function createServerCache({ api, socket, clock, storage, events }) {
     await refetch({ predicate: (query) => fetchingQueries.includes(query) });
   }
 
+  let role = null;
+
   queryClient.getQueryCache().subscribe(({ query, action }) => {
     if (action?.type !== "success" || !query.meta?.isPersisted) return;
     const { queryKey, queryHash, state, meta } = query;
@@ -77,10 +79,22 @@ export function createServerCache({ api, socket, clock, storage, events }) {
       queryHash,
       state: { ...state, data: limitStoredPages(state.data) },
       meta,
+      role,
     });
   });
 
-  events.on("signedIn", () => {
+  // A former operator's phone must not keep other people's cases.
+  function removeQueriesOfOtherRoles() {
+    for (const query of storage.listValues(STORAGE_PREFIX)) {
+      if (query.role && query.role !== role) {
+        storage.remove(STORAGE_PREFIX + query.queryHash);
+      }
+    }
+  }
+
+  events.on("signedIn", (user) => {
+    role = user.role;
+    removeQueriesOfOtherRoles();
     const queries = storage.listValues(STORAGE_PREFIX);
     hydrate(queryClient, { queries, mutations: [] });
   });

@@ -60,3 +60,31 @@ test("only the first four pages of a list outlive a restart", async () => {
   const { queryClient } = app.services.serverCache;
   expect(queryClient.getQueryData(QUERY.queryKey).pages).toHaveLength(4);
 });
+
+describe("a stored query", () => {
+  const getData = () =>
+    app.services.serverCache.queryClient.getQueryData(QUERY.queryKey);
+
+  beforeEach(() => app.services.serverCache.load(QUERY));
+
+  test("is in the cache after an offline restart", async () => {
+    app.server.setBehaviour("offline");
+    await app.restart();
+    expect(getData()).toMatchObject({ items: [] });
+  });
+
+  test("is not replaced by a captive portal's JSON", async () => {
+    app.server.setBehaviour("portalJson");
+    await expect(app.services.serverCache.load(QUERY)).rejects.toMatchObject({
+      code: "unreachable",
+    });
+    expect(getData()).toMatchObject({ items: [] });
+  });
+
+  test("is erased when the user's role changes", async () => {
+    const { session } = app.services;
+    await session.updateUser({ ...session.getUser(), role: "watcher" });
+    await advanceTime();
+    expect(getData()).toBeUndefined();
+  });
+});

@@ -34,7 +34,9 @@ export function createSocket({ platform, session, events }) {
     const webSocket = connection?.webSocket;
     connection = null;
     if (webSocket) {
-      webSocket.onopen = webSocket.onmessage = webSocket.onclose = null;
+      webSocket.onmessage = webSocket.onclose = null;
+      // React Native on Android ignores a close during the handshake.
+      webSocket.onopen = () => webSocket.close();
       webSocket.close();
     }
     store.setState({ status });

@@ -48,6 +48,17 @@ test("the socket stays closed while the app is in the background", async () => {
   expect(listOpenSockets()).toEqual([]);
 });
 
+test("a handshake that completes after it was abandoned is closed again", async () => {
+  firstSocket.onclose();
+  await advanceTime(500);
+  const [slowSocket] = listOpenSockets();
+  await app.setPhoneState({ isForeground: false });
+
+  slowSocket.isClosed = false;
+  slowSocket.onopen();
+  expect(listOpenSockets()).toEqual([]);
+});
+
 test("a refused handshake is confirmed over HTTP before the session ends", async () => {
   firstSocket.onclose();
   await advanceTime(500);
