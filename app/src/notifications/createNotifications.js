@@ -35,6 +35,11 @@ export function createNotifications({
   session.addEndHandler(async ({ reason }) => {
     if (reason === "signOut") await notifier.dismissAll();
   });
+  // An expired session keeps its notifications, which another user must not read.
+  session.store.subscribe(({ user }, { expiredUser }) => {
+    const isAnotherUser = user && expiredUser && user.id !== expiredUser.id;
+    if (isAnotherUser) notifier.dismissAll().catch(console.warn);
+  });
 
   return {
     store,

@@ -1,3 +1,6 @@
+import pLimit from "p-limit";
+import { createSignedOutError } from "~/network/RequestError";
+
 const UNSAVED_LOCALE_KEY = "unsavedLocale";
 
 /** Keeps the signed-in user's record, and the app's language, in step with the server. */
@@ -32,10 +35,17 @@ export function createProfile({ session, api, socket, storage, i18n, events }) {
   // A refused handshake looks like any other failure; HTTP tells a 401 apart.
   events.on("socketFailed", synchronize);
 
-  const updateFollowedCountries = (getCountries) =>
-    update({
-      followedCountries: getCountries(session.getUser().followedCountries),
+  // Each request replaces the whole list, so it must start from the previous reply.
+  const runQueued = pLimit(1);
+
+  function updateFollowedCountries(getCountries) {
+    const userId = session.getUser().id;
+    return runQueued(() => {
+      if (!session.isCurrentUser(userId)) throw createSignedOutError();
+      const { followedCountries } = session.getUser();
+      return update({ followedCountries: getCountries(followedCountries) });
     });
+  }
 
   return {
     update,

@@ -65,11 +65,12 @@ export function createSession({ platform, http, clock }) {
       for (const handler of endHandlers) {
         await handler({ user, reason }).catch(console.warn);
       }
-      // The handlers have closed the user's storage, so a keychain error must not stop here.
+      // The handlers have closed the user's storage, so no later step may stop on an error.
       if (reason === "signOut") await queueLogout().catch(console.warn);
       tokens = null;
       renewal = null;
-      await saveState(null, reason === "expired" ? user : null);
+      const expiredUser = reason === "expired" ? user : null;
+      await saveState(null, expiredUser).catch(console.warn);
       await keychain.remove(TOKENS_KEY).catch(console.warn);
     });
 
@@ -81,23 +82,25 @@ export function createSession({ platform, http, clock }) {
   }
 
   async function readTokens(userId) {
+    if (!isCurrentUser(userId)) throw createSignedOutError();
     const current = tokens ?? (await keychain.read(TOKENS_KEY));
-    // A restored backup has the user but not the device-only tokens.
-    if (!current) await expire(userId);
-    if (!current || !isCurrentUser(userId)) throw createSignedOutError();
+    // After a failed write of the session, the keychain can hold nothing or a later user's tokens.
+    const isOwn = current !== null && jwtDecode(current.token).sub === userId;
+    if (!isOwn) await expire(userId);
+    if (!isOwn || !isCurrentUser(userId)) throw createSignedOutError();
     tokens ??= current;
     return tokens;
   }
 
   async function requestRenewal(userId, refreshToken) {
+    const isCurrentSession = () => tokens?.refreshToken === refreshToken;
     const { token, user } = await http
       .send("POST", "/auth/refresh", { body: { refreshToken } })
       .catch(async (error) => {
-        if (error.status === 401) await expire(userId);
+        if (error.status === 401 && isCurrentSession()) await expire(userId);
         throw error;
       });
-    if (tokens?.refreshToken !== refreshToken) throw createSignedOutError();
-    if (!token) throw new Error("POST /auth/refresh returned no token");
+    if (!isCurrentSession()) throw createSignedOutError();
     tokens = { token, refreshToken };
     // The refresh token is unchanged, so a failed write only costs a renewal.
     await keychain.write(TOKENS_KEY, tokens).catch(console.warn);
