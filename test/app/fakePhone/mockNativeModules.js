@@ -1,5 +1,4 @@
 // Import this file before any app module. Its fakes read and write `phoneState`.
-import "intl-pluralrules";
 import "react-native-gesture-handler/jestSetup";
 import { AppState, Platform } from "react-native";
 import { openSqlite as mockOpenSqlite } from "../createTestDevice";

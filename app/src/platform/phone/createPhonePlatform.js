@@ -1,3 +1,5 @@
+// Hermes has no Intl.PluralRules, which i18next needs.
+import "intl-pluralrules";
 import { openDatabaseAsync } from "expo-sqlite";
 import Storage from "expo-sqlite/kv-store";
 import { Vibration } from "react-native";
