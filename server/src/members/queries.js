@@ -26,11 +26,13 @@ function buildCondition(orgId, criteria) {
 
 export async function listMemberPage(db, orgId, criteria) {
   const { condition, values } = buildCondition(orgId, criteria);
+  // Selecting the keys first lets a search scan the name index alone, and stop at a full page.
   const rows = await db.queryRows(
-    `SELECT ${MEMBER_COLUMNS}, u.member_search_text AS sort_key
-     FROM users u WHERE ${condition}
-     ORDER BY u.member_search_text
-     LIMIT ${PAGE_SIZE + 1}`,
+    `SELECT ${MEMBER_COLUMNS}, u.member_search_text AS sort_key FROM users u
+     WHERE u.org_id = $1 AND u.member_search_text = ANY (ARRAY(
+       SELECT u.member_search_text FROM users u WHERE ${condition}
+       ORDER BY u.member_search_text LIMIT ${PAGE_SIZE + 1}))
+     ORDER BY sort_key`,
     values,
   );
   return toNamePage(rows);

@@ -61,19 +61,23 @@ export function listTownsInBounds(db, bounds, limit) {
  */
 export const listNearbyTowns = (db, positions) =>
   db.queryRows(
-    `SELECT town.name, town.lat, town.lng
-     FROM unnest($1::float8[], $2::float8[], $3::text[])
-       WITH ORDINALITY AS origin (lat, lng, country, ordinal)
-     LEFT JOIN LATERAL (
-       SELECT * FROM (
-         SELECT *, to_polar_point(lat, lng) <-> to_polar_point(origin.lat, origin.lng) AS distance
-         FROM towns WHERE NOT is_district
-         ORDER BY distance LIMIT ${NEARBY_CANDIDATE_COUNT}
-       ) candidate
-       WHERE origin.country IS NULL OR candidate.country = origin.country
-       ORDER BY distance / power(population + 1000, 0.25::float8) LIMIT 1
-     ) town ON true
-     ORDER BY origin.ordinal`,
+    {
+      name: "listNearbyTowns",
+      text: `
+        SELECT town.name, town.lat, town.lng
+        FROM unnest($1::float8[], $2::float8[], $3::text[])
+          WITH ORDINALITY AS origin (lat, lng, country, ordinal)
+        LEFT JOIN LATERAL (
+          SELECT * FROM (
+            SELECT *, to_polar_point(lat, lng) <-> to_polar_point(origin.lat, origin.lng) AS distance
+            FROM towns WHERE NOT is_district
+            ORDER BY distance LIMIT ${NEARBY_CANDIDATE_COUNT}
+          ) candidate
+          WHERE origin.country IS NULL OR candidate.country = origin.country
+          ORDER BY distance / power(population + 1000, 0.25::float8) LIMIT 1
+        ) town ON true
+        ORDER BY origin.ordinal`,
+    },
     [
       positions.map(({ lat }) => lat),
       positions.map(({ lng }) => lng),
