@@ -25,7 +25,10 @@ function validateSize(text, maxRowCount, maxRowLength) {
   for (const [line] of text.matchAll(/[^\r\n]+/g)) {
     rowCount += 1;
     if (rowCount > maxRowCount) {
-      throw new ApiError("too_large", `File has over ${maxRowCount} rows`);
+      throw new ApiError(
+        "too_large",
+        `File has over ${maxRowCount} rows: split it`,
+      );
     }
     if (line.length > maxRowLength) {
       throw new ApiError(

@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { truncate } from "node:fs/promises";
 import { after, beforeEach, test } from "node:test";
 import { createPlaceImporter } from "../../../../test/support/createPlaceImporter.js";
 import { runAdminCommand } from "../../../../test/support/processes.js";
@@ -132,5 +133,20 @@ for (const [fault, rows, expectedMessage] of [
   test(`a file with ${fault} is refused and changes nothing`, async () => {
     await assert.rejects(importRows(rows), expectedMessage);
     assert.deepEqual(await listPlaces(), []);
+  });
+}
+
+test("a file over 50 MB is refused", async () => {
+  const filePath = await importer.writeFixture("huge.geojson", "");
+  await truncate(filePath, 50e6 + 1);
+  await assert.rejects(importer.importFile(filePath), /50 MB: split it/);
+});
+
+for (const [fileName, content] of [
+  ["many.csv", HEADER + "\nA,police,1,1".repeat(200_001)],
+  ["many.geojson", JSON.stringify({ features: Array(200_001).fill({}) })],
+]) {
+  test(`${fileName}, with over 200,000 records, is refused`, async () => {
+    await assert.rejects(importContent(fileName, content), /200000 \w+: split/);
   });
 }

@@ -3,8 +3,8 @@ import {
   parseLongitude,
 } from "@portolan/rules/parseCoordinates.js";
 import { readTable } from "../../csv/readTable.js";
-import { readWholeFile } from "./readWholeFile.js";
 import { ALIASES_BY_FIELD } from "./sourceFields.js";
+import { MAX_RECORD_COUNT, readWholeFile } from "./wholeFiles.js";
 
 const LAYOUT = {
   columns: {
@@ -13,6 +13,9 @@ const LAYOUT = {
     lng: ["longitude", "lng", "lon", "long", "longitude_deg", "x"],
   },
   required: ["lat", "lng"],
+  maxRowCount: MAX_RECORD_COUNT,
+  // A GIS export can hold an area's whole outline in one cell.
+  maxRowLength: 1_000_000,
 };
 
 /** @returns {AsyncIterable<import("./sourceFields.js").SourceRecord>} */

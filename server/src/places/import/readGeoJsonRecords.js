@@ -1,6 +1,6 @@
 import { findInteriorPoint } from "./findInteriorPoint.js";
-import { readWholeFile } from "./readWholeFile.js";
 import { pickFields } from "./sourceFields.js";
+import { MAX_RECORD_COUNT, readWholeFile } from "./wholeFiles.js";
 
 const WGS84_CRS_NAME = /(CRS84|\b4326)$/;
 const OSM_REFERENCE = /^(node|way|relation)\/\d+$/;
@@ -63,6 +63,9 @@ function getFields(feature) {
 /** @returns {AsyncIterable<import("./sourceFields.js").SourceRecord>} */
 export async function* readGeoJsonRecords(filePath) {
   const features = listFeatures(parseJson(await readWholeFile(filePath)));
+  if (features.length > MAX_RECORD_COUNT) {
+    throw new Error(`File has over ${MAX_RECORD_COUNT} features: split it`);
+  }
   for (const [index, feature] of features.entries()) {
     yield {
       location: `Feature ${index + 1}`,
