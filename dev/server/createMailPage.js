@@ -1,15 +1,22 @@
 import escapeHtml from "escape-html";
+import {
+  COLORS_BY_TONE,
+  MAIL_COLORS,
+} from "../../server/src/mail/mailColors.js";
 
 const MAX_SHOWN_MESSAGES = 200;
 
+const { page, card, border, text, mutedText } = MAIL_COLORS;
+const { primary } = COLORS_BY_TONE;
+
 const STYLE = `
-  body { margin: 0; background: #f1f3f5; color: #212529; font: 15px system-ui, sans-serif }
-  h1 { margin: 0; padding: 16px 24px; background: #1864ab; color: #fff; font-size: 18px }
+  body { margin: 0; background: ${page}; color: ${text}; font: 15px system-ui, sans-serif }
+  h1 { margin: 0; padding: 16px 24px; background: ${primary.background}; color: ${primary.text}; font-size: 18px }
   main { max-width: 720px; margin: auto; padding: 16px }
-  details { margin-bottom: 8px; border: 1px solid #dee2e6; border-radius: 12px; background: #fff; overflow: hidden }
+  details { margin-bottom: 8px; border: 1px solid ${border}; border-radius: 12px; background: ${card}; overflow: hidden }
   summary { padding: 12px 16px; cursor: pointer }
-  small { display: block; margin-left: 16px; color: #495057 }
-  iframe { display: block; width: 100%; height: 520px; border: 0 }`;
+  small { display: block; margin-left: 16px; color: ${mutedText} }
+  iframe { display: block; width: 100%; height: 640px; border: 0 }`;
 
 const renderMessage = ({ to, subject, html, date }, index) => `
   <details ${index === 0 ? "open" : ""}>

@@ -8,7 +8,7 @@ export const PASSWORD_MAIL_TEXTS = {
       validity:
         "The link and the code work once, for 14 days. After that, use “Forgot your password?” on the sign-in screen.",
       codeInstructions:
-        "To use the phone app instead of the link, tap “I have an invitation code” on its sign-in screen and enter:",
+        "Or, in the phone app, tap “I have an invitation code” and enter:",
       action: "Choose my password",
     },
     reset: {
@@ -16,7 +16,7 @@ export const PASSWORD_MAIL_TEXTS = {
       introduction: (company) =>
         `Someone asked to reset the password of your Portolan account at ${company}. If it was not you, ignore this message: your password stays the same.`,
       validity: "The link and the code work once, for one hour.",
-      codeInstructions: "Open the link below, or enter this code in the app:",
+      codeInstructions: "Or enter this code in the app:",
       action: "Choose a new password",
     },
     changed: {
@@ -35,9 +35,9 @@ export const PASSWORD_MAIL_TEXTS = {
       introduction: (company) =>
         `${company} utilise Portolan pour veiller sur ses collaborateurs en déplacement, avec des alertes et des conseils pour chaque pays. Choisissez un mot de passe pour ouvrir votre compte.`,
       validity:
-        "Le lien et le code servent une seule fois, pendant 14\u00a0jours. Passé ce délai, utilisez « Mot de passe oublié ? » sur l’écran de connexion.",
+        "Le lien et le code servent une seule fois, pendant 14\u00a0jours. Passé ce délai, utilisez «\u00a0Mot de passe oublié\u00a0?\u00a0» sur l’écran de connexion.",
       codeInstructions:
-        "Pour utiliser l’application mobile plutôt que le lien, touchez « J’ai un code d’invitation » sur l’écran de connexion et saisissez :",
+        "Ou, dans l’application mobile, touchez «\u00a0J’ai un code d’invitation\u00a0» et saisissez\u00a0:",
       action: "Choisir mon mot de passe",
     },
     reset: {
@@ -45,8 +45,7 @@ export const PASSWORD_MAIL_TEXTS = {
       introduction: (company) =>
         `La réinitialisation du mot de passe de votre compte Portolan chez ${company} a été demandée. Si ce n’était pas vous, ignorez ce message\u00a0: votre mot de passe reste inchangé.`,
       validity: "Le lien et le code servent une seule fois, pendant une heure.",
-      codeInstructions:
-        "Ouvrez le lien ci-dessous, ou saisissez ce code dans l’application :",
+      codeInstructions: "Ou saisissez ce code dans l’application\u00a0:",
       action: "Choisir un nouveau mot de passe",
     },
     changed: {

@@ -34,12 +34,12 @@ async function composeCodeMail({ db, clock, settings }, recipient, purpose) {
     paragraphs: [
       texts.greeting(recipient.displayName),
       introduction(recipient.organisation.name),
-      `${codeInstructions}\n${groupedCode}`,
-      validity,
     ],
     actions: [
       { label: action, url: `${settings.publicUrl}/app/set-password?${query}` },
     ],
+    code: { instructions: codeInstructions, value: groupedCode },
+    notes: [validity],
   };
 }
 

@@ -3,6 +3,14 @@ import { getCountryName } from "@portolan/rules/countries/names.js";
 import { MAIL_PRIORITY } from "../mail/createMailQueue.js";
 import { findReadableAlert } from "./queries.js";
 
+// A correction can lower the severity of an alert whose mail is still queued.
+const TONE_BY_SEVERITY = {
+  1: "neutral",
+  2: "neutral",
+  3: "warning",
+  4: "danger",
+};
+
 const TEXT_BY_LOCALE = {
   en: {
     severities: { 1: "Low", 2: "Moderate", 3: "High", 4: "Critical" },
@@ -35,18 +43,19 @@ export const alertMail = {
     const severity = text.severities[alert.severity];
     return {
       subject: `[${severity}] ${countryName} – ${title}`,
-      paragraphs: [
-        `${text.categories[alert.category]} · ${severity} · ${countryName}`,
-        title,
-        body,
-        text.reason,
-      ],
+      badge: {
+        label: `${severity} · ${text.categories[alert.category]} · ${countryName}`,
+        tone: TONE_BY_SEVERITY[alert.severity],
+      },
+      heading: title,
+      paragraphs: [body],
       actions: [
         {
           label: text.action,
           url: `${settings.publicUrl}/app/alert/${alert.id}`,
         },
       ],
+      notes: [text.reason],
     };
   },
 };

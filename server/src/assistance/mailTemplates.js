@@ -1,28 +1,28 @@
 import { MAIL_PRIORITY } from "../mail/createMailQueue.js";
+import { listCallActions } from "../mail/listCallActions.js";
 import { findCase } from "./caseQueries.js";
 
 // Mail leaves the product's control, so it carries no message text or position.
-const TEXTS = {
+const TEXT_BY_LOCALE = {
   en: {
     operator: (name) => ({
       subject: `${name} is waiting for assistance`,
       paragraphs: [
-        `${name} asked for assistance, and nobody has taken the case after two minutes.`,
+        `${name} asked for assistance. The case has been waiting for an operator for over two minutes.`,
       ],
       actionLabel: "Open the case",
     }),
     admin: (name) => ({
       subject: `Nobody is answering ${name}`,
       paragraphs: [
-        `${name} asked for assistance, and no operator has taken the case after ten minutes.`,
+        `${name} asked for assistance. The case has been waiting for an operator for over ten minutes.`,
         "Only operators can open a case. Please reach one now, or call the traveller.",
       ],
+      actionLabel: "Find an operator",
     }),
     traveller: () => ({
       subject: "Assistance has replied",
-      paragraphs: [
-        "Assistance has replied to you. Open Portolan on your phone to read the reply.",
-      ],
+      paragraphs: ["Open Portolan on your phone to read the reply."],
       actionLabel: "Read it in a browser",
     }),
   },
@@ -30,22 +30,21 @@ const TEXTS = {
     operator: (name) => ({
       subject: `${name} attend l’assistance`,
       paragraphs: [
-        `${name} a demandé de l’aide, et personne n’a pris le dossier après deux minutes.`,
+        `${name} a demandé de l’aide. Le dossier attend un opérateur depuis plus de deux minutes.`,
       ],
       actionLabel: "Ouvrir le dossier",
     }),
     admin: (name) => ({
       subject: `Personne ne répond à ${name}`,
       paragraphs: [
-        `${name} a demandé de l’aide, et aucun opérateur n’a pris le dossier après dix minutes.`,
+        `${name} a demandé de l’aide. Le dossier attend un opérateur depuis plus de dix minutes.`,
         "Seuls les opérateurs peuvent ouvrir un dossier. Joignez-en un dès maintenant, ou appelez cette personne.",
       ],
+      actionLabel: "Trouver un opérateur",
     }),
     traveller: () => ({
       subject: "L’assistance vous a répondu",
-      paragraphs: [
-        "L’assistance vous a répondu. Ouvrez Portolan sur votre téléphone pour lire la réponse.",
-      ],
+      paragraphs: ["Ouvrez Portolan sur votre téléphone pour lire la réponse."],
       actionLabel: "La lire dans un navigateur",
     }),
   },
@@ -54,10 +53,10 @@ const TEXTS = {
 /**
  * @param {(assistCase: object) => boolean} options.isNeeded checked at each
  *   attempt, since the mail server can be down for longer than the case waits
- * @param {string} [options.path] the app address that a case id completes
+ * @param {(caseId: string) => string} options.getPath the app's page to open
  * @returns {import("../mail/createMailQueue.js").MailTemplate}
  */
-const createTemplate = ({ role, isNeeded, path }) => ({
+const createTemplate = ({ role, isNeeded, getPath }) => ({
   name: `assistance.${role}`,
   priority: MAIL_PRIORITY.emergency,
   async compose({ db, settings }, recipient, { caseId }) {
@@ -65,11 +64,12 @@ const createTemplate = ({ role, isNeeded, path }) => ({
     if (recipient.role !== role || !assistCase || !isNeeded(assistCase)) {
       return null;
     }
-    const getText = TEXTS[recipient.locale][role];
-    const { actionLabel, ...text } = getText(assistCase.traveller.displayName);
-    if (!path) return text;
-    const url = `${settings.publicUrl}/app/${path}/${caseId}`;
-    return { ...text, actions: [{ label: actionLabel, url }] };
+    const { locale } = recipient;
+    const { displayName, phone } = assistCase.traveller;
+    const { actionLabel, ...text } = TEXT_BY_LOCALE[locale][role](displayName);
+    const url = `${settings.publicUrl}/app/${getPath(caseId)}`;
+    const callActions = role === "admin" ? listCallActions(phone, locale) : [];
+    return { ...text, actions: [...callActions, { label: actionLabel, url }] };
   },
 });
 
@@ -80,12 +80,16 @@ export const TEMPLATE_BY_ROLE = {
   operator: createTemplate({
     role: "operator",
     isNeeded: isUntaken,
-    path: "cases",
+    getPath: (caseId) => `cases/${caseId}`,
   }),
-  admin: createTemplate({ role: "admin", isNeeded: isUntaken }),
+  admin: createTemplate({
+    role: "admin",
+    isNeeded: isUntaken,
+    getPath: () => "members",
+  }),
   traveller: createTemplate({
     role: "traveller",
     isNeeded: ({ unreadCount }) => unreadCount.traveller > 0,
-    path: "conversation",
+    getPath: (caseId) => `conversation/${caseId}`,
   }),
 };

@@ -70,6 +70,15 @@ test("the reminder counts from the oldest unread reply", async () => {
   assert.deepEqual(countMail(traveller), [1]);
 });
 
+test("the admins' mail dials the traveller", async () => {
+  await traveller.patch("/me", { phone: "+33639981234" });
+  await sweepAfter(10);
+  assert.match(
+    server.listMail(admin.email)[0].html,
+    /href="tel:\+33639981234"/,
+  );
+});
+
 test("mail carries no message text or position", async () => {
   await sweepAfter(10);
   await postMessage(operator, caseId, { text: "Stay inside" });

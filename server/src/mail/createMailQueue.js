@@ -13,10 +13,16 @@ export const MAIL_PRIORITY = {
 };
 
 /**
- * @typedef {object} MailContent
+ * @typedef {object} MailContent The parts of a mail, in the order shown.
+ *   A `tone` is a key of COLORS_BY_TONE.
  * @property {string} subject
+ * @property {{label: string, tone: string}} [badge]
+ * @property {string} [heading] `subject` by default
  * @property {string[]} paragraphs
- * @property {{label: string, url: string}[]} [actions]
+ * @property {string} [quote] what a person wrote
+ * @property {{label: string, url: string, tone?: string}[]} [actions]
+ * @property {{instructions: string, value: string}} [code]
+ * @property {string[]} [notes] in smaller type
  *
  * @typedef {object} MailTemplate
  * @property {string} name

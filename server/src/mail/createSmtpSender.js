@@ -52,7 +52,7 @@ export function createSmtpSender({ smtpUrl, mailFrom }) {
           from: mailFrom,
           to: { name: recipient.displayName, address: recipient.email },
           headers: { "Auto-Submitted": "auto-generated" },
-          ...renderMail(content, recipient.locale),
+          ...renderMail(content, recipient),
         })
         .then(() => ({ status: "sent" }), classifyError),
     close: () => transport.close(),

@@ -9,6 +9,7 @@ function sendTestMail(smtpUrl, content) {
     displayName: "Léa",
     email: "to@example.com",
     locale: "fr",
+    organisation: { name: "Meridian Works" },
   };
   return sender
     .send(recipient, { subject: "Test", paragraphs: [], ...content })

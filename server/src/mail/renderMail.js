@@ -1,34 +1,42 @@
-import escapeHtml from "escape-html";
+import { renderMailHtml } from "./renderMailHtml.js";
 
-const BRAND_COLOR = "#1864ab";
+// Someone in trouble may answer a mail instead of opening its link.
+const FOOTER_BY_LOCALE = {
+  en: (company) =>
+    `Sent automatically for ${company}. Replies to this email do not reach Portolan.`,
+  fr: (company) =>
+    `Envoi automatique pour ${company}. Les réponses à cet e-mail ne parviennent pas à Portolan.`,
+};
 
-const renderParagraph = (text) =>
-  `<p style="margin:0 0 16px;white-space:pre-line">${escapeHtml(text)}</p>`;
-
-const renderAction = ({ label, url }) =>
-  `<p style="margin:0 0 12px"><a href="${escapeHtml(url)}" style="display:inline-block;padding:12px 20px;border-radius:12px;background:${BRAND_COLOR};color:#fff;font-weight:600;text-decoration:none">${escapeHtml(label)}</a></p>`;
+const renderPlainText = (content) =>
+  [
+    content.badge?.label,
+    content.heading,
+    ...content.paragraphs,
+    content.quote,
+    ...content.actions.map(({ label, url }) => `${label}\n${url}`),
+    content.code && `${content.code.instructions}\n${content.code.value}`,
+    ...content.notes,
+    content.footer,
+  ]
+    .filter(Boolean)
+    .join("\n\n");
 
 /**
  * Renders mail content as plain text and HTML. Every string is treated as text.
  * @param {import("./createMailQueue.js").MailContent} content
- * @param {string} locale
  */
-export function renderMail({ subject, paragraphs, actions = [] }, locale) {
-  const links = actions.map(({ label, url }) => `${label}\n${url}`);
+export function renderMail(content, { locale, organisation }) {
+  const fullContent = {
+    heading: content.subject,
+    actions: [],
+    notes: [],
+    footer: FOOTER_BY_LOCALE[locale](organisation.name),
+    ...content,
+  };
   return {
-    subject: subject.replace(/[\r\n]+/g, " "),
-    text: [...paragraphs, ...links].join("\n\n"),
-    html: `<!doctype html>
-<html lang="${locale}">
-<body style="margin:0;padding:16px;background:#f1f3f5;color:#212529;font:16px/1.5 'Open Sans',Arial,sans-serif">
-<div style="max-width:560px;margin:auto;border-radius:12px;overflow:hidden;background:#fff">
-<div style="padding:16px 24px;background:${BRAND_COLOR};color:#fff;font-size:18px;font-weight:600">Portolan</div>
-<div style="padding:24px">
-${paragraphs.map(renderParagraph).join("\n")}
-${actions.map(renderAction).join("\n")}
-</div>
-</div>
-</body>
-</html>`,
+    subject: content.subject.replace(/[\r\n]+/g, " "),
+    text: renderPlainText(fullContent),
+    html: renderMailHtml(fullContent, locale),
   };
 }

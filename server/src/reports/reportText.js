@@ -35,7 +35,7 @@ export const REPORT_TEXT = {
       formatSubject: (category, author) =>
         `Severe risk reported by ${author}: ${category}`,
       formatIntroduction: (author, time) =>
-        `${author} reported a severe risk on ${time}, local time.`,
+        `${author} reported a severe risk on ${time} (local time at the scene).`,
       action: "Open the report",
     },
   },
@@ -74,7 +74,7 @@ export const REPORT_TEXT = {
       formatSubject: (category, author) =>
         `Risque grave signalé par ${author}\u00a0: ${category}`,
       formatIntroduction: (author, time) =>
-        `${author} a signalé un risque grave le ${time}, heure locale.`,
+        `${author} a signalé un risque grave le ${time} (heure sur place).`,
       action: "Ouvrir le signalement",
     },
   },

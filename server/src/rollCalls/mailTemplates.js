@@ -6,9 +6,16 @@ import {
 } from "@portolan/rules/rollCalls.js";
 import { generateSecret, hashSecret } from "../accounts/secrets.js";
 import { MAIL_PRIORITY } from "../mail/createMailQueue.js";
+import { listCallActions } from "../mail/listCallActions.js";
 import { findHelpRequest, findOwnRollCall } from "./peopleQueries.js";
 import { insertLink } from "./queries.js";
 import { ROLL_CALL_TEXT } from "./rollCallText.js";
+
+const TONE_BY_ANSWER = {
+  safe: "success",
+  need_help: "danger",
+  not_there: "neutral",
+};
 
 /**
  * Asks a person for their answer. The link's token is made as the mail leaves,
@@ -31,17 +38,23 @@ export const rollCallMail = {
     const formatSubject = isReminder
       ? request.reminderSubject
       : request.subject;
+    const countryName = getCountryName(rollCall.country, locale);
     return {
-      subject: formatSubject(getCountryName(rollCall.country, locale)),
-      paragraphs: [
-        request.introduction(displayName, organisation.name),
-        getRollCallMessage(rollCall, locale),
-        request.instructions,
-      ],
+      subject: formatSubject(countryName),
+      badge: { label: request.badge(countryName), tone: "warning" },
+      heading: request.heading,
+      paragraphs: [request.introduction(displayName, organisation.name)],
+      quote: getRollCallMessage(rollCall, locale),
       actions: ANSWER_STATUSES.map((status) => ({
         label: answers[status],
         url: `${settings.publicUrl}/app/roll-call-answer?${new URLSearchParams({ token, status })}`,
+        tone: TONE_BY_ANSWER[status],
       })),
+      notes: [
+        request.instructions,
+        recipient.features.assistance &&
+          request.assistancePhone(formatPhone(organisation.assistancePhone)),
+      ].filter(Boolean),
     };
   },
 };
@@ -68,9 +81,8 @@ export const helpRequestMail = {
         help.introduction(displayName),
         hasCase ? help.caseOpened : help.noCase,
         status !== "need_help" && help.newerAnswer(statuses[status]),
-        phone && help.phone(formatPhone(phone)),
       ].filter(Boolean),
-      actions: [{ label: help.action, url }],
+      actions: [...listCallActions(phone, locale), { label: help.action, url }],
     };
   },
 };

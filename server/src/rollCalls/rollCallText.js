@@ -17,16 +17,18 @@ export const ROLL_CALL_TEXT = {
       subject: (country) => `Are you safe? Roll call: ${country}`,
       reminderSubject: (country) =>
         `Reminder: are you safe? Roll call: ${country}`,
+      badge: (country) => `Roll call · ${country}`,
+      heading: "Are you safe?",
       introduction: (name, organisation) =>
         `${name}, the security team of ${organisation} is checking that everyone is safe.`,
       instructions:
-        "Choose an answer below, then confirm it on the page that opens. You do not need to sign in. These links are personal: do not forward this email.",
+        "Confirm your answer on the page that opens. You do not need to sign in. These links are personal: do not forward this email.",
+      assistancePhone: (number) => `You can also call assistance:\n${number}`,
     },
     help: {
       subject: (name, country) => `${name} needs help (${country})`,
       introduction: (name) =>
         `A request for help was recorded for ${name} in a roll call.`,
-      phone: (number) => `Phone: ${number}`,
       caseOpened: "It was also sent to assistance.",
       noCase:
         "Assistance is not in this person’s plan, so only the security team was told.",
@@ -69,16 +71,19 @@ export const ROLL_CALL_TEXT = {
         `Êtes-vous en sécurité\u00a0? Recensement\u00a0: ${country}`,
       reminderSubject: (country) =>
         `Rappel\u00a0: êtes-vous en sécurité\u00a0? Recensement\u00a0: ${country}`,
+      badge: (country) => `Recensement · ${country}`,
+      heading: "Êtes-vous en sécurité\u00a0?",
       introduction: (name, organisation) =>
         `${name}, votre équipe sécurité (${organisation}) vérifie que tout le monde va bien.`,
       instructions:
-        "Choisissez une réponse ci-dessous, puis confirmez-la sur la page qui s’ouvre. Inutile de vous connecter. Ces liens sont personnels\u00a0: ne transférez pas cet e-mail.",
+        "Confirmez votre réponse sur la page qui s’ouvre. Inutile de vous connecter. Ces liens sont personnels\u00a0: ne transférez pas cet e-mail.",
+      assistancePhone: (number) =>
+        `Vous pouvez aussi appeler l’assistance\u00a0:\n${number}`,
     },
     help: {
       subject: (name, country) => `${name} a besoin d’aide (${country})`,
       introduction: (name) =>
         `Une demande d’aide a été enregistrée pour ${name} lors d’un recensement.`,
-      phone: (number) => `Téléphone\u00a0: ${number}`,
       caseOpened: "Elle a aussi été transmise à l’assistance.",
       noCase:
         "L’offre de cette personne n’inclut pas l’assistance\u00a0: seule l’équipe sécurité a été prévenue.",
