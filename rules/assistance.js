@@ -25,6 +25,7 @@ export const ESCALATION_DELAY_MS = {
 export const REPLY_REMINDER_DELAY_MS = 2 * MINUTE_MS;
 
 const CALL_SUGGESTION_DELAY_MS = 2 * MINUTE_MS;
+const MAX_CURRENT_POSITION_AGE_MS = 5 * MINUTE_MS;
 const SIGNIFICANT_DISTANCE_M = 50;
 
 /** A closed case stays in front of the traveller until its last reply is read. */
@@ -41,6 +42,10 @@ export const shouldAttachPosition = (assistCase, messages) =>
   !messages.some(
     ({ kind, senderRole }) => kind === "text" && senderRole === "traveller",
   );
+
+/** Whether a position is too old, at `time`, to be presented as where the traveller is. */
+export const isPositionOutdated = ({ recordedAt }, time) =>
+  time - Date.parse(recordedAt) > MAX_CURRENT_POSITION_AGE_MS;
 
 /** Whether `position` tells assistance more than `sharedPosition`, which may be null. */
 export function isPositionFresher(position, sharedPosition) {

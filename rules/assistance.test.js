@@ -3,6 +3,7 @@ import { test } from "node:test";
 import {
   isCaseCurrent,
   isPositionFresher,
+  isPositionOutdated,
   shouldAttachPosition,
   shouldSuggestCall,
 } from "./assistance.js";
@@ -13,6 +14,13 @@ const TEXT = { kind: "text", senderRole: "traveller", sentAt };
 const CALL = { ...TEXT, kind: "call" };
 const POSITION = { ...TEXT, kind: "position" };
 const REPLY = { ...TEXT, senderRole: "operator" };
+
+test("a position is outdated after five minutes", () => {
+  const isOutdatedAt = (time) =>
+    isPositionOutdated({ recordedAt: sentAt }, new Date(toTimestamp(time)));
+  assert.equal(isOutdatedAt("10:05:00"), false);
+  assert.equal(isOutdatedAt("10:05:01"), true);
+});
 
 test("a closed case is current only while a reply is unread", () => {
   const createCase = (traveller) => ({

@@ -18,7 +18,7 @@ defineScreens(
     await capture(page, "assistance");
 
     for (const [name, key] of [
-      ["assistance-conversation-empty", "contact.withPosition"],
+      ["assistance-conversation-empty", "contact.messageHint.current"],
       ["assistance-past-empty", "past.title"],
       ["emergency-card", "card.title"],
     ]) {
@@ -32,7 +32,7 @@ defineScreens(
       locationPermission: "denied",
     });
     await pressButton(page, t("assistance.contact.call"));
-    await page.getByText(t("assistance.contact.waiting")).waitFor();
+    await page.getByText(t("assistance.contact.waiting.message")).waitFor();
     await capture(page, "assistance-offline-denied");
     await pressButton(page, t("assistance.card.title"));
     await capture(page, "emergency-card-denied");
@@ -69,7 +69,7 @@ defineScreens(
     await sendText(page, "My passport was in the bag.");
     await page.getByText(t("assistance.delivery.waiting")).waitFor();
     await advanceTime(3 * MINUTE_MS);
-    await page.getByText(t("assistance.conversation.suggestCall")).waitFor();
+    await page.getByText(t("assistance.callSuggestion.unsent")).waitFor();
     await capture(page, "assistance-conversation-offline");
 
     const setInPlan = (assistance) =>

@@ -5,13 +5,13 @@ import { Card } from "~/components/Card";
 import { IconButton } from "~/components/IconButton";
 import { ListRow } from "~/components/ListRow";
 import { SectionTitle } from "~/components/SectionTitle";
+import { describePosition } from "~/geography/describePosition";
 import { formatPlusCode } from "~/geography/formatPlusCode";
 import { useDeviceActions } from "~/hooks/useDeviceActions";
-import { useNow } from "~/hooks/useNow";
 import { usePosition } from "~/hooks/usePosition";
-import { useFormat } from "~/i18n/useFormat";
 import { LocationNotice } from "./LocationNotice";
 import { Map } from "./Map/Map";
+import { VicinityRow } from "./VicinityRow";
 
 function CopyableRow({ title, copyLabel, ...props }) {
   const { copyText } = useDeviceActions();
@@ -33,13 +33,6 @@ function CopyableRow({ title, copyLabel, ...props }) {
 
 function PositionCard({ position, hasMap }) {
   const { t } = useTranslation();
-  const { formatAge, formatDistance } = useFormat();
-  const { accuracyM, recordedAt } = position;
-  const quality = [
-    accuracyM !== null &&
-      t("map.within", { distance: formatDistance(accuracyM) }),
-    formatAge(recordedAt, useNow()),
-  ];
   const name = t("assistance.position.title");
   const marker = { ...position, id: "own", name, label: t("common.you") };
 
@@ -48,10 +41,11 @@ function PositionCard({ position, hasMap }) {
       {hasMap && (
         <Map isInteractive={false} markers={[marker]} style={styles.map} />
       )}
+      <VicinityRow position={position} vicinity={describePosition(position)} />
       <CopyableRow
         icon="crosshairs-gps"
         title={formatCoordinates(position)}
-        subtitle={quality.filter(Boolean).join(" · ")}
+        subtitle={t("assistance.position.coordinates")}
         copyLabel={t("map.copyCoordinates")}
       />
       <CopyableRow

@@ -4,12 +4,13 @@ import { StyleSheet, View } from "react-native";
 import { Divider } from "react-native-paper";
 import { IconButton } from "~/components/IconButton";
 import { ListRow } from "~/components/ListRow";
+import { useIsLargeText } from "~/components/useIsLargeText";
 import { describePosition } from "~/geography/describePosition";
 import { useDeviceActions } from "~/hooks/useDeviceActions";
 import { useNow } from "~/hooks/useNow";
 import { useServices } from "~/hooks/useServices";
-import { useVicinityFormatter } from "~/hooks/useVicinityFormatter";
 import { useFormat } from "~/i18n/useFormat";
+import { VicinityRow } from "./VicinityRow";
 
 /**
  * Rows that say where a position is, for a Card or a side pane.
@@ -19,28 +20,32 @@ import { useFormat } from "~/i18n/useFormat";
  */
 export function PositionDetails({ position, vicinity: serverVicinity }) {
   const { t } = useTranslation();
-  const { formatAge, formatDistance, formatTime } = useFormat();
-  const formatVicinity = useVicinityFormatter();
+  const { formatTime } = useFormat();
   const { copyText, openUrl } = useDeviceActions();
   const { links } = useServices().platform;
+  const isLargeText = useIsLargeText();
   const now = useNow();
 
   const vicinity = serverVicinity ?? describePosition(position);
-  const { accuracyM, recordedAt } = position;
   const coordinates = formatCoordinates(position);
-  const quality = [
-    accuracyM != null &&
-      t("map.within", { distance: formatDistance(accuracyM) }),
-    recordedAt && formatAge(recordedAt, now),
-  ];
+  const actions = (
+    <View style={styles.actions}>
+      <IconButton
+        icon="content-copy"
+        label={t("map.copyCoordinates")}
+        onPress={() => copyText(coordinates)}
+      />
+      <IconButton
+        icon="open-in-new"
+        label={t("map.openInMaps")}
+        onPress={() => openUrl(links.getMapUrl(position))}
+      />
+    </View>
+  );
 
   return (
     <>
-      <ListRow
-        icon="map-marker"
-        title={formatVicinity(vicinity)}
-        subtitle={quality.filter(Boolean).join(" · ")}
-      />
+      <VicinityRow position={position} vicinity={vicinity} />
       <Divider />
       {vicinity.timeZone && (
         <>
@@ -56,21 +61,10 @@ export function PositionDetails({ position, vicinity: serverVicinity }) {
       <ListRow
         icon="crosshairs-gps"
         title={coordinates}
-        trailing={
-          <View style={styles.actions}>
-            <IconButton
-              icon="content-copy"
-              label={t("map.copyCoordinates")}
-              onPress={() => copyText(coordinates)}
-            />
-            <IconButton
-              icon="open-in-new"
-              label={t("map.openInMaps")}
-              onPress={() => openUrl(links.getMapUrl(position))}
-            />
-          </View>
-        }
-      />
+        trailing={!isLargeText && actions}
+      >
+        {isLargeText && actions}
+      </ListRow>
     </>
   );
 }

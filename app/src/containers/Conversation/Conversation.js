@@ -1,11 +1,12 @@
 import { FlashList } from "@shopify/flash-list";
-import { useEffect, useMemo, useRef } from "react";
+import { useCallback, useEffect, useMemo, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { Notice } from "~/components/Notice";
 import { buildTimeline } from "./buildTimeline";
 import { MessageBubble } from "./MessageBubble";
 import { NoteBubble } from "./NoteBubble";
-import { DayLine, EventLine, OutcomeLine } from "./TimelineLines";
+import { DayLine, EventLine } from "./TimelineLines";
 import { useMessageAnnouncement } from "./useMessageAnnouncement";
 import { useReadMark } from "./useReadMark";
 
@@ -26,8 +27,15 @@ const getType = (entry) => entry.type;
  * @param {object[]} props.messages a queued one has `outboxItem` and no `sequence`
  * @param {object[]} [props.notes]
  * @param {"traveller"|"operator"} props.viewerRole
+ * @param {import("react").ReactNode} [props.children] follow the last message, and scroll with it
  */
-export function Conversation({ assistCase, messages, notes, viewerRole }) {
+export function Conversation({
+  assistCase,
+  messages,
+  notes,
+  viewerRole,
+  children,
+}) {
   const { t } = useTranslation();
   const listRef = useRef(null);
   const events = assistCase?.events;
@@ -38,11 +46,12 @@ export function Conversation({ assistCase, messages, notes, viewerRole }) {
   useReadMark(assistCase, messages, viewerRole);
   useMessageAnnouncement(messages, viewerRole);
 
+  const scrollToEnd = useCallback(() => {
+    listRef.current?.scrollToEnd({ animated: false });
+  }, []);
   // A new message counts as read, so it must be in view.
   const lastKey = entries.at(-1)?.key;
-  useEffect(() => {
-    listRef.current.scrollToEnd({ animated: false });
-  }, [lastKey]);
+  useEffect(scrollToEnd, [scrollToEnd, lastKey]);
 
   const readSequence = assistCase?.readSequence[OTHER_ROLE[viewerRole]];
 
@@ -73,7 +82,17 @@ export function Conversation({ assistCase, messages, notes, viewerRole }) {
         renderItem={renderEntry}
         maintainVisibleContentPosition={STAY_AT_END}
         ListFooterComponent={
-          assistCase?.outcome && <OutcomeLine outcome={assistCase.outcome} />
+          // FlashList follows the growth of its rows, but not that of its footer.
+          <View style={styles.footer} onLayout={scrollToEnd}>
+            {assistCase?.outcome && (
+              <Notice
+                tone="success"
+                title={t("assistance.close.outcome")}
+                message={assistCase.outcome}
+              />
+            )}
+            {children}
+          </View>
         }
         keyboardShouldPersistTaps="handled"
         tabIndex={0}
@@ -82,4 +101,7 @@ export function Conversation({ assistCase, messages, notes, viewerRole }) {
   );
 }
 
-const styles = StyleSheet.create({ list: { flex: 1 } });
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  footer: { gap: 10, paddingHorizontal: 16, paddingBottom: 12 },
+});

@@ -1,3 +1,4 @@
+import { isPositionOutdated } from "@portolan/rules/assistance.js";
 import { MINUTE_MS } from "@portolan/rules/durations.js";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
@@ -56,15 +57,39 @@ function ArrivalTime({ message: { sentAt, receivedAt } }) {
   );
 }
 
+/** A last known position says how old it was, since the sender may have moved. */
+function PositionLabel({ message, color }) {
+  const { t } = useTranslation();
+  const { formatDistance, formatDuration } = useFormat();
+  const { accuracyM, recordedAt, outboxItem } = message;
+  const sentAt = new Date(message.sentAt);
+
+  function formatLabel() {
+    if (isPositionOutdated(message, sentAt)) {
+      const age = formatDuration(sentAt - new Date(recordedAt));
+      return t("assistance.position.outdated", { age });
+    }
+    if (outboxItem) return t("assistance.position.attached");
+    if (accuracyM === null) return t("assistance.kinds.position");
+    const distance = formatDistance(accuracyM);
+    return t("assistance.position.shared", { distance });
+  }
+
+  return (
+    <BubbleLabel icon="map-marker" color={color}>
+      {formatLabel()}
+    </BubbleLabel>
+  );
+}
+
 export const MessageBubble = memo(function MessageBubble({
   message,
   isOwnSide,
   isRead,
 }) {
   const { t } = useTranslation();
-  const { formatDistance } = useFormat();
   const user = useUser();
-  const { kind, text, lat, accuracyM, outboxItem } = message;
+  const { kind, text, lat, outboxItem } = message;
   const isRejected = outboxItem?.status === "rejected";
   const tone = getTone(useTheme(), { isOwnSide, isRejected });
   const labelColor = isOwnSide ? tone.text : "link";
@@ -88,15 +113,7 @@ export const MessageBubble = memo(function MessageBubble({
           {t("assistance.kinds.call")}
         </BubbleLabel>
       )}
-      {lat != null && (
-        <BubbleLabel icon="map-marker" color={labelColor}>
-          {accuracyM === null
-            ? t("assistance.kinds.position")
-            : t("assistance.position.attached", {
-                distance: formatDistance(accuracyM),
-              })}
-        </BubbleLabel>
-      )}
+      {lat != null && <PositionLabel message={message} color={labelColor} />}
       {!isOwnSide && <ArrivalTime message={message} />}
       {isRejected && <MessageRejection outboxItem={outboxItem} />}
       {isOwnSide && !isRejected && (

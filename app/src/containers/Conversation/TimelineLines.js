@@ -1,7 +1,6 @@
 import { MINUTE_MS } from "@portolan/rules/durations.js";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { Notice } from "~/components/Notice";
+import { StyleSheet } from "react-native";
 import { Text } from "~/components/Text";
 import { useNow } from "~/hooks/useNow";
 import { useFormat } from "~/i18n/useFormat";
@@ -29,21 +28,7 @@ export function EventLine({ event: { type, operatorName, createdAt } }) {
   );
 }
 
-export function OutcomeLine({ outcome }) {
-  const { t } = useTranslation();
-  return (
-    <View style={styles.outcome}>
-      <Notice
-        tone="success"
-        title={t("assistance.close.outcome")}
-        message={outcome}
-      />
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   line: { paddingHorizontal: 24, paddingBottom: 10, textAlign: "center" },
-  outcome: { paddingHorizontal: 16, paddingBottom: 12 },
   day: { paddingTop: 12 },
 });

@@ -5,7 +5,9 @@ import { AccessibilityInfo } from "react-native";
 /** Has a phone's screen reader read each message that arrives, as `role="log"` does in a browser. */
 export function useMessageAnnouncement(messages, viewerRole) {
   const { t } = useTranslation();
-  const message = messages.findLast((it) => it.senderRole !== viewerRole);
+  const message = messages.findLast(
+    ({ senderRole }) => senderRole !== viewerRole,
+  );
   const announcedId = useRef(message?.id);
 
   useEffect(() => {

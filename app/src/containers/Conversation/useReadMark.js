@@ -8,7 +8,9 @@ export function useReadMark(assistCase, messages, role) {
   const { api, assistance, events, platform } = useServices();
   const { isOnline } = useConnection();
   const caseId = assistCase?.id;
-  const sequence = messages.findLast((it) => it.senderRole !== role)?.sequence;
+  const sequence = messages.findLast(
+    ({ senderRole }) => senderRole !== role,
+  )?.sequence;
   const isUnread = sequence > assistCase?.readSequence[role];
 
   useFocusEffect(

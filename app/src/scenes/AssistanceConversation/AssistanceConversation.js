@@ -4,82 +4,89 @@ import { EmptyState } from "~/components/EmptyState";
 import { IconButton } from "~/components/IconButton";
 import { Notice } from "~/components/Notice";
 import { QueryPlaceholder } from "~/components/QueryPlaceholder";
+import { Composer } from "~/containers/Conversation/Composer";
 import { Conversation } from "~/containers/Conversation/Conversation";
 import { useAssistancePhone } from "~/hooks/useAssistancePhone";
 import { useCallAssistance } from "~/hooks/useCallAssistance";
-import { usePosition } from "~/hooks/usePosition";
+import { useHelpAction } from "~/hooks/useHelpAction";
 import { ScrollColumn } from "~/layout/Column";
 import { Screen } from "~/layout/Screen";
-import { ConversationNotice } from "./ConversationNotice";
-import { TravellerComposer } from "./TravellerComposer";
+import { Introduction } from "./Introduction";
+import { Suggestions } from "./Suggestions";
 import { useOwnConversation } from "./useOwnConversation";
 
-function Introduction() {
+function Placeholder({ conversation: { pendingQuery, sendText }, isLocked }) {
   const { t } = useTranslation();
-  const { position } = usePosition();
-  const messageKey = position ? "withPosition" : "withoutPosition";
+  if (pendingQuery) return <QueryPlaceholder query={pendingQuery} />;
+  if (!isLocked) return <Introduction onSend={sendText} />;
   return (
-    <ScrollColumn>
-      <EmptyState
-        icon="message-text-outline"
-        title={t("assistance.conversation.emptyTitle")}
-        message={t(`assistance.conversation.${messageKey}`)}
+    <EmptyState
+      icon="lock"
+      title={t("assistance.locked.title")}
+      message={t("assistance.locked.message")}
+    />
+  );
+}
+
+function Messages({ conversation, isLocked }) {
+  const { t } = useTranslation();
+  const { assistCase, messages, isSuperseded } = conversation;
+  return (
+    <Conversation
+      viewerRole="traveller"
+      assistCase={assistCase}
+      messages={messages}
+    >
+      {isLocked && (
+        <Notice
+          tone="neutral"
+          icon="lock"
+          title={t("assistance.locked.title")}
+          message={t("assistance.locked.message")}
+        />
+      )}
+      {!isLocked && !isSuperseded && (
+        <Suggestions assistCase={assistCase} messages={messages} />
+      )}
+    </Conversation>
+  );
+}
+
+function Footer({ conversation, isLocked }) {
+  const { t } = useTranslation();
+  const helpAction = useHelpAction();
+  const { isSuperseded, showCurrentCase, sendText } = conversation;
+
+  if (isLocked) return <Button tone="assistance" {...helpAction} />;
+  if (isSuperseded) {
+    return (
+      <Button
+        label={t("assistance.conversation.showCurrent")}
+        onPress={showCurrentCase}
       />
-    </ScrollColumn>
+    );
+  }
+  return (
+    <Composer
+      draftKey="caseDraft"
+      label={t("assistance.conversation.message")}
+      onSend={sendText}
+    />
   );
 }
 
 export function AssistanceConversation() {
   const { t } = useTranslation();
-  const isInPlan = useAssistancePhone() !== null;
+  const isLocked = useAssistancePhone() === null;
   const callAssistance = useCallAssistance();
-  const { assistCase, messages, isSuperseded, pendingQuery, showCurrentCase } =
-    useOwnConversation();
-
-  function renderBody() {
-    if (pendingQuery) return <QueryPlaceholder query={pendingQuery} />;
-    if (messages.length === 0) return <Introduction />;
-    return (
-      <Conversation
-        viewerRole="traveller"
-        assistCase={assistCase}
-        messages={messages}
-      />
-    );
-  }
-
-  function renderFooter() {
-    if (!isInPlan) {
-      return (
-        <Notice
-          tone="neutral"
-          icon="lock"
-          message={t("common.errors.not_in_plan")}
-        />
-      );
-    }
-    if (isSuperseded) {
-      return (
-        <Button
-          label={t("assistance.conversation.showCurrent")}
-          onPress={showCurrentCase}
-        />
-      );
-    }
-    return (
-      <>
-        <ConversationNotice assistCase={assistCase} messages={messages} />
-        <TravellerComposer assistCase={assistCase} messages={messages} />
-      </>
-    );
-  }
+  const conversation = useOwnConversation();
 
   return (
     <Screen
       layout="column"
       title={t("assistance.conversation.title")}
       actions={
-        isInPlan && (
+        !isLocked && (
           <IconButton
             icon="phone"
             tone="header"
@@ -88,9 +95,15 @@ export function AssistanceConversation() {
           />
         )
       }
-      footer={renderFooter()}
+      footer={<Footer conversation={conversation} isLocked={isLocked} />}
     >
-      {renderBody()}
+      {conversation.messages.length > 0 ? (
+        <Messages conversation={conversation} isLocked={isLocked} />
+      ) : (
+        <ScrollColumn>
+          <Placeholder conversation={conversation} isLocked={isLocked} />
+        </ScrollColumn>
+      )}
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { shouldAttachPosition } from "@portolan/rules/assistance.js";
 import { useEffect, useMemo } from "react";
 import { useApiQuery } from "~/hooks/useApiQuery";
 import { useCurrentCase } from "~/hooks/useCurrentCase";
@@ -59,5 +60,9 @@ export function useOwnConversation() {
     isSuperseded,
     pendingQuery: enabled && messages.length === 0 ? messagesQuery : null,
     showCurrentCase: () => setSelectedId(currentCase.id),
+    sendText: (text) =>
+      assistance.sendText(assistCase?.id, text, {
+        hasPosition: shouldAttachPosition(assistCase, messages),
+      }),
   };
 }

@@ -12,8 +12,9 @@ export function CallButton({ assistancePhone }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { tones } = useTheme();
+  const callAssistance = useCallAssistance();
   return (
-    <Touchable style={styles.button} onPress={useCallAssistance()}>
+    <Touchable style={styles.button} onPress={callAssistance}>
       <Icon name="phone" size={48} color={tones.assistance.text} />
       <Text variant="title" style={styles.label}>
         {t("assistance.contact.call")}

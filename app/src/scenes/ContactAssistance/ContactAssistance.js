@@ -8,18 +8,16 @@ import { NotificationNotice } from "~/containers/NotificationNotice";
 import { OwnPosition } from "~/containers/OwnPosition";
 import { useAssistancePhone } from "~/hooks/useAssistancePhone";
 import { useCurrentCase } from "~/hooks/useCurrentCase";
-import { usePosition } from "~/hooks/usePosition";
+import { usePositionStatus } from "~/hooks/usePositionStatus";
 import { Screen } from "~/layout/Screen";
 import { CallButton } from "./CallButton";
 import { UnsentNotice } from "./UnsentNotice";
 
-function getMessageHint(t, currentCase, position) {
+function getMessageHint(t, currentCase, positionStatus) {
   const count = currentCase?.unreadCount.traveller;
   if (count > 0) return t("assistance.unread", { count });
   if (currentCase) return t("assistance.contact.continue");
-  return t(
-    `assistance.contact.${position ? "withPosition" : "withoutPosition"}`,
-  );
+  return t(`assistance.contact.messageHint.${positionStatus}`);
 }
 
 export function ContactAssistance() {
@@ -27,7 +25,7 @@ export function ContactAssistance() {
   const navigation = useNavigation();
   const assistancePhone = useAssistancePhone();
   const currentCase = useCurrentCase();
-  const { position } = usePosition();
+  const positionStatus = usePositionStatus();
   const isLocked = assistancePhone === null;
 
   return (
@@ -41,7 +39,7 @@ export function ContactAssistance() {
         tone="message"
         icon="message-text"
         title={t("assistance.contact.message")}
-        subtitle={getMessageHint(t, currentCase, position)}
+        subtitle={getMessageHint(t, currentCase, positionStatus)}
         isLocked={isLocked}
         onPress={() => navigation.navigate("AssistanceConversation")}
       />

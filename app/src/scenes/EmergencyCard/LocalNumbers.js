@@ -41,6 +41,7 @@ export function LocalNumbers({ country }) {
           {otherNumbers.map((entry) => (
             <ListRow
               key={`${entry.service}/${entry.number}`}
+              trailing={null}
               {...toCallProps(entry)}
             />
           ))}

@@ -6,8 +6,10 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "~/components/Button";
 import { CountryFlag } from "~/components/CountryFlag";
 import { Icon } from "~/components/Icon";
+import { Row } from "~/components/Row";
 import { Text } from "~/components/Text";
 import { Touchable } from "~/components/Touchable";
+import { useIsLargeText } from "~/components/useIsLargeText";
 import { CountryPicker } from "~/containers/CountryPicker";
 import { useEmergencyNumbers } from "~/hooks/useEmergencyNumbers";
 import { useLocalTimes } from "~/hooks/useLocalTimes";
@@ -40,8 +42,11 @@ function Summary({ leading, title, caption, captionColor }) {
   return (
     <>
       {leading}
-      <View style={styles.labels}>
-        <Text variant={title.length > MAX_TITLE_LENGTH ? "heading" : "title"}>
+      <View style={styles.flexible}>
+        <Text
+          variant={title.length > MAX_TITLE_LENGTH ? "heading" : "title"}
+          maxFontSizeMultiplier={1.6}
+        >
           {title}
         </Text>
         <Text variant="caption" color={captionColor}>
@@ -59,11 +64,7 @@ function DetectedCountry({ country, basis }) {
   if (times.length === 1)
     captions.push(t("home.localTime", { time: times[0] }));
   return (
-    <View
-      accessible
-      testID="current-country"
-      style={[styles.row, styles.summary]}
-    >
+    <View accessible testID="current-country" style={styles.summary}>
       <Summary
         leading={<CountryFlag country={country} size={34} />}
         title={getCountryName(country, i18n.language)}
@@ -80,7 +81,7 @@ function ChosenCountry({ country, onChooseCountry }) {
     <>
       <Touchable
         testID="current-country"
-        style={[styles.row, styles.summary]}
+        style={styles.summary}
         onPress={() => setIsPicking(true)}
       >
         {country ? (
@@ -113,21 +114,29 @@ function ChosenCountry({ country, onChooseCountry }) {
 /** The current country, how it was found, and its emergency number. */
 export function CountryHeader({ country, basis, onChooseCountry }) {
   const isDetected = basis === "position" || basis === "trip";
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.row}>
-      {isDetected ? (
-        <DetectedCountry country={country} basis={basis} />
-      ) : (
-        <ChosenCountry country={country} onChooseCountry={onChooseCountry} />
-      )}
+    <Row>
+      <View style={isLargeText ? styles.fullWidth : styles.flexible}>
+        {isDetected ? (
+          <DetectedCountry country={country} basis={basis} />
+        ) : (
+          <ChosenCountry country={country} onChooseCountry={onChooseCountry} />
+        )}
+      </View>
       <EmergencyButton country={country} />
-    </View>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: 8 },
-  summary: { flex: 1, minHeight: TOUCH_SIZE },
-  labels: { flex: 1 },
+  summary: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 8,
+    minHeight: TOUCH_SIZE,
+  },
+  flexible: { flex: 1 },
+  fullWidth: { width: "100%" },
   emergencyButton: { gap: 4, paddingHorizontal: 12 },
 });

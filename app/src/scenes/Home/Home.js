@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { ActionButton } from "~/components/ActionButton";
@@ -16,10 +17,14 @@ import { TravelCard } from "./TravelCard";
 
 const isUndetermined = (state) => state.permission?.status === "undetermined";
 
-export function Home() {
+// Memoised, since useCurrentCountry renders far more often than its result changes.
+const HomeContent = memo(function HomeContent({
+  country,
+  basis,
+  chooseCountry,
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { country, basis, chooseCountry } = useCurrentCountry();
   const { position, notifications } = useServices();
   const hasLocationNotice =
     useStore(position.store, isUndetermined) || !country;
@@ -52,4 +57,9 @@ export function Home() {
       <TravelCard country={country} />
     </Screen>
   );
+});
+
+export function Home() {
+  const currentCountry = useCurrentCountry();
+  return <HomeContent {...currentCountry} />;
 }
