@@ -77,6 +77,7 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
     borderWidth: 1,
     borderRadius: RADIUS.action,
+    outlineOffset: 2,
   },
   compact: {
     minHeight: TOUCH_SIZE,

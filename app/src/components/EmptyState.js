@@ -44,6 +44,6 @@ const useStyles = defineStyles(({ tones }) => ({
     borderRadius: 40,
     backgroundColor: tones.info.background,
   },
-  text: { maxWidth: 360, textAlign: "center" },
+  text: { maxWidth: 360, textAlign: "center", textWrap: "balance" },
   action: { marginTop: 12 },
 }));

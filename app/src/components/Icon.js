@@ -10,6 +10,8 @@ export function Icon({ name, size = 24, color = "text" }) {
       name={name}
       size={size}
       color={colors[color] ?? color}
+      // Nothing moves when the icon font arrives.
+      style={{ width: size }}
     />
   );
 }

@@ -1,11 +1,12 @@
-import { StyleSheet } from "react-native";
+import { useEffect, useRef } from "react";
+import { Platform, StyleSheet } from "react-native";
 import { TOUCH_SIZE } from "~/theme/metrics";
 import { useTheme } from "~/theme/useTheme";
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
 
 /**
- * @param {string} props.label the accessible name
+ * @param {string} props.label the accessible name, and a browser's tooltip
  * @param {string} [props.tone] fills the circle with a key of `theme.tones`
  */
 export function IconButton({
@@ -17,8 +18,15 @@ export function IconButton({
   ...props
 }) {
   const fill = useTheme().tones[tone];
+  const ref = useRef(null);
+  useEffect(() => {
+    // react-native-web does not forward a `title` prop.
+    if (Platform.OS === "web") ref.current.title = label;
+  }, [label]);
+
   return (
     <Touchable
+      ref={ref}
       aria-label={label}
       style={[styles.button, { backgroundColor: fill?.background }, style]}
       {...props}

@@ -63,6 +63,9 @@ const useStyles = defineStyles(({ colors }) => ({
     backgroundColor: colors.card,
     outlineOffset: -2,
   },
-  selected: { backgroundColor: colors.selected },
+  selected: {
+    backgroundColor: colors.selected,
+    boxShadow: `inset 3px 0 0 ${colors.link}`,
+  },
   labels: { flex: 1 },
 }));

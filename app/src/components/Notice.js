@@ -25,6 +25,7 @@ export function Notice({
   icon,
   tone = "warning",
   action,
+  style,
   ...props
 }) {
   const { text, background, border } = useTheme().tones[tone];
@@ -36,6 +37,7 @@ export function Notice({
       style={[
         styles.notice,
         { backgroundColor: background, borderColor: border },
+        style,
       ]}
       {...props}
     >

@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import { FlatList, Platform } from "react-native";
+import { FlatList, Platform, ScrollView, StyleSheet } from "react-native";
 import { Divider } from "react-native-paper";
 import { QueryPlaceholder } from "./QueryPlaceholder";
 
@@ -54,7 +54,16 @@ export function PagedList({
   ) : (
     <QueryPlaceholder query={query} />
   );
-  if (!header && !query.data?.length) return placeholder;
+  if (!header && !query.data?.length) {
+    return (
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.placeholder}
+      >
+        {placeholder}
+      </ScrollView>
+    );
+  }
 
   function loadNextPage() {
     if (query.hasNextPage) query.fetchNextPage({ cancelRefetch: false });
@@ -84,3 +93,5 @@ export function PagedList({
     />
   );
 }
+
+const styles = StyleSheet.create({ placeholder: { flexGrow: 1 } });

@@ -20,7 +20,13 @@ export function SectionTitle({ title, action }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: 8, marginTop: 4 },
-  title: { flex: 1 },
-  action: { marginVertical: -12, marginRight: -8, maxWidth: "60%" },
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: 8,
+    marginTop: 4,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
+  action: { marginVertical: -12, marginHorizontal: -8 },
 });

@@ -72,6 +72,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     minHeight: TOUCH_SIZE,
     paddingLeft: 16,
+    paddingRight: 4,
     paddingVertical: 4,
     outlineOffset: -2,
   },

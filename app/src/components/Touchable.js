@@ -1,9 +1,11 @@
-import { Pressable, StyleSheet } from "react-native";
+import { Pressable } from "react-native";
+import { defineStyles } from "~/theme/defineStyles";
 
 const SELECTABLE_ROLES = ["checkbox", "radio", "tab"];
 
 /** The base of every control: a Pressable with a role and visible feedback. */
 export function Touchable({ style, disabled, onKeyDown, ...props }) {
+  const styles = useStyles();
   const isSelectable = !disabled && SELECTABLE_ROLES.includes(props.role);
 
   function handleKeyDown(event) {
@@ -19,6 +21,7 @@ export function Touchable({ style, disabled, onKeyDown, ...props }) {
       role="button"
       disabled={disabled}
       style={({ pressed, hovered }) => [
+        styles.focusRing,
         style,
         hovered && styles.hovered,
         pressed && styles.pressed,
@@ -30,8 +33,9 @@ export function Touchable({ style, disabled, onKeyDown, ...props }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles(({ colors }) => ({
+  focusRing: { outlineColor: colors.link },
   hovered: { filter: "brightness(0.96)" },
   pressed: { opacity: 0.7 },
   disabled: { opacity: 0.55 },
-});
+}));

@@ -3,6 +3,8 @@ import { useTranslation } from "react-i18next";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { ActionButton } from "~/components/ActionButton";
 import { EmptyState } from "~/components/EmptyState";
+import { Logo } from "~/components/Logo";
+import { Text } from "~/components/Text";
 import { useAssistancePhone } from "~/hooks/useAssistancePhone";
 import { useDeviceActions } from "~/hooks/useDeviceActions";
 import { defineStyles } from "~/theme/defineStyles";
@@ -16,7 +18,17 @@ export function FailureScreen({ icon, title, message, onRetry }) {
   const assistancePhone = useAssistancePhone();
   const { dialNumber } = useDeviceActions();
   return (
-    <SafeAreaView style={styles.screen}>
+    <SafeAreaView edges={["bottom"]} style={styles.screen}>
+      <SafeAreaView
+        edges={["top", "left", "right"]}
+        role="banner"
+        style={styles.header}
+      >
+        <Logo size={28} />
+        <Text variant="heading" role="heading" style={styles.brand}>
+          {t("common.appName")}
+        </Text>
+      </SafeAreaView>
       <ScrollColumn role="main">
         <EmptyState
           icon={icon}
@@ -39,6 +51,14 @@ export function FailureScreen({ icon, title, message, onRetry }) {
   );
 }
 
-const useStyles = defineStyles(({ colors }) => ({
+const useStyles = defineStyles(({ colors, tones }) => ({
   screen: { flex: 1, backgroundColor: colors.page },
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 14,
+    padding: 14,
+    backgroundColor: tones.header.background,
+  },
+  brand: { color: tones.header.text },
 }));

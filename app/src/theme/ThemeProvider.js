@@ -18,7 +18,6 @@ const FONT_FILES = {
   [FONTS.regular]: OpenSans_400Regular,
   [FONTS.semiBold]: OpenSans_600SemiBold,
   [FONTS.bold]: OpenSans_700Bold,
-  ...MaterialCommunityIcons.font,
 };
 
 // Importing MD3DarkTheme would bundle all of Paper: its Babel plugin cannot map that name.
@@ -64,6 +63,8 @@ export function ThemeProvider({ children }) {
   const theme = useColorScheme() === "dark" ? darkTheme : lightTheme;
   const paperTheme = useMemo(() => toPaperTheme(theme), [theme]);
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
+  // Three times the size of the text fonts together, so no screen waits for it.
+  useFonts(MaterialCommunityIcons.font);
   if (!areFontsLoaded && !fontError) return null;
 
   return (
