@@ -2,7 +2,8 @@ import { MINUTE_MS } from "../../rules/durations.js";
 import { createFix, startSession } from "../support/tracking.js";
 import { expect, test } from "./support/fixtures.js";
 
-const MOMBASA = { lat: -4.0547, lng: 39.6636 };
+// Too small to be among the towns that the app bundles.
+const VOI = { lat: -3.396, lng: 38.556 };
 
 const getMarker = (page, name) =>
   page.getByRole("region", { name: "Live map" }).getByRole("button", { name });
@@ -37,8 +38,9 @@ test("a watcher follows a session from its start to its stop", async ({
   await expect(page).toHaveURL(new RegExp(`live-map/${session.id}`));
 
   await page.getByRole("checkbox", { name: "Follow" }).click();
-  await session.postFixes([createFix(server.clock.now(), MOMBASA)]);
-  await expect(details).toContainText("Near Mombasa, Kenya");
+  await session.postFixes([createFix(server.clock.now(), VOI)]);
+  await expect(details).toContainText("Near Voi, Kenya");
+  await expect(getRow(page, "Léa Martin")).toContainText("Near Voi, Kenya");
   await expect(getMarker(page, "Léa Martin")).toBeInViewport();
 
   await session.update({ stoppedAt: server.clock.now() });
@@ -98,7 +100,7 @@ test("search and filters narrow both the list and the map, on a phone", async ({
 }) => {
   const tom = await organisation.createMember({ displayName: "Tom Okafor" });
   await startWithFix(server, organisation.traveller);
-  await startWithFix(server, tom, { ...MOMBASA, batteryPct: 9 });
+  await startWithFix(server, tom, { ...VOI, batteryPct: 9 });
   const page = await openApp(organisation.watcher, {
     viewport: { width: 390, height: 800 },
   });

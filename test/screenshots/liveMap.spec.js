@@ -45,6 +45,9 @@ defineScreens(
 
     await getRow("Tom").click();
     await capture(page, "live-map-stale");
+    await page.getByRole("button", { name: t("liveMap.end.action") }).click();
+    await capture(page, "live-map-end");
+    await page.keyboard.press("Escape");
 
     await getRow("Marie").click();
     await capture(page, "live-map-no-fix");
@@ -54,5 +57,11 @@ defineScreens(
     await page.phone.setState({ isAirplaneMode: true });
     await page.getByText(t("liveMap.status.unknown")).first().waitFor();
     await capture(page, "live-map-ended-offline");
+
+    const deniedPage = await openApp(organisation.watcher, {
+      phone: { notificationPermission: "denied" },
+    });
+    await deniedPage.getByText(t("liveMap.noNotifications")).waitFor();
+    await capture(deniedPage, "live-map-denied");
   },
 );

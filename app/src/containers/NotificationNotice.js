@@ -9,7 +9,7 @@ import { useSettingsAction } from "~/hooks/useSettingsAction";
  * Says when the system would show no notification, and offers the remedy.
  * @param {string} props.message what that means on this screen
  */
-export function NotificationNotice({ message }) {
+export function NotificationNotice({ message, style }) {
   const { t } = useTranslation();
   const { notifications } = useServices();
   const getSettingsAction = useSettingsAction();
@@ -23,5 +23,12 @@ export function NotificationNotice({ message }) {
         onPress: permissionRequest.run,
       }
     : getSettingsAction("app");
-  return <Notice icon="bell-off-outline" message={message} action={action} />;
+  return (
+    <Notice
+      icon="bell-off-outline"
+      message={message}
+      action={action}
+      style={style}
+    />
+  );
 }

@@ -1,4 +1,5 @@
 import { createStore } from "zustand/vanilla";
+import { announceToStaff } from "./announceToStaff";
 import { startWatchingSessions } from "./watchedSessions/startWatchingSessions";
 
 /** `sessions` is null until loaded; `isCurrent` is false without the server. */
@@ -17,23 +18,22 @@ export const listStaleSessions = (sessions) =>
 
 /** A watcher's live sessions. It announces those that go stale, on any screen. */
 export function createWatchedSessions(services) {
-  const { platform, events, socket, serverCache, i18n, feedback, deepLinks } =
-    services;
+  const { events, socket, serverCache, i18n, feedback } = services;
   const store = createStore(() => INITIAL_STATE);
   let subscription = null;
 
   function announceStaleSessions(sessions) {
     const [{ id, traveller }] = sessions;
     const count = sessions.length;
-    platform.playChime();
-    feedback.showMessage(
-      i18n.t("liveMap.wentStale", { count, name: traveller.displayName }),
-      {
-        label: i18n.t("liveMap.show"),
-        onPress: () =>
-          deepLinks.setPendingPath(count === 1 ? `live-map/${id}` : "live-map"),
-      },
-    );
+    const name = traveller.displayName;
+    const title = i18n.t("liveMap.wentStale", { count, name });
+    announceToStaff(services, title, {
+      id: `staleSession:${id}`,
+      channel: "alerts",
+      title,
+      body: i18n.t("liveMap.wentStaleHint"),
+      path: count === 1 ? `live-map/${id}` : "live-map",
+    });
   }
 
   store.subscribe(({ sessions }, { sessions: previousSessions }) => {

@@ -88,6 +88,15 @@ test("a session goes stale with no frame, and is announced once", async () => {
   expect(driver.platform.playChime).toHaveBeenCalledTimes(1);
 });
 
+test("a stale session raises a notification when the Console's tab is hidden", async () => {
+  await signIn(createSession("Ana"));
+  jest.spyOn(driver.platform.appState, "isVisible").mockReturnValue(false);
+  await advanceTime(4 * MINUTE_MS);
+  expect(driver.listNotifications()).toMatchObject([
+    { title: "No recent position from Ana", path: "live-map/Ana" },
+  ]);
+});
+
 test("a Console that has lost its connection marks nobody as stale", async () => {
   await signIn(createSession("Ana"));
   driver.platform.phone.setState({ isAirplaneMode: true });

@@ -1,11 +1,11 @@
 import { SECOND_MS } from "@portolan/rules/durations.js";
 import debounce from "lodash.debounce";
+import { announceToStaff } from "../announceToStaff";
 import { ROLL_CALLS_KEY } from "./rollCallQueries";
 
 /** Keeps a watcher's boards current, and announces requests for help on any screen. */
 export function monitorRollCalls(services) {
-  const { platform, session, socket, serverCache, events } = services;
-  const { i18n, feedback, notifications, deepLinks } = services;
+  const { session, socket, serverCache, events, i18n } = services;
 
   // Thousands of answers can arrive within a minute.
   const refreshBoards = debounce(
@@ -23,23 +23,12 @@ export function monitorRollCalls(services) {
 
   socket.onFrame("rollCall.help", ({ id, displayName }) => {
     const title = i18n.t("rollCalls.notification.help", { name: displayName });
-    const label = i18n.t("rollCalls.notification.open");
-    const path = `roll-calls/${id}`;
-    platform.playChime();
-    if (platform.appState.isVisible()) {
-      feedback.showMessage(title, {
-        label,
-        onPress: () => deepLinks.setPendingPath(path),
-      });
-    } else {
-      const body = i18n.t("rollCalls.notification.helpBody");
-      notifications.show({
-        id: `roll-call-help-${id}`,
-        channel: "alerts",
-        title,
-        body,
-        path,
-      });
-    }
+    announceToStaff(services, title, {
+      id: `roll-call-help-${id}`,
+      channel: "alerts",
+      title,
+      body: i18n.t("rollCalls.notification.helpBody"),
+      path: `roll-calls/${id}`,
+    });
   });
 }

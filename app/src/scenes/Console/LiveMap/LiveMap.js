@@ -1,4 +1,6 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { NotificationNotice } from "~/containers/NotificationNotice";
 import { useIsWide } from "~/hooks/useIsWide";
 import { useSelectedId } from "~/hooks/useSelectedId";
 import { useWatchedSessions } from "~/hooks/useWatchedSessions";
@@ -23,6 +25,12 @@ export function LiveMap() {
       title={t("liveMap.title")}
       list={
         <>
+          {isWide && (
+            <NotificationNotice
+              message={t("liveMap.noNotifications")}
+              style={styles.notice}
+            />
+          )}
           {isMapAboveList && mapPane}
           <SessionList filter={filter} />
         </>
@@ -31,3 +39,5 @@ export function LiveMap() {
     />
   );
 }
+
+const styles = StyleSheet.create({ notice: { margin: 12, marginBottom: 0 } });

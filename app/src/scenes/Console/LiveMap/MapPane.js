@@ -1,6 +1,8 @@
+import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Notice } from "~/components/Notice";
+import { toTrackLines } from "~/geography/toTrackLines";
 import { useApiQuery } from "~/hooks/useApiQuery";
 import { useSelectedId } from "~/hooks/useSelectedId";
 import { useWatchedSessions } from "~/hooks/useWatchedSessions";
@@ -18,6 +20,8 @@ export function MapPane({ filter, selectedSession }) {
     ...getTrackQuery(selectedSession?.id),
     enabled: Boolean(selectedSession),
   });
+  const track = trackQuery.data?.items;
+  const lines = useMemo(() => toTrackLines(track ?? []), [track]);
   const clearSelection = () => setSelectedId(undefined);
   const hasSelectionEnded = Boolean(sessions && selectedId && !selectedSession);
 
@@ -26,7 +30,8 @@ export function MapPane({ filter, selectedSession }) {
       <SessionMap
         filter={filter}
         selectedSession={selectedSession}
-        track={trackQuery.data?.items}
+        track={track}
+        lines={lines}
         isCurrent={isCurrent}
         onSelect={setSelectedId}
       />
@@ -35,6 +40,7 @@ export function MapPane({ filter, selectedSession }) {
           session={selectedSession}
           status={getSessionStatus(selectedSession, isCurrent)}
           trackQuery={trackQuery}
+          hasTrackGap={lines.some((line) => line.isDashed)}
           onClose={clearSelection}
         />
       )}

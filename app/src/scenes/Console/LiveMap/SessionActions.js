@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { Button } from "~/components/Button";
 import { Row } from "~/components/Row";
 import { Text } from "~/components/Text";
-import { useAction } from "~/hooks/useAction";
+import { useConfirmedAction } from "~/hooks/useConfirmedAction";
 import { useDeviceActions } from "~/hooks/useDeviceActions";
 import { useServices } from "~/hooks/useServices";
 
@@ -14,19 +14,19 @@ export function SessionActions({ session, onEnded }) {
   const { dialNumber } = useDeviceActions();
   const { displayName: name, phone } = session.traveller;
 
-  const endAction = useAction(async () => {
-    const isConfirmed = await feedback.confirm({
+  const endAction = useConfirmedAction(
+    {
       title: t("liveMap.end.title"),
       message: t("liveMap.end.message", { name }),
       confirmLabel: t("liveMap.end.action"),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await api.post(`/sessions/${session.id}/end`);
-    onEnded();
-    feedback.showMessage(t("liveMap.end.done"));
-    await watchedSessions.reload();
-  });
+    },
+    async () => {
+      await api.post(`/sessions/${session.id}/end`);
+      onEnded();
+      feedback.showMessage(t("liveMap.end.done"));
+      await watchedSessions.reload();
+    },
+  );
 
   return (
     <Row style={styles.actions}>
@@ -34,7 +34,7 @@ export function SessionActions({ session, onEnded }) {
         <Button
           isCompact
           icon="phone"
-          label={t("liveMap.call", { number: formatPhone(phone) })}
+          label={t("common.callNumber", { number: formatPhone(phone) })}
           style={styles.action}
           onPress={() => dialNumber(phone)}
         />

@@ -71,7 +71,13 @@ function SessionSummary({ session, status, onClose }) {
   );
 }
 
-export function SessionDetails({ session, status, trackQuery, onClose }) {
+export function SessionDetails({
+  session,
+  status,
+  trackQuery,
+  hasTrackGap,
+  onClose,
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -89,6 +95,9 @@ export function SessionDetails({ session, status, trackQuery, onClose }) {
           }}
         />
       )}
+      {hasTrackGap && (
+        <Text variant="caption">{t("liveMap.unknownRoute")}</Text>
+      )}
       <View style={styles.cards}>
         <Card style={styles.card}>
           <SessionSummary session={session} status={status} onClose={onClose} />
@@ -104,6 +113,7 @@ export function SessionDetails({ session, status, trackQuery, onClose }) {
               icon="crosshairs-question"
               title={t("liveMap.noFix")}
               subtitle={t("liveMap.noFixHint")}
+              style={styles.noFix}
             />
           )}
         </Card>
@@ -124,5 +134,6 @@ const useStyles = defineStyles(({ colors }) => ({
   },
   content: { gap: 8, padding: 12 },
   cards: { flexDirection: "row", flexWrap: "wrap", gap: 12 },
+  noFix: { flexGrow: 1 },
   card: { flexBasis: 360, flexGrow: 1, flexShrink: 1 },
 }));

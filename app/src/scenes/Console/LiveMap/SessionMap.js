@@ -1,11 +1,9 @@
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
-import { Badge } from "~/components/Badge";
-import { Chip } from "~/components/Chip";
-import { Row } from "~/components/Row";
+import { IconButton } from "~/components/IconButton";
 import { Map } from "~/containers/Map/Map";
-import { toTrackLines } from "~/geography/toTrackLines";
+import { defineStyles } from "~/theme/defineStyles";
+import { RADIUS } from "~/theme/metrics";
 import { useSessionMarkers } from "./useSessionMarkers";
 
 /** Fits the matching travellers, the selected one's track, or the marker being followed. */
@@ -13,10 +11,12 @@ export function SessionMap({
   filter,
   selectedSession,
   track,
+  lines,
   isCurrent,
   onSelect,
 }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const [followedId, setFollowedId] = useState(null);
   // Counted so that the map fits when following starts, but not when it ends.
   const [followStartCount, setFollowStartCount] = useState(0);
@@ -25,7 +25,6 @@ export function SessionMap({
     selectedSession,
     isCurrent,
   );
-  const lines = useMemo(() => toTrackLines(track ?? []), [track]);
 
   const { id: selectedId, lastFix } = selectedSession ?? {};
   const isFollowing = followedId === selectedId;
@@ -55,29 +54,31 @@ export function SessionMap({
       onDrag={stopFollowing}
     >
       {lastFix && (
-        <Row style={styles.overlay}>
-          <Chip
-            icon="crosshairs-gps"
-            label={t("liveMap.follow")}
-            isSelected={isFollowing}
-            onPress={isFollowing ? stopFollowing : startFollowing}
-          />
-          {lines.some((line) => line.isDashed) && (
-            <Badge icon="dots-horizontal" label={t("liveMap.unknownRoute")} />
-          )}
-        </Row>
+        <IconButton
+          role="checkbox"
+          aria-checked={isFollowing}
+          icon="crosshairs-gps"
+          color="text"
+          label={t("liveMap.follow")}
+          tone={isFollowing ? "primary" : undefined}
+          style={[styles.follow, !isFollowing && styles.unchecked]}
+          onPress={isFollowing ? stopFollowing : startFollowing}
+        />
       )}
     </Map>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles(({ colors }) => ({
   map: { flex: 1 },
-  overlay: {
+  // Above the zoom buttons, where the map fits no track.
+  follow: {
     position: "absolute",
     top: 10,
-    left: 10,
-    right: 10,
-    pointerEvents: "box-none",
+    right: 11,
+    borderColor: colors.hairline,
+    borderWidth: 1,
+    borderRadius: RADIUS.card,
   },
-});
+  unchecked: { backgroundColor: colors.card },
+}));

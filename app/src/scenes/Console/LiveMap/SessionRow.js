@@ -1,13 +1,13 @@
 import { SECOND_MS } from "@portolan/rules/durations.js";
-import { memo, useMemo } from "react";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Avatar } from "~/components/Avatar";
 import { Icon } from "~/components/Icon";
 import { ListRow } from "~/components/ListRow";
 import { Text } from "~/components/Text";
-import { describePosition } from "~/geography/describePosition";
 import { useNow } from "~/hooks/useNow";
+import { useVicinity } from "~/hooks/useVicinity";
 import { useVicinityFormatter } from "~/hooks/useVicinityFormatter";
 import { useFormat } from "~/i18n/useFormat";
 import { StatusBadge } from "./StatusBadge";
@@ -15,6 +15,11 @@ import { StatusBadge } from "./StatusBadge";
 function FixAge({ recordedAt }) {
   const age = useFormat().formatAge(recordedAt, useNow(5 * SECOND_MS));
   return <Text variant="caption">{age}</Text>;
+}
+
+function FixVicinity({ fix }) {
+  const formatVicinity = useVicinityFormatter();
+  return <Text variant="caption">{formatVicinity(useVicinity(fix))}</Text>;
 }
 
 export const SessionRow = memo(function SessionRow({
@@ -25,18 +30,13 @@ export const SessionRow = memo(function SessionRow({
 }) {
   const { t } = useTranslation();
   const { formatPercent } = useFormat();
-  const formatVicinity = useVicinityFormatter();
   const { id, traveller, lastFix, hasLowBattery } = session;
-  const vicinity = useMemo(
-    () => lastFix && describePosition(lastFix),
-    [lastFix],
-  );
 
   return (
     <ListRow
       testID="session-row"
       title={traveller.displayName}
-      subtitle={vicinity ? formatVicinity(vicinity) : t("liveMap.noFix")}
+      subtitle={!lastFix && t("liveMap.noFix")}
       maxLines={2}
       isSelected={isSelected}
       leading={<Avatar name={traveller.displayName} tone={status.tone} />}
@@ -48,6 +48,8 @@ export const SessionRow = memo(function SessionRow({
       }
       onPress={() => onSelect(id)}
     >
+      {/* The key keeps a recycled row from showing another traveller's town. */}
+      {lastFix && <FixVicinity key={id} fix={lastFix} />}
       {hasLowBattery && (
         <View style={styles.battery}>
           <Icon name="battery-alert-variant-outline" size={15} color="error" />
