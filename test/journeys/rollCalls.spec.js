@@ -84,7 +84,7 @@ test("a watcher accounts for everyone in a country", async ({
   });
 
   await test.step("the watcher calls and marks the last person", async () => {
-    await clickButton(watcherPage, "Remind those who have not answered");
+    await clickButton(watcherPage, "Remind 1 person");
     await server.waitForMail(ana.email, ({ subject }) =>
       subject.startsWith("Reminder"),
     );
@@ -93,13 +93,23 @@ test("a watcher accounts for everyone in a country", async ({
       "tel:+33639985678",
     ]);
 
-    await clickButton(watcherPage, "Answer for Ana Costa");
+    await clickButton(watcherPage, "Record answer for Ana Costa");
     await dialog.getByRole("radio", { name: "Safe" }).click();
     await dialog.getByLabel("How do you know?").fill("At her hotel");
     await clickButton(dialog, "Save");
     await expect(
       watcherPage.getByRole("checkbox", { name: "2 Safe" }),
     ).toBeVisible();
+  });
+
+  await test.step("the watcher adds the person who was left out", async () => {
+    await expect(watcherPage.getByText("has not been asked")).toBeVisible();
+    await clickButton(watcherPage, "Add people");
+    await clickButton(dialog, "Ask 1 person");
+    await expect(getBoardRow(watcherPage, "Sam Ruiz")).toContainText(
+      "No answer",
+    );
+    await expect(watcherPage.getByText("has not been asked")).toBeHidden();
   });
 
   await test.step("the closed roll call exports", async () => {

@@ -4,6 +4,7 @@ import { SECOND_MS } from "@portolan/rules/durations.js";
 const POLLING = { staleTime: 0, refetchInterval: 30 * SECOND_MS };
 
 export const ROLL_CALLS_KEY = ["rollCalls"];
+export const WHEREABOUTS_KEY = ["whereabouts"];
 
 export const OWN_ROLL_CALLS_QUERY = {
   queryKey: [...ROLL_CALLS_KEY, "own"],
@@ -31,21 +32,28 @@ export const getBoardQuery = (id, params) => ({
   isLive: true,
 });
 
+export const getUnaskedQuery = (id, params) => ({
+  queryKey: [...WHEREABOUTS_KEY, "unasked", id, params],
+  path: `/roll-calls/${id}/unasked`,
+  params,
+  ...POLLING,
+});
+
 export const WHEREABOUTS_COUNTRIES_QUERY = {
-  queryKey: ["whereabouts", "countries"],
+  queryKey: [...WHEREABOUTS_KEY, "countries"],
   path: "/whereabouts/countries",
   ...POLLING,
 };
 
 export const getWhereaboutsQuery = (params) => ({
-  queryKey: ["whereabouts", "people", params],
+  queryKey: [...WHEREABOUTS_KEY, "people", params],
   path: "/whereabouts",
   params,
   ...POLLING,
 });
 
 export const getTravellersQuery = (params) => ({
-  queryKey: ["whereabouts", "travellers", params],
+  queryKey: [...WHEREABOUTS_KEY, "travellers", params],
   path: "/travellers",
   params,
   staleTime: 0,

@@ -6,11 +6,12 @@ import { EmptyState } from "~/components/EmptyState";
 import { SearchField } from "~/components/SearchField";
 import { SectionTitle } from "~/components/SectionTitle";
 import { PeopleList } from "~/containers/RollCall/PeopleList";
-import { usePeopleSearch } from "~/containers/RollCall/usePeopleSearch";
+import { RecipientRow } from "~/containers/RollCall/RecipientRow";
+import { markAsInCountry } from "~/containers/RollCall/useRecipients";
 import { useApiPages } from "~/hooks/useApiPages";
+import { usePeopleSearch } from "~/hooks/usePeopleSearch";
 import { getWhereaboutsQuery } from "~/stores/rollCalls/rollCallQueries";
 import { AddPeopleDialog } from "./AddPeopleDialog";
-import { RecipientRow } from "./RecipientRow";
 
 /** The people added by hand, then the country's own. */
 const mergePeople = (
@@ -21,9 +22,9 @@ const mergePeople = (
   ...addedPeople.filter(({ displayName }) =>
     matchesSearch(displayName, searchText),
   ),
-  ...listedPeople
-    .filter(({ userId }) => !addedUserIds.includes(userId))
-    .map((person) => ({ ...person, isInCountry: true })),
+  ...markAsInCountry(listedPeople).filter(
+    ({ userId }) => !addedUserIds.includes(userId),
+  ),
 ];
 
 /** @param {import("react").ReactNode} [props.header] scrolls with the list */

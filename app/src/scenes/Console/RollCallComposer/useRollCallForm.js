@@ -7,13 +7,25 @@ import {
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { useRecipients } from "~/containers/RollCall/useRecipients";
+import { useApiQuery } from "~/hooks/useApiQuery";
 import { useDiscardGuard } from "~/hooks/useDiscardGuard";
 import { useFocusedNavigation } from "~/hooks/useFocusedNavigation";
 import { useServices } from "~/hooks/useServices";
 import { useValidatedForm } from "~/hooks/useValidatedForm";
 import { TABS_ROUTE } from "~/navigation/linking";
-import { ROLL_CALLS_KEY } from "~/stores/rollCalls/rollCallQueries";
-import { useRecipients } from "./useRecipients";
+import {
+  ROLL_CALLS_KEY,
+  WHEREABOUTS_COUNTRIES_QUERY,
+} from "~/stores/rollCalls/rollCallQueries";
+
+/** How many people are in `country` or arriving; null until it is chosen and loaded. */
+function useHeadcount(country) {
+  const { data } = useApiQuery(WHEREABOUTS_COUNTRIES_QUERY);
+  if (!country || !data) return null;
+  const summary = data.items.find((item) => item.country === country);
+  return summary ? summary.presentCount + summary.arrivingCount : 0;
+}
 
 /** @returns {{form: object, country: string|null, recipients: object}} */
 export function useRollCallForm(initialCountry) {
@@ -50,7 +62,7 @@ export function useRollCallForm(initialCountry) {
     onSubmit: startRollCall,
   });
   const country = useWatch({ control: form.control, name: "country" });
-  const recipients = useRecipients(country);
+  const recipients = useRecipients(country, useHeadcount(country));
   const releaseGuard = useDiscardGuard(
     form.formState.isDirty || recipients.hasChanges,
   );

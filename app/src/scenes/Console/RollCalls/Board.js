@@ -1,15 +1,11 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Card } from "~/components/Card";
-import { Dialog } from "~/components/Dialog";
 import { QueryPlaceholder } from "~/components/QueryPlaceholder";
 import { SearchField } from "~/components/SearchField";
-import { PositionDetails } from "~/containers/PositionDetails";
 import { PeopleList } from "~/containers/RollCall/PeopleList";
-import { usePeopleSearch } from "~/containers/RollCall/usePeopleSearch";
 import { useApiPages } from "~/hooks/useApiPages";
 import { useApiQuery } from "~/hooks/useApiQuery";
+import { usePeopleSearch } from "~/hooks/usePeopleSearch";
 import {
   getBoardQuery,
   getRollCallQuery,
@@ -20,11 +16,11 @@ import { BoardHeader } from "./BoardHeader";
 import { BoardRow } from "./BoardRow";
 import { CountsBar } from "./CountsBar";
 import { MarkDialog } from "./MarkDialog";
+import { PositionDialog } from "./PositionDialog";
 import { StatusFilter } from "./StatusFilter";
 
 /** One roll call: its counts, then each person with their answer. */
 export function Board({ rollCallId }) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const [status, setStatus] = useState(null);
   const [personToMark, setPersonToMark] = useState(null);
@@ -71,15 +67,10 @@ export function Board({ rollCallId }) {
         />
       )}
       {locatedPerson && (
-        <Dialog
-          title={locatedPerson.displayName}
-          dismissLabel={t("common.close")}
+        <PositionDialog
+          person={locatedPerson}
           onDismiss={() => setLocatedPerson(null)}
-        >
-          <Card>
-            <PositionDetails position={locatedPerson} />
-          </Card>
-        </Dialog>
+        />
       )}
     </View>
   );

@@ -1,81 +1,139 @@
 import { isReminderAllowed } from "@portolan/rules/rollCalls.js";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Button } from "~/components/Button";
+import { Notice } from "~/components/Notice";
 import { Row } from "~/components/Row";
 import { Text } from "~/components/Text";
 import { useAction } from "~/hooks/useAction";
+import { useApiQuery } from "~/hooks/useApiQuery";
+import { useConfirmedAction } from "~/hooks/useConfirmedAction";
+import { useIsWide } from "~/hooks/useIsWide";
 import { useNow } from "~/hooks/useNow";
 import { useServices } from "~/hooks/useServices";
 import { useFormat } from "~/i18n/useFormat";
-import { ROLL_CALLS_KEY } from "~/stores/rollCalls/rollCallQueries";
+import {
+  getUnaskedQuery,
+  ROLL_CALLS_KEY,
+} from "~/stores/rollCalls/rollCallQueries";
+import { AskMoreDialog } from "./AskMoreDialog";
 
-/** Remind and Close, for an open roll call. */
-export function BoardActions({ rollCall }) {
+function RemindButton({ rollCall, style }) {
   const { t } = useTranslation();
   const { api, feedback, serverCache } = useServices();
-  const { formatAge } = useFormat();
   const now = useNow();
-  const { id, counts, remindedAt } = rollCall;
-
-  const remindAction = useAction(async () => {
-    await api.post(`/roll-calls/${id}/remind`);
+  const { run, isBusy } = useAction(async () => {
+    await api.post(`/roll-calls/${rollCall.id}/remind`);
     feedback.showMessage(t("rollCalls.board.reminded"));
     await serverCache.refresh(ROLL_CALLS_KEY);
   });
 
-  const closeAction = useAction(async () => {
-    const warnings = [
-      counts.need_help > 0 &&
-        t("rollCalls.closure.needHelp", { count: counts.need_help }),
-      counts.waiting > 0 &&
-        t("rollCalls.closure.waiting", { count: counts.waiting }),
-    ].filter(Boolean);
-    const isConfirmed = await feedback.confirm({
+  return (
+    <Button
+      isCompact
+      icon="bell-ring-outline"
+      label={t("rollCalls.board.remind", { count: rollCall.counts.waiting })}
+      disabled={!isReminderAllowed(rollCall, now)}
+      isBusy={isBusy}
+      style={style}
+      onPress={run}
+    />
+  );
+}
+
+function CloseButton({ rollCall: { id, counts }, style }) {
+  const { t } = useTranslation();
+  const { api, feedback, serverCache } = useServices();
+  const warnings = [
+    counts.need_help > 0 &&
+      t("rollCalls.closure.needHelp", { count: counts.need_help }),
+    counts.waiting > 0 &&
+      t("rollCalls.closure.waiting", { count: counts.waiting }),
+  ].filter(Boolean);
+
+  const { run, isBusy } = useConfirmedAction(
+    {
       title: t("rollCalls.closure.question"),
       message: [...warnings, t("rollCalls.closure.effect")].join(" "),
       confirmLabel: t("rollCalls.closure.action"),
       isDestructive: warnings.length > 0,
-    });
-    if (!isConfirmed) return;
-    await api.post(`/roll-calls/${id}/close`);
-    feedback.showMessage(t("rollCalls.closure.done"));
-    await serverCache.refresh(ROLL_CALLS_KEY);
-  });
+    },
+    async () => {
+      await api.post(`/roll-calls/${id}/close`);
+      feedback.showMessage(t("rollCalls.closure.done"));
+      await serverCache.refresh(ROLL_CALLS_KEY);
+    },
+  );
+
+  return (
+    <Button
+      isCompact
+      variant="outlined"
+      icon="lock-outline"
+      label={t("rollCalls.closure.action")}
+      isBusy={isBusy}
+      style={style}
+      onPress={run}
+    />
+  );
+}
+
+/** Remind, Add and Close, for an open roll call. */
+export function BoardActions({ rollCall }) {
+  const { t } = useTranslation();
+  const { formatAge } = useFormat();
+  const isWide = useIsWide();
+  const now = useNow();
+  const [isAdding, setIsAdding] = useState(false);
+  const { id, counts, remindedAt } = rollCall;
+  const unaskedCount = useApiQuery(getUnaskedQuery(id)).data?.count ?? null;
+  const buttonStyle = !isWide && styles.narrowButton;
 
   return (
     <>
+      {unaskedCount > 0 && (
+        <Notice
+          icon="account-alert-outline"
+          message={t("rollCalls.unasked.notice", { count: unaskedCount })}
+        />
+      )}
       <Row>
         {counts.waiting > 0 && (
-          <Button
-            isCompact
-            icon="bell-ring-outline"
-            label={t("rollCalls.board.remind")}
-            disabled={!isReminderAllowed(rollCall, now)}
-            isBusy={remindAction.isBusy}
-            style={styles.action}
-            onPress={remindAction.run}
+          <RemindButton
+            rollCall={rollCall}
+            style={!isWide && styles.fullWidth}
           />
         )}
         <Button
           isCompact
           variant="outlined"
-          icon="lock-outline"
-          label={t("rollCalls.closure.action")}
-          isBusy={closeAction.isBusy}
-          style={styles.action}
-          onPress={closeAction.run}
+          icon="account-plus-outline"
+          label={t(isWide ? "rollCalls.addPeople" : "rollCalls.composer.add")}
+          style={buttonStyle}
+          onPress={() => setIsAdding(true)}
         />
+        <CloseButton rollCall={rollCall} style={buttonStyle} />
+        {remindedAt && (
+          <Text variant="caption">
+            {t("rollCalls.board.lastReminder", {
+              age: formatAge(remindedAt, now),
+            })}
+          </Text>
+        )}
       </Row>
-      {remindedAt && (
-        <Text variant="caption">
-          {t("rollCalls.board.lastReminder", {
-            age: formatAge(remindedAt, now),
-          })}
-        </Text>
+      {isAdding && (
+        <AskMoreDialog
+          rollCall={rollCall}
+          unaskedCount={unaskedCount}
+          onDismiss={() => setIsAdding(false)}
+        />
       )}
     </>
   );
 }
 
-const styles = StyleSheet.create({ action: { flexGrow: 1, flexShrink: 1 } });
+const styles = StyleSheet.create({
+  fullWidth: { width: "100%" },
+  narrowButton: { flexGrow: 1 },
+});

@@ -12,6 +12,7 @@ import {
   PhoneCaption,
 } from "~/containers/RollCall/PersonPhone";
 import { APPEARANCE_BY_STATUS } from "~/containers/RollCall/statusAppearance";
+import { useIsWide } from "~/hooks/useIsWide";
 import { useNow } from "~/hooks/useNow";
 import { useFormat } from "~/i18n/useFormat";
 import { defineStyles } from "~/theme/defineStyles";
@@ -23,6 +24,22 @@ function AnswerOrigin({ person: { source, markedByName, answeredAt } }) {
     ? t("rollCalls.board.markedBy", { name: markedByName })
     : t(`rollCalls.board.sources.${source}`);
   return <Text variant="caption">{`${origin} · ${age}`}</Text>;
+}
+
+function MarkButton({ name, onPress }) {
+  const { t } = useTranslation();
+  const label = t("rollCalls.mark.title", { name });
+  const props = { icon: "account-edit-outline", onPress };
+  return useIsWide() ? (
+    <Button
+      variant="text"
+      label={t("rollCalls.board.record")}
+      aria-label={label}
+      {...props}
+    />
+  ) : (
+    <IconButton color="link" label={label} {...props} />
+  );
 }
 
 /** @param {() => void} [props.onMark] absent once the roll call is closed */
@@ -42,14 +59,7 @@ export function BoardRow({ person, onMark, onShowPosition }) {
       trailing={
         <View style={styles.actions}>
           <CallPersonButton person={person} />
-          {onMark && (
-            <IconButton
-              icon="account-edit-outline"
-              color="link"
-              label={t("rollCalls.mark.title", { name })}
-              onPress={onMark}
-            />
-          )}
+          {onMark && <MarkButton name={name} onPress={onMark} />}
         </View>
       }
     >
@@ -83,8 +93,11 @@ export function BoardRow({ person, onMark, onShowPosition }) {
 }
 
 const useStyles = defineStyles(({ tones }) => ({
-  helpRow: { backgroundColor: tones.error.background },
-  actions: { flexDirection: "row", marginHorizontal: -8 },
+  helpRow: {
+    backgroundColor: tones.error.background,
+    boxShadow: `inset 3px 0 0 ${tones.error.text}`,
+  },
+  actions: { flexDirection: "row", marginLeft: -8, marginRight: -4 },
   status: { rowGap: 2, marginVertical: 4 },
   position: { alignSelf: "flex-start", paddingHorizontal: 0, marginBottom: -8 },
 }));

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button } from "~/components/Button";
 import { EmptyState } from "~/components/EmptyState";
+import { NoSelection } from "~/components/NoSelection";
 import { PagedList } from "~/components/PagedList";
 import { NotificationNotice } from "~/containers/NotificationNotice";
 import { useApiPages } from "~/hooks/useApiPages";
@@ -53,9 +54,11 @@ export function RollCalls({ navigation }) {
         selectedId ? (
           <Board key={selectedId} rollCallId={selectedId} />
         ) : (
-          <EmptyState
+          <NoSelection
             icon="clipboard-list-outline"
-            title={t("rollCalls.list.noSelection")}
+            hasRecords={query.data?.length > 0}
+            title={t("rollCalls.list.selectTitle")}
+            message={t("rollCalls.list.selectMessage")}
           />
         )
       }

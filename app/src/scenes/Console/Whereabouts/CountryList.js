@@ -27,7 +27,7 @@ function CountryRow({ summary, ...props }) {
             tone={`severity${severity}`}
             icon={ICON_BY_ALERT_SEVERITY[severity]}
             label={t("rollCalls.whereabouts.alert", {
-              severity: t(`alerts.severity.${severity}`),
+              severity: t(`alerts.severity.${severity}`).toLowerCase(),
             })}
           />
         </Row>

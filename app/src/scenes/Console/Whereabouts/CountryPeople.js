@@ -4,6 +4,9 @@ import { StyleSheet, View } from "react-native";
 import { Avatar } from "~/components/Avatar";
 import { Button } from "~/components/Button";
 import { Card } from "~/components/Card";
+import { IconButton } from "~/components/IconButton";
+import { IconTile } from "~/components/IconTile";
+import { ListRow } from "~/components/ListRow";
 import { SearchField } from "~/components/SearchField";
 import { AlertRow } from "~/containers/AlertRow";
 import { CountryHeading } from "~/containers/RollCall/CountryHeading";
@@ -13,10 +16,59 @@ import {
   PhoneCaption,
 } from "~/containers/RollCall/PersonPhone";
 import { PresenceRow } from "~/containers/RollCall/PresenceRow";
-import { usePeopleSearch } from "~/containers/RollCall/usePeopleSearch";
 import { useApiPages } from "~/hooks/useApiPages";
-import { getWhereaboutsQuery } from "~/stores/rollCalls/rollCallQueries";
+import { usePeopleSearch } from "~/hooks/usePeopleSearch";
+import {
+  getWhereaboutsQuery,
+  ROLL_CALL_LIST_QUERY,
+} from "~/stores/rollCalls/rollCallQueries";
 import { formatHeadcount } from "./formatHeadcount";
+
+/** Leads to the country's open roll call, so that a colleague does not start a second one. */
+function OpenRollCallCard({ country }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const rollCall = useApiPages(ROLL_CALL_LIST_QUERY).data?.find(
+    (item) => item.country === country && !item.closedAt,
+  );
+  if (!rollCall) return null;
+
+  const { total, waiting } = rollCall.counts;
+  return (
+    <Card>
+      <ListRow
+        leading={<IconTile icon="account-check" />}
+        title={t("rollCalls.whereabouts.openRollCall")}
+        subtitle={t("rollCalls.list.progress", {
+          count: total - waiting,
+          total,
+        })}
+        onPress={() => navigation.navigate("RollCalls", { id: rollCall.id })}
+      />
+    </Card>
+  );
+}
+
+function PersonActions({ person }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { displayName: name, tracking } = person;
+  return (
+    <View style={styles.actions}>
+      {tracking && (
+        <IconButton
+          icon="map-marker-radius"
+          color="link"
+          label={t("rollCalls.whereabouts.locate", { name })}
+          onPress={() =>
+            navigation.navigate("LiveMap", { id: tracking.sessionId })
+          }
+        />
+      )}
+      <CallPersonButton person={person} />
+    </View>
+  );
+}
 
 /** @param {object} [props.summary] the country's counts and worst alert, when it has people */
 export function CountryPeople({ country, summary }) {
@@ -39,6 +91,7 @@ export function CountryPeople({ country, summary }) {
               <AlertRow alert={summary.worstAlert} />
             </Card>
           )}
+          <OpenRollCallCard country={country} />
           <Button
             icon="account-check"
             label={t("rollCalls.start")}
@@ -51,7 +104,7 @@ export function CountryPeople({ country, summary }) {
         <PresenceRow
           person={person}
           leading={<Avatar name={person.displayName} />}
-          trailing={<CallPersonButton person={person} />}
+          trailing={<PersonActions person={person} />}
         >
           <PhoneCaption person={person} />
         </PresenceRow>
@@ -62,4 +115,5 @@ export function CountryPeople({ country, summary }) {
 
 const styles = StyleSheet.create({
   header: { gap: 12, padding: 16, paddingBottom: 8 },
+  actions: { flexDirection: "row" },
 });

@@ -1,24 +1,22 @@
 import { useState } from "react";
-import { useApiQuery } from "~/hooks/useApiQuery";
-import { WHEREABOUTS_COUNTRIES_QUERY } from "~/stores/rollCalls/rollCallQueries";
 
 const toUserIds = (people) => people.map(({ userId }) => userId);
+
+/** Adds `isInCountry` to the people of a list that holds nobody else. */
+export const markAsInCountry = (people) =>
+  people.map((person) => ({ ...person, isInCountry: true }));
 
 /**
  * Who a roll call will ask: the people in `country`, with the watcher's
  * exceptions. Each person passed in has `userId` and `isInCountry`.
+ * @param {number|null} headcount how many are asked with no exception; null while unknown
  */
-export function useRecipients(country) {
-  const { data } = useApiQuery(WHEREABOUTS_COUNTRIES_QUERY);
+export function useRecipients(country, headcount) {
   const [exceptionsByCountry, setExceptionsByCountry] = useState({});
   const exceptions = exceptionsByCountry[country] ?? [];
   const addedPeople = exceptions.filter(({ isInCountry }) => !isInCountry);
   const removedPeople = exceptions.filter(({ isInCountry }) => isInCountry);
 
-  const summary = data?.items.find((item) => item.country === country);
-  const listedCount = summary
-    ? summary.presentCount + summary.arrivingCount
-    : 0;
   const findException = (person) =>
     exceptions.find(({ userId }) => userId === person.userId);
 
@@ -27,11 +25,10 @@ export function useRecipients(country) {
     addedUserIds: toUserIds(addedPeople),
     removedUserIds: toUserIds(removedPeople),
     hasChanges: exceptions.length > 0,
-    /** Null until the country is chosen and its headcount is loaded. */
     count:
-      country && data
-        ? listedCount + addedPeople.length - removedPeople.length
-        : null,
+      headcount === null
+        ? null
+        : headcount + addedPeople.length - removedPeople.length,
 
     isSelected(person) {
       const exception = findException(person);

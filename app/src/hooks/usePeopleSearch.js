@@ -7,7 +7,7 @@ export function usePeopleSearch() {
   const { t } = useTranslation();
   const [value, onChange] = useState("");
   return {
-    fieldProps: { label: t("rollCalls.people.search"), value, onChange },
+    fieldProps: { label: t("common.searchByName"), value, onChange },
     searchText: useDebouncedValue(value.trim()),
   };
 }
