@@ -66,10 +66,14 @@ defineScreens(
     }
 
     await page.setViewportSize({ width: 1000, height: 900 });
-    await page
-      .getByRole("radio", { name: t("assistance.desk.details") })
-      .click();
+    await page.getByRole("tab", { name: t("assistance.desk.details") }).click();
     await capture(page, "case-details");
+
+    await pressButton("Sam Ruiz");
+    await page
+      .getByRole("checkbox", { name: t("assistance.note.toggle") })
+      .click();
+    await capture(page, "case-colleague-note");
 
     await pressButton("Tom Okafor");
     await page.getByText(t("assistance.position.unknown")).waitFor();
@@ -77,5 +81,36 @@ defineScreens(
     await page.getByRole("textbox").fill("Tom, where are you?");
     await page.keyboard.press("Enter");
     await capture(page, "case-offline");
+  },
+);
+
+defineScreens(
+  "closed cases",
+  async ({ organisation: { traveller, operator }, openApp, capture, t }) => {
+    const page = await openApp(operator, { path: "closed-cases" });
+    await page.getByText(t("assistance.closed.emptyTitle")).waitFor();
+    await capture(page, "closed-cases-empty");
+
+    const caseId = await openCase(traveller, NAIROBI);
+    await postMessage(operator, caseId, { text: "A taxi is on its way." });
+    await operator.post(`/cases/${caseId}/close`, {
+      outcome: "Back at the hotel.",
+    });
+    await page.getByTestId("case-row").click();
+    await page.getByText("A taxi is on its way.").waitFor();
+    await capture(page, "closed-case");
+
+    await page.goto(`cases/${traveller.id}`);
+    await page.getByText(t("common.errors.not_found")).waitFor();
+    await capture(page, "case-not-found");
+
+    // The request is never answered.
+    await page.route(
+      ({ pathname }) => pathname === "/cases",
+      () => {},
+    );
+    await page.goto("cases");
+    await page.getByRole("progressbar").waitFor();
+    await capture(page, "cases-loading");
   },
 );

@@ -99,7 +99,7 @@ function CaseActions({ assistCase, isOwn, lastSeenMessageId }) {
 export function CaseToolbar({ assistCase, lastSeenMessageId }) {
   const isOwn = assistCase.assignedTo === useUser()?.id;
   return (
-    <Row>
+    <Row style={styles.toolbar}>
       <CaseSummary assistCase={assistCase} isOwn={isOwn} />
       {assistCase.status !== "closed" && (
         <CaseActions
@@ -113,6 +113,7 @@ export function CaseToolbar({ assistCase, lastSeenMessageId }) {
 }
 
 const styles = StyleSheet.create({
+  toolbar: { paddingHorizontal: 16, paddingVertical: 8 },
   summary: { flexGrow: 1, flexBasis: 200 },
   narrowActions: { width: "100%" },
   narrowButton: { flexGrow: 1, paddingHorizontal: 8 },

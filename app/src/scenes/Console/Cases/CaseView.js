@@ -1,8 +1,6 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import { QueryPlaceholder } from "~/components/QueryPlaceholder";
-import { SegmentedControl } from "~/components/SegmentedControl";
 import { Conversation } from "~/containers/Conversation/Conversation";
 import { useApiQuery } from "~/hooks/useApiQuery";
 import { useIsKeyboardVisible } from "~/hooks/useIsKeyboardVisible";
@@ -10,31 +8,10 @@ import { useServices } from "~/hooks/useServices";
 import { defineStyles } from "~/theme/defineStyles";
 import { CaseToolbar } from "./CaseToolbar";
 import { OperatorComposer } from "./OperatorComposer";
+import { PaneTabs } from "./PaneTabs";
 import { TravellerDetails } from "./TravellerDetails";
 
 const THREE_PANE_BREAKPOINT = 1200;
-
-function PaneSwitch({ unreadCount, ...props }) {
-  const { t } = useTranslation();
-  const label = t("assistance.desk.messages");
-  const options = [
-    {
-      value: "messages",
-      label:
-        unreadCount > 0
-          ? t("common.tabWithCount", { label, count: unreadCount })
-          : label,
-    },
-    { value: "details", label: t("assistance.desk.details") },
-  ];
-  return (
-    <SegmentedControl
-      label={t("assistance.desk.view")}
-      options={options}
-      {...props}
-    />
-  );
-}
 
 /** A case's conversation and details: side by side when they fit, else one at a time. */
 export function CaseView({ caseId, caseQuery }) {
@@ -69,7 +46,7 @@ export function CaseView({ caseId, caseQuery }) {
             lastSeenMessageId={lastSeenMessageId}
           />
           {!hasBothPanes && (
-            <PaneSwitch
+            <PaneTabs
               unreadCount={assistCase.unreadCount.operator}
               value={pane}
               onChange={setPane}
@@ -104,13 +81,10 @@ const useStyles = defineStyles(({ colors }) => ({
     borderLeftWidth: 1,
   },
   header: {
-    gap: 8,
-    paddingHorizontal: 16,
-    paddingVertical: 10,
     backgroundColor: colors.card,
     borderBottomColor: colors.hairline,
     borderBottomWidth: 1,
   },
   // Not `display: none`, which would also hide the toolbar's open dialog.
-  collapsed: { height: 0, paddingVertical: 0, overflow: "hidden" },
+  collapsed: { height: 0, overflow: "hidden" },
 }));

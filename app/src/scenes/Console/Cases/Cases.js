@@ -1,13 +1,11 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import { ChipGroup } from "~/components/ChipGroup";
 import { EmptyState } from "~/components/EmptyState";
 import { NotificationNotice } from "~/containers/NotificationNotice";
 import { useApiQuery } from "~/hooks/useApiQuery";
 import { useUser } from "~/hooks/useUser";
 import { CASE_COUNTS_QUERY } from "~/stores/assistance/caseQueries";
-import { CaseList } from "./CaseList";
 import { CasesScreen } from "./CasesScreen";
 
 /** The operator's queue of unclosed cases. */
@@ -26,29 +24,24 @@ export function Cases() {
   });
 
   return (
-    <CasesScreen title={t("assistance.queue.title")}>
-      <View style={styles.filters}>
-        <NotificationNotice message={t("assistance.queue.noNotifications")} />
-        <ChipGroup
-          label={t("assistance.queue.filter")}
-          options={options}
-          value={filter}
-          onChange={setFilter}
+    <CasesScreen
+      title={t("assistance.queue.title")}
+      params={paramsByFilter[filter]}
+      emptyState={
+        <EmptyState
+          icon="check-circle-outline"
+          title={t(`assistance.queue.${filter}.emptyTitle`)}
+          message={t(`assistance.queue.${filter}.emptyMessage`)}
         />
-      </View>
-      <CaseList
-        key={filter}
-        params={paramsByFilter[filter]}
-        emptyState={
-          <EmptyState
-            icon="check-circle-outline"
-            title={t(`assistance.queue.${filter}.emptyTitle`)}
-            message={t(`assistance.queue.${filter}.emptyMessage`)}
-          />
-        }
+      }
+    >
+      <NotificationNotice message={t("assistance.queue.noNotifications")} />
+      <ChipGroup
+        label={t("assistance.queue.filter")}
+        options={options}
+        value={filter}
+        onChange={setFilter}
       />
     </CasesScreen>
   );
 }
-
-const styles = StyleSheet.create({ filters: { gap: 12, padding: 14 } });

@@ -1,15 +1,26 @@
 import { useTranslation } from "react-i18next";
-import { EmptyState } from "~/components/EmptyState";
+import { StyleSheet, View } from "react-native";
+import { NoSelection } from "~/components/NoSelection";
+import { PagedList } from "~/components/PagedList";
+import { useApiPages } from "~/hooks/useApiPages";
 import { useApiQuery } from "~/hooks/useApiQuery";
 import { useSelectedId } from "~/hooks/useSelectedId";
 import { ListDetailScreen } from "~/layout/ListDetailScreen";
-import { getCaseQuery } from "~/stores/assistance/caseQueries";
+import {
+  getCaseListQuery,
+  getCaseQuery,
+} from "~/stores/assistance/caseQueries";
+import { CaseRow } from "./CaseRow";
 import { CaseView } from "./CaseView";
 
-/** A list of cases, given as children, beside the selected one. */
-export function CasesScreen({ title, children }) {
+/**
+ * The cases that match `params`, beside the selected one.
+ * @param {import("react").ReactNode} props.children the controls above the list
+ */
+export function CasesScreen({ title, params, emptyState, children }) {
   const { t } = useTranslation();
-  const [caseId] = useSelectedId();
+  const [caseId, setCaseId] = useSelectedId();
+  const listQuery = useApiPages(getCaseListQuery(params));
   const caseQuery = useApiQuery({
     ...getCaseQuery(caseId, "operator"),
     enabled: Boolean(caseId),
@@ -19,13 +30,31 @@ export function CasesScreen({ title, children }) {
     <ListDetailScreen
       title={title}
       detailTitle={caseQuery.data?.traveller.displayName}
-      list={children}
+      list={
+        <>
+          <View style={styles.controls}>{children}</View>
+          <PagedList
+            // A new filter starts at the top.
+            key={JSON.stringify(params)}
+            query={listQuery}
+            emptyState={emptyState}
+            renderRow={(assistCase) => (
+              <CaseRow
+                assistCase={assistCase}
+                isSelected={assistCase.id === caseId}
+                onPress={() => setCaseId(assistCase.id)}
+              />
+            )}
+          />
+        </>
+      }
       detail={
         caseId ? (
           <CaseView key={caseId} caseId={caseId} caseQuery={caseQuery} />
         ) : (
-          <EmptyState
+          <NoSelection
             icon="forum-outline"
+            hasRecords={listQuery.data?.length > 0}
             title={t("assistance.queue.selectTitle")}
             message={t("assistance.queue.selectMessage")}
           />
@@ -34,3 +63,5 @@ export function CasesScreen({ title, children }) {
     />
   );
 }
+
+const styles = StyleSheet.create({ controls: { gap: 12, padding: 12 } });

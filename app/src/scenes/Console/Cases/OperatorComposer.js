@@ -63,7 +63,6 @@ export function OperatorComposer({ assistCase: { id, status, traveller } }) {
               icon={isWide ? "lock-outline" : undefined}
               tone="report"
               isSelected={isNote}
-              style={!isWide && styles.narrowToggle}
               onPress={() => setIsNoteSelected(!isNote)}
             />
           )
@@ -84,5 +83,4 @@ const useStyles = defineStyles(({ colors, tones }) => ({
     borderTopWidth: 1,
   },
   noteBox: { backgroundColor: tones.warning.background },
-  narrowToggle: { paddingHorizontal: 10 },
 }));
