@@ -1,4 +1,5 @@
 import { chooseCsvFile } from "../journeys/support/chooseCsvFile.js";
+import { createSheet } from "../support/sheets.js";
 import { defineScreens } from "./support/defineScreens.js";
 
 const getButton = (page, name) => page.getByRole("button", { name });
@@ -57,6 +58,9 @@ defineScreens("members", async (fixtures) => {
 
   await page.goto("members");
   await getButton(page, t("members.list.filterByRole")).click();
+  await page.getByRole("radio", { name: t("members.roles.watcher") }).click();
+  await capture(page, "members-role-filter");
+  await getButton(page, t("common.done")).click();
   await page.getByLabel(t("members.list.search")).fill("zz");
   await page.getByText(t("members.list.emptyTitle")).waitFor();
   await capture(page, "members-empty");
@@ -113,15 +117,44 @@ defineScreens("organisation", async (fixtures) => {
   await addSampleMembers(fixtures);
   await admin.patch(`/members/${operator.id}`, { role: "watcher" });
   await page.route("**/organisation/mail", async (route) => {
-    const status = await (await route.fetch()).json();
+    const response = await route.fetch();
+    const status = await response.json();
     const outage = { cause: "unreachable", startedAt: server.clock.now() };
-    await route.fulfill({ json: { ...status, waitingCount: 12, outage } });
+    await route.fulfill({
+      response,
+      json: { ...status, waitingCount: 12, outage },
+    });
   });
   await page.reload();
   await page.getByText(t("organisation.mail.failing")).waitFor();
   await capture(page, "organisation-problems");
 
+  await createSheet(admin);
+  await admin.put("/emergency-numbers/KE", {
+    numbers: [{ number: "999" }, { number: "1199" }],
+  });
+  await admin.delete("/emergency-numbers/KE");
   await page.goto("organisation/log");
   await page.getByText(t("members.change.deactivated")).last().waitFor();
   await capture(page, "organisation-log");
+});
+
+defineScreens("first day", async ({ organisation, openApp, capture, t }) => {
+  const { admin, operator, watcher, traveller } = organisation;
+  for (const { id } of [operator, watcher, traveller]) {
+    await admin.patch(`/members/${id}`, { active: false });
+  }
+  const page = await openApp(admin);
+  await getButton(page, t("organisation.setup.operator.title")).click();
+  await page
+    .getByLabel(t("members.fields.email"), { exact: true })
+    .fill(`new.${operator.email}`);
+  await page.getByLabel(t("members.fields.displayName")).fill("Marc Lefèvre");
+  await getButton(page, t("members.editor.sendInvitation")).click();
+  await page.getByText(t("common.done")).waitFor();
+  await capture(page, "first-day");
+
+  await page.getByRole("tab", { name: t("organisation.title") }).click();
+  await page.getByText(t("organisation.missingRole.watcher.title")).waitFor();
+  await capture(page, "organisation-unstaffed");
 });

@@ -42,3 +42,20 @@ defineScreens(
     await capture(page, "live-map-error");
   },
 );
+
+defineScreens("render crash", async ({ organisation, openApp, capture, t }) => {
+  const page = await openApp(organisation.traveller);
+  // React logs the error that this tour causes on purpose.
+  await page.addInitScript(() => {
+    console.error = () => {};
+  });
+  await page.route("**/cases?status=closed*", async (route) =>
+    route.fulfill({
+      response: await route.fetch(),
+      json: { items: [null], next: null },
+    }),
+  );
+  await page.goto("past-cases");
+  await page.getByText(t("common.failure.title")).waitFor();
+  await capture(page, "render-crash");
+});

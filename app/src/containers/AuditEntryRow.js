@@ -17,6 +17,16 @@ const ICON_BY_ACTION = {
   "alert.updated": "bell-cog-outline",
   "alert.withdrawn": "bell-off-outline",
   "session.ended": "map-marker-off-outline",
+  "sheet.added": "book-plus-outline",
+  "sheet.updated": "book-edit-outline",
+  "sheet.deleted": "book-remove-outline",
+  "sheet.hidden": "eye-off-outline",
+  "sheet.shown": "eye-outline",
+  "place.added": "map-marker-plus-outline",
+  "place.updated": "map-marker-outline",
+  "place.deleted": "map-marker-remove-outline",
+  "emergencyNumbers.updated": "phone-alert-outline",
+  "emergencyNumbers.reset": "phone-refresh-outline",
 };
 
 /** One entry of the organisation's log: what changed, who did it and when. */
@@ -30,10 +40,14 @@ export function AuditEntryRow({ entry }) {
   const actorName = isHostCommand
     ? t("organisation.log.host")
     : (entry.actorName ?? erasedName);
+  const subject = [
+    details.country && getCountryName(details.country, i18n.language),
+    details.title,
+    details.numbers?.join(", "),
+  ];
   const detailLines = [
     details.role && t(`members.roles.${details.role}`),
-    details.country &&
-      `${getCountryName(details.country, i18n.language)} · ${details.title}`,
+    subject.filter(Boolean).join(" · "),
     ...(details.changes ?? []).map(formatChange),
   ].filter(Boolean);
 

@@ -57,7 +57,13 @@ export function CorrectionForm({ country, correction }) {
   return (
     <Screen
       title={t("sheets.essentials.numbers")}
-      footer={<SubmitButton form={form} label={t("sheets.numbers.save")} />}
+      footer={
+        <SubmitButton
+          hasErrorSummary
+          form={form}
+          label={t("sheets.numbers.save")}
+        />
+      }
     >
       <Card>
         <ListRow

@@ -2,7 +2,7 @@ import { getEmergencyNumbers } from "@portolan/rules/countries/facts.js";
 import { emergencyCorrectionSchema } from "@portolan/rules/emergencyCorrections.js";
 import { useFieldArray } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { useAction } from "~/hooks/useAction";
+import { useConfirmedAction } from "~/hooks/useConfirmedAction";
 import { useDiscardGuard } from "~/hooks/useDiscardGuard";
 import { useFocusedNavigation } from "~/hooks/useFocusedNavigation";
 import { useServices } from "~/hooks/useServices";
@@ -42,17 +42,17 @@ export function useCorrectionForm(country, correction) {
     feedback.showMessage(message);
   }
 
-  const deletion = useAction(async () => {
-    const isConfirmed = await feedback.confirm({
+  const deletion = useConfirmedAction(
+    {
       title: t("sheets.numbers.reset.title"),
       message: t("sheets.numbers.reset.message"),
       confirmLabel: t("common.delete"),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await emergencyNumbers.deleteCorrection(country);
-    closeEditor(t("sheets.numbers.reset.done"));
-  });
+    },
+    async () => {
+      await emergencyNumbers.deleteCorrection(country);
+      closeEditor(t("sheets.numbers.reset.done"));
+    },
+  );
 
   return {
     form,

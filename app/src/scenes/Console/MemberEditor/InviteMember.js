@@ -1,4 +1,5 @@
 import { newMemberSchema, ROLES } from "@portolan/rules/accounts.js";
+import { useState } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Field } from "~/components/Field";
@@ -29,8 +30,9 @@ function PlanField({ control }) {
 export function InviteMember({ route }) {
   const { t, i18n } = useTranslation();
   const navigation = useFocusedNavigation();
-  const { feedback } = useServices();
+  const { feedback, platform } = useServices();
   const memberApi = useMemberApi();
+  const [id] = useState(platform.createId);
 
   const form = useValidatedForm({
     schema: newMemberSchema,
@@ -44,7 +46,7 @@ export function InviteMember({ route }) {
     },
     async onSubmit(member) {
       try {
-        await memberApi.inviteMember(member);
+        await memberApi.inviteMember({ ...member, id });
         feedback.showMessage(t("members.invitationsQueued", { count: 1 }));
         releaseGuard();
         navigation.goBack();

@@ -2,6 +2,7 @@ import { formatPhone } from "@portolan/rules/accounts.js";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { Avatar } from "~/components/Avatar";
 import { Card } from "~/components/Card";
 import { ListRow } from "~/components/ListRow";
 import { Notice } from "~/components/Notice";
@@ -20,19 +21,47 @@ import { MemberAccess } from "./MemberAccess";
 import { MemberPlan } from "./MemberPlan";
 import { MemberStatusBadge } from "./MemberStatusBadge";
 
-function InvitationNotice({ memberId }) {
+function MemberHeading({ member: { displayName, email, status, active } }) {
+  return (
+    <View style={styles.heading}>
+      <Avatar name={displayName} tone={active ? "primary" : "stale"} />
+      <View style={styles.identity}>
+        <Row style={styles.nameRow}>
+          <Text
+            variant="title"
+            role="heading"
+            aria-level={2}
+            style={styles.name}
+          >
+            {displayName}
+          </Text>
+          <MemberStatusBadge status={status} />
+        </Row>
+        <Text selectable color="muted">
+          {email}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+function InvitationNotice({ member: { id, mailFailure } }) {
   const { t } = useTranslation();
   const { feedback } = useServices();
   const memberApi = useMemberApi();
   const { run, isBusy } = useAction(async () => {
-    const { queued } = await memberApi.resendInvitations({ ids: [memberId] });
+    const { queued } = await memberApi.resendInvitations({ ids: [id] });
     feedback.showMessage(t("members.invitationsQueued", { count: queued }));
   });
+  const sentences = [
+    t("members.detail.notAccepted"),
+    mailFailure && t("members.detail.wrongAddress"),
+  ];
   return (
     <Notice
       tone="info"
       icon="email-outline"
-      message={t("members.detail.notAccepted")}
+      message={sentences.filter(Boolean).join(" ")}
       action={{ label: t("members.detail.resend"), isBusy, onPress: run }}
     />
   );
@@ -49,22 +78,7 @@ export function MemberDetail({ memberId }) {
   const { role, phone, status, mailFailure } = member;
   return (
     <ScrollColumn>
-      <View>
-        <Row>
-          <Text
-            variant="title"
-            role="heading"
-            aria-level={2}
-            style={styles.name}
-          >
-            {member.displayName}
-          </Text>
-          <MemberStatusBadge status={status} />
-        </Row>
-        <Text selectable color="muted">
-          {member.email}
-        </Text>
-      </View>
+      <MemberHeading member={member} />
       {mailFailure && (
         <Notice
           tone="error"
@@ -78,7 +92,7 @@ export function MemberDetail({ memberId }) {
           }
         />
       )}
-      {status === "invited" && <InvitationNotice memberId={memberId} />}
+      {status === "invited" && <InvitationNotice member={member} />}
       {role === "traveller" && <MemberPlan member={member} />}
 
       <SectionTitle
@@ -111,4 +125,9 @@ export function MemberDetail({ memberId }) {
   );
 }
 
-const styles = StyleSheet.create({ name: { maxWidth: "100%" } });
+const styles = StyleSheet.create({
+  heading: { flexDirection: "row", alignItems: "center", gap: 12 },
+  identity: { flex: 1 },
+  nameRow: { rowGap: 2 },
+  name: { maxWidth: "100%" },
+});

@@ -1,26 +1,21 @@
-import { ROLES } from "@portolan/rules/accounts.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { Chip } from "~/components/Chip";
 import { ChipGroup } from "~/components/ChipGroup";
 import { IconButton } from "~/components/IconButton";
 import { SearchField } from "~/components/SearchField";
 import { useFormat } from "~/i18n/useFormat";
+import { RoleFilterDialog } from "./RoleFilterDialog";
 
-const ANY_ROLE = "any";
 const STATUS_CHOICES = ["total", "invited", "deactivated"];
 
 /** @param {object} [props.counts] by status, once loaded */
 export function MemberFilters({ filter, counts, selection, onChange }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
-  const [isRoleShown, setIsRoleShown] = useState(false);
+  const [isChoosingRole, setIsChoosingRole] = useState(false);
   const changeFilter = (changes) => onChange({ ...filter, ...changes });
-
-  function toggleRoleFilter() {
-    if (isRoleShown) changeFilter({ role: undefined });
-    setIsRoleShown(!isRoleShown);
-  }
 
   const statusOptions = STATUS_CHOICES.map((value) => {
     const name = t(`members.list.statusFilters.${value}`);
@@ -29,10 +24,6 @@ export function MemberFilters({ filter, counts, selection, onChange }) {
       label: counts ? `${name} ${formatNumber(counts[value])}` : name,
     };
   });
-  const roleOptions = [
-    { value: ANY_ROLE, label: t("members.list.anyRole") },
-    ...ROLES.map((value) => ({ value, label: t(`members.roles.${value}`) })),
-  ];
 
   return (
     <View style={styles.container}>
@@ -46,9 +37,8 @@ export function MemberFilters({ filter, counts, selection, onChange }) {
         <IconButton
           icon="filter-variant"
           label={t("members.list.filterByRole")}
-          tone={isRoleShown ? "info" : undefined}
-          aria-expanded={isRoleShown}
-          onPress={toggleRoleFilter}
+          tone={filter.role && "info"}
+          onPress={() => setIsChoosingRole(true)}
         />
         <IconButton
           icon={
@@ -71,14 +61,21 @@ export function MemberFilters({ filter, counts, selection, onChange }) {
           changeFilter({ status: choice === "total" ? undefined : choice })
         }
       />
-      {isRoleShown && (
-        <ChipGroup
-          label={t("members.fields.role")}
-          options={roleOptions}
-          value={filter.role ?? ANY_ROLE}
-          onChange={(choice) =>
-            changeFilter({ role: choice === ANY_ROLE ? undefined : choice })
-          }
+      {filter.role && (
+        <Chip
+          isSelected
+          icon="close"
+          tone="info"
+          label={t(`members.roles.${filter.role}`)}
+          style={styles.role}
+          onPress={() => changeFilter({ role: undefined })}
+        />
+      )}
+      {isChoosingRole && (
+        <RoleFilterDialog
+          role={filter.role}
+          onChange={(role) => changeFilter({ role })}
+          onDismiss={() => setIsChoosingRole(false)}
         />
       )}
     </View>
@@ -89,4 +86,5 @@ const styles = StyleSheet.create({
   container: { gap: 8, padding: 12 },
   searchRow: { flexDirection: "row", alignItems: "center" },
   search: { flex: 1, marginRight: 4 },
+  role: { alignSelf: "flex-start" },
 });

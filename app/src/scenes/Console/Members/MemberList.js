@@ -68,7 +68,7 @@ export function MemberList() {
     selection.isActive ? (
       <MemberRow
         member={member}
-        isChecked={selection.has(member.id)}
+        isChecked={selection.hasMember(member.id)}
         onPress={() => selection.toggleMember(member.id)}
       />
     ) : (

@@ -2,7 +2,7 @@ import { FEATURES } from "@portolan/rules/accounts.js";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Avatar } from "~/components/Avatar";
-import { Icon } from "~/components/Icon";
+import { CheckboxIcon } from "~/components/CheckboxIcon";
 import { ListRow } from "~/components/ListRow";
 import { Text } from "~/components/Text";
 import { MemberStatusBadge } from "./MemberStatusBadge";
@@ -26,10 +26,7 @@ export function MemberRow({ member, isChecked, ...props }) {
       leading={
         isCheckbox ? (
           <View style={styles.checkbox}>
-            <Icon
-              name={isChecked ? "checkbox-marked" : "checkbox-blank-outline"}
-              color={isChecked ? "link" : "muted"}
-            />
+            <CheckboxIcon isChecked={isChecked} />
           </View>
         ) : (
           <Avatar name={displayName} tone={active ? "primary" : "stale"} />

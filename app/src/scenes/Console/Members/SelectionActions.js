@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { Button } from "~/components/Button";
 import { Row } from "~/components/Row";
 import { Text } from "~/components/Text";
-import { useAction } from "~/hooks/useAction";
+import { useConfirmedAction } from "~/hooks/useConfirmedAction";
 import { useMemberApi } from "~/hooks/useMemberApi";
 import { useServices } from "~/hooks/useServices";
 import { BulkFeaturesDialog } from "./BulkFeaturesDialog";
@@ -17,17 +17,19 @@ export function SelectionActions({ selection }) {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const { count, isAll, requestBody } = selection;
 
-  const resend = useAction(async () => {
-    const isConfirmed = await feedback.confirm({
+  const resend = useConfirmedAction(
+    {
       title: t("members.selection.resendTitle"),
       message: t("members.selection.resendMessage"),
       confirmLabel: t("members.selection.resend"),
-    });
-    if (!isConfirmed) return;
-    const { queued } = await memberApi.resendInvitations(requestBody);
-    feedback.showMessage(t("members.invitationsQueued", { count: queued }));
-    selection.toggleActive();
-  });
+      isDestructive: false,
+    },
+    async () => {
+      const { queued } = await memberApi.resendInvitations(requestBody);
+      feedback.showMessage(t("members.invitationsQueued", { count: queued }));
+      selection.toggleActive();
+    },
+  );
 
   return (
     <>
@@ -40,7 +42,7 @@ export function SelectionActions({ selection }) {
           label={t(
             isAll ? "members.selection.clear" : "members.selection.selectAll",
           )}
-          onPress={isAll ? selection.clear : selection.selectAll}
+          onPress={isAll ? selection.clearSelection : selection.selectAll}
         />
       </Row>
       <Row>

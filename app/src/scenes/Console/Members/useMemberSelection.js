@@ -14,7 +14,7 @@ export function useMemberSelection(filter, matchCount) {
   const toggleId = (list, id) =>
     list.includes(id) ? list.filter((other) => other !== id) : [...list, id];
 
-  function clear() {
+  function clearSelection() {
     setIds([]);
     setWholeList(null);
   }
@@ -25,9 +25,9 @@ export function useMemberSelection(filter, matchCount) {
     count: isAll ? matchCount - wholeList.excludedIds.length : ids.length,
     /** The selection as the bulk routes take it. */
     requestBody: isAll ? wholeList : { ids },
-    has: (id) =>
+    hasMember: (id) =>
       isAll ? !wholeList.excludedIds.includes(id) : ids.includes(id),
-    clear,
+    clearSelection,
     selectAll() {
       setIds([]);
       setWholeList({ filter, excludedIds: [] });
@@ -41,7 +41,7 @@ export function useMemberSelection(filter, matchCount) {
       else setIds(toggleId(ids, id));
     },
     toggleActive() {
-      clear();
+      clearSelection();
       setIsActive(!isActive);
     },
   };

@@ -1,8 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Notice } from "~/components/Notice";
-import { useApiQuery } from "~/hooks/useApiQuery";
-import { getMemberCountsQuery } from "~/stores/administrationQueries";
+import { useRoleStaffing } from "~/hooks/useRoleStaffing";
 
 /**
  * Warns while nobody can receive what travellers send.
@@ -11,16 +10,20 @@ import { getMemberCountsQuery } from "~/stores/administrationQueries";
 export function MissingRoleNotice({ role }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const counts = useApiQuery(getMemberCountsQuery({ role })).data;
-  if (counts?.active !== 0) return null;
+  const staffing = useRoleStaffing(role);
+  if (!staffing || staffing === "active") return null;
+
+  const keyPrefix = `organisation.missingRole.${role}`;
+  const isInvited = staffing === "invited";
+  const inviteAction = {
+    label: t(`${keyPrefix}.action`),
+    onPress: () => navigation.navigate("InviteMember", { role }),
+  };
   return (
     <Notice
-      title={t(`organisation.missingRole.${role}.title`)}
-      message={t(`organisation.missingRole.${role}.message`)}
-      action={{
-        label: t(`organisation.missingRole.${role}.action`),
-        onPress: () => navigation.navigate("InviteMember", { role }),
-      }}
+      title={t(`${keyPrefix}.${isInvited ? "invitedTitle" : "title"}`)}
+      message={t(`${keyPrefix}.message`)}
+      action={!isInvited && inviteAction}
     />
   );
 }

@@ -7,6 +7,7 @@ import { ListRow } from "~/components/ListRow";
 import { SectionTitle } from "~/components/SectionTitle";
 import { RecentAuditEntries } from "~/containers/RecentAuditEntries";
 import { useUser } from "~/hooks/useUser";
+import { PreviewPanes } from "~/layout/PreviewPanes";
 import { Screen } from "~/layout/Screen";
 import { MailStatus } from "./MailStatus";
 import { MissingRoleNotice } from "./MissingRoleNotice";
@@ -18,36 +19,40 @@ export function Organisation({ navigation }) {
   const [isEditing, setIsEditing] = useState(false);
 
   return (
-    <Screen title={t("organisation.title")}>
-      <MissingRoleNotice role="operator" />
-      <MissingRoleNotice role="watcher" />
-      <SectionTitle
-        title={t("organisation.details")}
-        action={{ label: t("common.edit"), onPress: () => setIsEditing(true) }}
-      />
-      <Card>
-        <ListRow
-          leading={<IconTile icon="office-building" tone="primary" />}
-          title={organisation.name}
-          subtitle={t("organisation.nameHint")}
+    <Screen title={t("organisation.title")} layout="full">
+      <PreviewPanes preview={<RecentAuditEntries />}>
+        <MissingRoleNotice role="operator" />
+        <MissingRoleNotice role="watcher" />
+        <SectionTitle
+          title={t("organisation.details")}
+          action={{
+            label: t("common.edit"),
+            onPress: () => setIsEditing(true),
+          }}
         />
-        <ListRow
-          leading={<IconTile icon="phone" tone="assistance" />}
-          title={formatPhone(organisation.assistancePhone)}
-          subtitle={t("organisation.assistancePhoneHint")}
-        />
-      </Card>
-      <Card>
-        <ListRow
-          leading={<IconTile icon="map-marker-multiple" />}
-          title={t("places.admin.title")}
-          subtitle={t("organisation.placesHint")}
-          onPress={() => navigation.navigate("Places")}
-        />
-      </Card>
-      <SectionTitle title={t("organisation.mail.title")} />
-      <MailStatus />
-      <RecentAuditEntries />
+        <Card>
+          <ListRow
+            leading={<IconTile icon="office-building" tone="primary" />}
+            title={organisation.name}
+            subtitle={t("organisation.nameHint")}
+          />
+          <ListRow
+            leading={<IconTile icon="phone" tone="assistance" />}
+            title={formatPhone(organisation.assistancePhone)}
+            subtitle={t("organisation.assistancePhoneHint")}
+          />
+        </Card>
+        <Card>
+          <ListRow
+            leading={<IconTile icon="map-marker-multiple" />}
+            title={t("places.admin.title")}
+            subtitle={t("organisation.placesHint")}
+            onPress={() => navigation.navigate("Places")}
+          />
+        </Card>
+        <SectionTitle title={t("organisation.mail.title")} />
+        <MailStatus />
+      </PreviewPanes>
       {isEditing && (
         <OrganisationDialog
           organisation={organisation}

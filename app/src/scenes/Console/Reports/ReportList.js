@@ -8,6 +8,7 @@ import { ReportRow } from "~/containers/Report/ReportRow";
 import { useIsWide } from "~/hooks/useIsWide";
 import { useSelectedId } from "~/hooks/useSelectedId";
 import { NO_FILTERS } from "./FiltersDialog";
+import { NoReportsYet } from "./NoReportsYet";
 import { ReportsMap } from "./ReportsMap";
 import { ReportToolbar } from "./ReportToolbar";
 
@@ -25,11 +26,7 @@ function NoReports({ filters, onFiltersChange }) {
       }}
     />
   ) : (
-    <EmptyState
-      icon="flag-outline"
-      title={t("reports.console.emptyTitle")}
-      message={t("reports.console.emptyMessage")}
-    />
+    <NoReportsYet />
   );
 }
 
@@ -58,7 +55,6 @@ export function ReportList({ query, filters, onFiltersChange }) {
       ) : (
         <PagedList
           query={query}
-          extraData={selectedId}
           renderRow={(report) => (
             <ReportRow
               isForReviewer
