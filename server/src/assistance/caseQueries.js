@@ -1,4 +1,5 @@
 import { PAGE_SIZE, toPage } from "../http/pagination.js";
+import { buildNameCondition } from "../members/nameSearch.js";
 
 const PREVIEW_LENGTH = 140;
 
@@ -66,6 +67,12 @@ export const findLatestCase = (db, userId) =>
     [userId],
   );
 
+/** Builds the condition that the traveller of `cases c` matches `searchText`. */
+const buildTravellerCondition = (searchText, values) =>
+  searchText
+    ? `c.user_id IN (SELECT id FROM users u WHERE ${buildNameCondition(searchText, values)})`
+    : "true";
+
 const getQueueSortKey = ({ waitingSince, openedAt, id }) => [
   waitingSince === null,
   waitingSince ?? openedAt,
@@ -76,37 +83,41 @@ const getQueueSortKey = ({ waitingSince, openedAt, id }) => [
 export async function listUnclosedCases(
   db,
   user,
-  { status, assignedTo, cursor },
+  { status, assignedTo, q, cursor },
 ) {
   const scope = getCaseScope(user);
   const [isAnswered, since, id] = cursor ?? [];
+  const values = [scope.value, status, assignedTo, isAnswered, since, id];
   const rows = await db.queryRows(
     `${selectCases(`(
        SELECT * FROM cases c
        WHERE ${scope.column} = $1 AND status <> 'closed'
          AND ($2::text IS NULL OR status = $2)
          AND ($3::uuid IS NULL OR (assigned_to = $3 AND status = 'in_progress'))
+         AND ${buildTravellerCondition(q, values)}
          AND ($4::boolean IS NULL OR (${QUEUE_ORDER}) > ($4, $5::timestamptz, $6::uuid))
        ORDER BY ${QUEUE_ORDER} LIMIT ${PAGE_SIZE + 1})`)}
      ORDER BY ${QUEUE_ORDER}`,
-    [scope.value, status, assignedTo, isAnswered, since, id],
+    values,
   );
   return toPage(rows, getQueueSortKey);
 }
 
 /** Closed cases, most recently closed first. */
-export async function listClosedCases(db, user, { assignedTo, cursor }) {
+export async function listClosedCases(db, user, { assignedTo, q, cursor }) {
   const scope = getCaseScope(user);
   const [closedAt, id] = cursor ?? [];
+  const values = [scope.value, assignedTo, closedAt, id];
   const rows = await db.queryRows(
     `${selectCases(`(
        SELECT * FROM cases c
        WHERE ${scope.column} = $1 AND status = 'closed'
          AND ($2::uuid IS NULL OR assigned_to = $2)
+         AND ${buildTravellerCondition(q, values)}
          AND ($3::timestamptz IS NULL OR (closed_at, id) < ($3, $4::uuid))
        ORDER BY ${CLOSED_ORDER} LIMIT ${PAGE_SIZE + 1})`)}
      ORDER BY ${CLOSED_ORDER}`,
-    [scope.value, assignedTo, closedAt, id],
+    values,
   );
   return toPage(rows, (row) => [row.closedAt, row.id]);
 }

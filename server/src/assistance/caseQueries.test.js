@@ -150,3 +150,18 @@ test("an operator who has not accepted their invitation cannot receive a case", 
   );
   assert.equal(status, 404);
 });
+
+for (const status of ["open", "closed"]) {
+  test(`${status} cases are searched by the traveller's name`, async () => {
+    const tom = await organisation.createMember({ displayName: "Tom Okafor" });
+    const caseIds = [await openCase(traveller), await openCase(tom)];
+    if (status === "closed") {
+      for (const id of caseIds) await operator.post(`/cases/${id}/close`);
+    }
+    const { body } = await operator.get(`/cases?status=${status}&q=OKAF`);
+    assert.deepEqual(
+      body.items.map(({ userId }) => userId),
+      [tom.id],
+    );
+  });
+}

@@ -3,7 +3,11 @@ import {
   CASE_STATUSES,
   closureSchema,
 } from "@portolan/rules/assistance.js";
-import { idSchema, timestampSchema } from "@portolan/rules/fields.js";
+import {
+  createStringSchema,
+  idSchema,
+  timestampSchema,
+} from "@portolan/rules/fields.js";
 import * as z from "zod";
 import { requireFound } from "../http/ApiError.js";
 import { createCursorSchema, timeCursorSchema } from "../http/pagination.js";
@@ -24,6 +28,7 @@ import { describeCase } from "./describeCase.js";
 const filterSchema = z.object({
   status: z.enum(CASE_STATUSES).optional(),
   assignedTo: idSchema.optional(),
+  q: createStringSchema(100).optional(),
 });
 const closedListSchema = filterSchema.extend({
   cursor: timeCursorSchema,
