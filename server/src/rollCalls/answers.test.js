@@ -182,3 +182,9 @@ test("an invalid answer names its field", async () => {
   assert.ok((await sendAnswer("waiting")).error.fields.status);
   assert.ok((await sendAnswer("safe", { lat: 1 })).error.fields.lat);
 });
+
+test("someone who is no longer a traveller can be marked as needing help", async () => {
+  await admin.patch(`/members/${traveller.id}`, { role: "watcher" });
+  await watcher.post(`${path}/marks`, buildMark(traveller, "need_help"));
+  assert.equal((await getPerson()).status, "need_help");
+});

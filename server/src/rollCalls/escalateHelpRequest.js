@@ -54,8 +54,9 @@ export async function escalateHelpRequest(context, tx, request) {
     await publishHelpRequest(tx, traveller, answer.rollCallId);
   }
 
-  const caseId = traveller.features.assistance
-    ? await openCase(context, tx, request)
-    : null;
+  // A watcher can mark someone whose role has changed since they were asked.
+  const canOpenCase =
+    traveller.role === "traveller" && traveller.features.assistance;
+  const caseId = canOpenCase ? await openCase(context, tx, request) : null;
   return { notifiedWatcherCount: watcherIds.length, caseId };
 }

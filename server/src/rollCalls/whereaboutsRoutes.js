@@ -57,13 +57,18 @@ export function addWhereaboutsRoutes({ router, access, db, clock }) {
   router.get("/roll-calls/:id/unasked", allowWatcher, async (req, res) => {
     const { id } = req.params;
     const query = parseInput(pageQuerySchema, req.query);
-    const rollCall = await findRollCallScope(db, req.user.orgId, id);
-    const scope = { ...requireFound(rollCall, "Roll call"), notInRollCall: id };
-    const search = toPagedSearch({ ...query, ...scope });
-    const [userIds, people] = await Promise.all([
-      listUserIdsInCountry(db, scope, clock.now()),
-      listPeopleInCountry(db, search, clock.now()),
-    ]);
+    const scope = requireFound(
+      await findRollCallScope(db, req.user.orgId, id),
+      "Roll call",
+    );
+    const now = clock.now();
+    const userIds = await listUserIdsInCountry(
+      db,
+      { ...scope, notInRollCall: id },
+      now,
+    );
+    const search = toPagedSearch({ ...query, ...scope, userIds });
+    const people = await listPeopleInCountry(db, search, now);
     res.json({ count: userIds.length, ...toNamePage(people) });
   });
 }
