@@ -72,6 +72,15 @@ export const insertUsers = (db, orgId, members) =>
     [JSON.stringify(members), orgId],
   );
 
+/** Takes `pushToken` from any user but `userId`, and returns their ids. */
+export async function releasePushToken(db, pushToken, userId) {
+  const rows = await db.queryRows(
+    "UPDATE users SET push_token = NULL WHERE push_token = $1 AND id <> $2 RETURNING id",
+    [pushToken, userId],
+  );
+  return rows.map((row) => row.id);
+}
+
 /** Applies the fields that `changes` has; `pushToken` and `phone` may be null. */
 export const updateProfile = (db, { userId, deviceId }, changes) =>
   db.query(

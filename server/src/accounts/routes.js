@@ -7,7 +7,12 @@ import {
 import { parseInput } from "../http/parseInput.js";
 import { createSignIn } from "./createSignIn.js";
 import { revokeDevice } from "./deviceQueries.js";
-import { findUser, lockUser, updateProfile } from "./queries.js";
+import {
+  findUser,
+  lockUser,
+  releasePushToken,
+  updateProfile,
+} from "./queries.js";
 
 export function addAccountRoutes(context) {
   const { router, access, db, clock } = context;
@@ -38,14 +43,15 @@ export function addAccountRoutes(context) {
 
   router.patch("/me", allowSignedIn, async (req, res) => {
     const changes = parseInput(profileSchema, req.body);
+    const userId = req.user.id;
     const user = await db.transaction(async (tx) => {
-      await updateProfile(
-        tx,
-        { userId: req.user.id, deviceId: req.deviceId },
-        changes,
-      );
-      await access.applyUserChanges(tx, [req.user.id]);
-      return findUser(tx, req.user.id);
+      // A phone's previous user keeps its token when their logout never arrived.
+      const previousUserIds = changes.pushToken
+        ? await releasePushToken(tx, changes.pushToken, userId)
+        : [];
+      await updateProfile(tx, { userId, deviceId: req.deviceId }, changes);
+      await access.applyUserChanges(tx, [userId, ...previousUserIds]);
+      return findUser(tx, userId);
     });
     res.json(user);
   });

@@ -140,6 +140,13 @@ test("signing out of the device that registered the push token clears it", async
   assert.equal((await logIn(traveller)).body.user.pushToken, null);
 });
 
+test("a push token moves to the phone's next user", async () => {
+  const nextUser = (await server.createOrganisation()).traveller;
+  await traveller.patch("/me", { pushToken: "shared-phone" });
+  await nextUser.patch("/me", { pushToken: "shared-phone" });
+  assert.equal((await traveller.get("/me")).body.pushToken, null);
+});
+
 test("a sign-in with the old password fails during a password change", async () => {
   let signIn;
   await server.db.transaction(async (tx) => {
