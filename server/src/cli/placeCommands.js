@@ -5,9 +5,9 @@ import {
 } from "@portolan/rules/fields.js";
 import { MAX_PLACE_TEXT_LENGTH, PLACE_TYPES } from "@portolan/rules/places.js";
 import * as z from "zod";
-import { parseInput } from "../http/parseInput.js";
 import { importPlaces } from "../places/import/importPlaces.js";
-import { deleteImportedPlaces } from "../places/queries.js";
+import { removeImportedPlaces } from "../places/import/removeImportedPlaces.js";
+import { parseOptions } from "./parseOptions.js";
 import { runCommand } from "./runCommand.js";
 
 const optionsSchema = z
@@ -36,7 +36,7 @@ export function addPlaceCommands(program) {
     .option("--date <YYYY-MM-DD>", "for records that carry no date")
     .action((filePath, rawOptions) => {
       const options = {
-        ...parseInput(optionsSchema, rawOptions),
+        ...parseOptions(optionsSchema, rawOptions),
         reportProgress: (message) => console.error(message),
       };
       return runCommand((core) => importPlaces(core, filePath, options));
@@ -48,9 +48,7 @@ export function addPlaceCommands(program) {
     .requiredOption("--source <name>", "the source, as the app shows it")
     .option("--country <code>", "only in this country, such as KE")
     .action((rawOptions) => {
-      const options = parseInput(optionsSchema, rawOptions);
-      return runCommand(async ({ db }) => ({
-        removed: await deleteImportedPlaces(db, options),
-      }));
+      const options = parseOptions(optionsSchema, rawOptions);
+      return runCommand((core) => removeImportedPlaces(core, options));
     });
 }

@@ -37,14 +37,13 @@ export const upsertPlaces = (db, orgId, places, now) =>
   );
 
 /** Deletes the imported places of `source`, in one `country` when given. */
-export async function deleteImportedPlaces(db, { source, country }) {
-  const { rowCount } = await db.query(
+export const deleteImportedPlaces = (db, { source, country }) =>
+  db.queryRows(
     `DELETE FROM places
-     WHERE org_id IS NULL AND source = $1 AND ($2::text IS NULL OR country = $2)`,
+     WHERE org_id IS NULL AND source = $1 AND ($2::text IS NULL OR country = $2)
+     RETURNING airport_code`,
     [source, country],
   );
-  return rowCount;
-}
 
 /** Only its own source can close a place, since an IATA code can pass to a new airport. */
 export async function deleteClosedPlaces(db, places) {

@@ -2,7 +2,9 @@ import assert from "node:assert/strict";
 import { truncate } from "node:fs/promises";
 import { after, beforeEach, test } from "node:test";
 import { createPlaceImporter } from "../../../../test/support/createPlaceImporter.js";
+import { createTestClock } from "../../../../test/support/createTestClock.js";
 import { runAdminCommand } from "../../../../test/support/processes.js";
+import { removeImportedPlaces } from "./removeImportedPlaces.js";
 
 const importer = await createPlaceImporter();
 const { importContent, listPlaces } = importer;
@@ -32,6 +34,21 @@ test("the remove command deletes the places of one source", async () => {
   assert.deepEqual(
     (await listPlaces()).map(({ name }) => name),
     ["Baobab"],
+  );
+});
+
+test("removing a source restores the bundled airport that it replaced", async () => {
+  const source = "Old list";
+  await importRows([`${HEADER},iata`, "JKIA,airport,-1.32,36.93,NBO"], {
+    source,
+  });
+  await removeImportedPlaces(
+    { db: importer.db, clock: createTestClock() },
+    { source },
+  );
+  assert.deepEqual(
+    (await listPlaces()).map((place) => [place.airportCode, place.source]),
+    [["NBO", "OurAirports"]],
   );
 });
 
