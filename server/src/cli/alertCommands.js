@@ -8,7 +8,7 @@ import { deleteFeed, listFeeds, saveFeed } from "../alerts/feeds/queries.js";
 import { HOST, publishAlert, withdrawAlert } from "../alerts/publishing.js";
 import { listGlobalAlerts } from "../alerts/queries.js";
 import { requireFound } from "../http/ApiError.js";
-import { parseInput } from "../http/parseInput.js";
+import { parseOptions } from "./parseOptions.js";
 import { runCommand } from "./runCommand.js";
 
 // CAP's Severe. A feed's lesser warnings are too local to notify a whole country.
@@ -17,6 +17,15 @@ const COUNTRY_OPTION = [
   "--country <code>",
   "the country of every alert (default: from each alert's geometry)",
 ];
+
+const OPTION_BY_FIELD = {
+  id: "<id>",
+  url: "<url>",
+  expiresAt: "--expires",
+  minSeverity: "--min-severity",
+  "translation.title": "--title-fr",
+  "translation.body": "--body-fr",
+};
 
 const idArgumentSchema = z.object({ id: idSchema });
 const countryOptionSchema = z.object({ country: countrySchema.optional() });
@@ -35,14 +44,15 @@ function printSkippedItems({ skippedItems, ...report }) {
 
 function runPublish({ expires, titleFr, bodyFr, ...options }) {
   const hasTranslation = titleFr !== undefined || bodyFr !== undefined;
-  const alert = parseInput(newAlertSchema, {
+  const input = {
     ...options,
     expiresAt: expires,
     ...(hasTranslation && {
       locale: "en",
       translation: { locale: "fr", title: titleFr, body: bodyFr },
     }),
-  });
+  };
+  const alert = parseOptions(newAlertSchema, input, OPTION_BY_FIELD);
   return runCommand((core) => {
     if (!isAlertCurrent(alert, core.clock.now())) {
       console.error(
@@ -54,7 +64,7 @@ function runPublish({ expires, titleFr, bodyFr, ...options }) {
 }
 
 async function runImport(filePaths, options) {
-  const { country } = parseInput(countryOptionSchema, options);
+  const { country } = parseOptions(countryOptionSchema, options);
   const items = await readCapFiles(filePaths);
   await runCommand(async (core) =>
     printSkippedItems(await importCapItems(core, items, { country })),
@@ -83,7 +93,11 @@ function addFeedCommands(feed) {
       DEFAULT_FEED_MIN_SEVERITY,
     )
     .action((url, options) => {
-      const input = parseInput(feedSchema, { url, ...options });
+      const input = parseOptions(
+        feedSchema,
+        { url, ...options },
+        OPTION_BY_FIELD,
+      );
       return runCommand(({ db }) => saveFeed(db, input));
     });
 
@@ -100,7 +114,7 @@ function addFeedCommands(feed) {
     .command("remove <id>")
     .description("unsubscribe; the feed's alerts stay until they expire")
     .action((id) => {
-      parseInput(idArgumentSchema, { id });
+      parseOptions(idArgumentSchema, { id }, OPTION_BY_FIELD);
       return runCommand(async ({ db }) =>
         requireFound(await deleteFeed(db, id), "Feed"),
       );
@@ -138,7 +152,7 @@ export function addAlertCommands(program) {
     .command("withdraw <id>")
     .description("withdraw a global alert")
     .action((id) => {
-      parseInput(idArgumentSchema, { id });
+      parseOptions(idArgumentSchema, { id }, OPTION_BY_FIELD);
       return runCommand((core) => withdrawAlert(core, HOST, id));
     });
 

@@ -8,15 +8,21 @@ import {
 import { idSchema } from "@portolan/rules/fields.js";
 import { hashPassword } from "../accounts/secrets.js";
 import { requireFound } from "../http/ApiError.js";
-import { parseInput } from "../http/parseInput.js";
 import { addMember } from "../members/invitations.js";
 import { findOrganisation } from "../organisations/queries.js";
+import { parseOptions } from "./parseOptions.js";
 import { runCommand } from "./runCommand.js";
 
 const optionsSchema = newMemberSchema.extend({
   org: idSchema,
   password: passwordSchema.optional(),
 });
+
+const OPTION_BY_FIELD = {
+  displayName: "--name",
+  locale: "--language",
+  password: "--password-stdin",
+};
 
 async function readFirstLine(input) {
   for await (const line of createInterface({ input })) {
@@ -28,12 +34,17 @@ async function readFirstLine(input) {
 }
 
 async function runAddCommand({ name, language, passwordStdin, ...options }) {
-  const { org, password, ...newMember } = parseInput(optionsSchema, {
+  const input = {
     ...options,
     displayName: name,
     locale: language,
     password: passwordStdin ? await readFirstLine(process.stdin) : undefined,
-  });
+  };
+  const { org, password, ...newMember } = parseOptions(
+    optionsSchema,
+    input,
+    OPTION_BY_FIELD,
+  );
   const passwordHash = password && (await hashPassword(password));
 
   await runCommand(async (core) => {

@@ -45,6 +45,11 @@ describe("host commands", { concurrency: true }, () => {
     );
   });
 
+  test("an invalid value is reported under its option's name", async () => {
+    const { stderr } = await addMember({ email: "sam@", password: "short" });
+    assert.match(stderr, /^--email: .+\n--password-stdin: .+\n$/);
+  });
+
   test("org list prints each organisation's id", async () => {
     const { result } = await runAdminCommand(environment, ["org", "list"]);
     assert.deepEqual(

@@ -1,9 +1,9 @@
 import { organisationSchema } from "@portolan/rules/accounts.js";
-import { parseInput } from "../http/parseInput.js";
 import {
   insertOrganisation,
   listOrganisations,
 } from "../organisations/queries.js";
+import { parseOptions } from "./parseOptions.js";
 import { runCommand } from "./runCommand.js";
 
 export function addOrganisationCommands(program) {
@@ -22,10 +22,11 @@ export function addOrganisationCommands(program) {
     .requiredOption("--name <name>", "the company's name")
     .requiredOption("--phone <number>", "its assistance number, with +")
     .action(({ name, phone }) => {
-      const organisation = parseInput(organisationSchema, {
-        name,
-        assistancePhone: phone,
-      });
+      const organisation = parseOptions(
+        organisationSchema,
+        { name, assistancePhone: phone },
+        { assistancePhone: "--phone" },
+      );
       return runCommand(({ db }) => insertOrganisation(db, organisation));
     });
 }
