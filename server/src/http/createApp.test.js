@@ -16,6 +16,10 @@ test("an unknown route gets the API's error shape", async () => {
   assert.deepEqual([status, body.error.code], [404, "not_found"]);
 });
 
+test("a blank cursor gives the first page", async () => {
+  assert.equal((await traveller.get("/trips?cursor=")).status, 200);
+});
+
 test("malformed JSON gets 400", async () => {
   const { status, body } = await traveller.patch("/me", "{", JSON_HEADERS);
   assert.deepEqual([status, body.error.code], [400, "invalid"]);

@@ -18,8 +18,12 @@ function decodeCursor(cursor) {
 export const createCursorSchema = (keySchemas) =>
   z
     .string()
-    .transform(decodeCursor)
-    .pipe(z.tuple(keySchemas, "Must be the `next` value of a previous page"))
+    .transform((cursor) => (cursor ? decodeCursor(cursor) : undefined))
+    .pipe(
+      z
+        .tuple(keySchemas, "Must be the `next` value of a previous page")
+        .optional(),
+    )
     .optional();
 
 /** The cursor of a list that is sorted by a time, then by id. */
