@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { readdirSync, readFileSync } from "node:fs";
 import { after, describe, test } from "node:test";
 import { FEATURES, ROLES } from "../../rules/accounts.js";
 import { startTestServer } from "../support/startTestServer.js";
@@ -97,6 +98,18 @@ test("the table lists every route of the server", () => {
     );
   const listedRoutes = new Set(rules.map((rule) => rule.route));
   assert.deepEqual([...listedRoutes].sort(), routes.sort());
+});
+
+test("docs/api names exactly the routes of the table", () => {
+  const docsDirectory = new URL("../../docs/api/", import.meta.url);
+  const documentedRoutes = readdirSync(docsDirectory)
+    .map((fileName) => readFileSync(new URL(fileName, docsDirectory), "utf8"))
+    .join()
+    .match(/(?<=`)(GET|POST|PUT|PATCH|DELETE) \/[\w/:-]*/g);
+  assert.deepEqual(
+    new Set(documentedRoutes),
+    new Set(rules.map((rule) => rule.route)),
+  );
 });
 
 for (const rule of rules) {
