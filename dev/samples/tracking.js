@@ -8,7 +8,7 @@ const LIVE_FIX_INTERVAL_MS = 15 * SECOND_MS;
  * Each traveller goes back and forth along `route`, taking `legMinutes` between
  * two points. No fix is sent during the minutes of `outage`.
  */
-const JOURNEYS = {
+const SESSIONS = {
   mei: {
     route: [
       [-1.2864, 36.8172],
@@ -80,15 +80,15 @@ function getPosition({ route, legMinutes }, minute) {
 }
 
 /** Starts the session with its past fixes; returns a function that sends the current one. */
-async function startJourney(member, journey, clock) {
-  const { elapsedMinutes, intervalMin, batteryPct, outage = [] } = journey;
+async function startSession(member, session, clock) {
+  const { elapsedMinutes, intervalMin, batteryPct, outage = [] } = session;
   const path = `/sessions/${randomUUID()}`;
   const startTime = clock.now() - elapsedMinutes * MINUTE_MS;
 
   const isInOutage = (minute) => minute >= outage[0] && minute <= outage[1];
   const createFix = (minute) => ({
     id: randomUUID(),
-    ...getPosition(journey, minute),
+    ...getPosition(session, minute),
     accuracyM: 12,
     batteryPct,
     recordedAt: new Date(startTime + minute * MINUTE_MS),
@@ -107,10 +107,10 @@ async function startJourney(member, journey, clock) {
   return () => postFixes([(clock.now() - startTime) / MINUTE_MS]);
 }
 
-/** Restarts the sample journeys. @returns {Promise<() => void>} stops them */
+/** Restarts the sample sessions. @returns {Promise<() => void>} stops them */
 export async function startSampleTracking({ context: { db, clock }, members }) {
   const timers = [];
-  for (const [memberKey, journey] of Object.entries(JOURNEYS)) {
+  for (const [memberKey, session] of Object.entries(SESSIONS)) {
     const member = members[memberKey];
     const { secureTrip, tracking } = member?.features ?? {};
     if (member?.role !== "traveller" || !secureTrip || !tracking) continue;
@@ -118,7 +118,7 @@ export async function startSampleTracking({ context: { db, clock }, members }) {
     await db.query("DELETE FROM tracking_sessions WHERE user_id = $1", [
       member.id,
     ]);
-    const postCurrentFix = await startJourney(member, journey, clock);
+    const postCurrentFix = await startSession(member, session, clock);
     // A refusal means that the developer changed this member's access.
     const timer = setInterval(
       () => postCurrentFix().catch(() => clearInterval(timer)),

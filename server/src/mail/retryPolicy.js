@@ -1,3 +1,4 @@
+import { clamp } from "@portolan/rules/clamp.js";
 import { DAY_MS, MINUTE_MS, SECOND_MS } from "@portolan/rules/durations.js";
 
 export const MAIL_LIFETIME_MS = 3 * DAY_MS;
@@ -9,8 +10,9 @@ const MAX_RETRY_DELAY_MS = 15 * MINUTE_MS;
 
 /** Whether the queue is between two attempts: a tenth of the outage's length, within limits. */
 export function isQueuePaused({ startedAt, lastAttemptAt }, now) {
-  const pauseMs = Math.min(
-    Math.max((lastAttemptAt - startedAt) / 10, MIN_PAUSE_MS),
+  const pauseMs = clamp(
+    (lastAttemptAt - startedAt) / 10,
+    MIN_PAUSE_MS,
     MAX_PAUSE_MS,
   );
   // The absolute value keeps a clock that was set back from stalling the queue.
