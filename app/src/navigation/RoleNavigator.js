@@ -80,8 +80,8 @@ export function RoleNavigator({ role, routes }) {
             {() => <TabNavigator routes={routes.tabRoutes} />}
           </Stack.Screen>
         )}
-        {routes.stackRoutes.map(({ name, component }) => (
-          <Stack.Screen key={name} name={name} component={component} />
+        {routes.stackRoutes.map(({ name, getComponent }) => (
+          <Stack.Screen key={name} name={name} getComponent={getComponent} />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

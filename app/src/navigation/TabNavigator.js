@@ -35,8 +35,8 @@ export function TabNavigator({ routes }) {
         screenOptions={{ headerShown: false }}
         tabBar={renderTabBar}
       >
-        {routes.map(({ name, component }) => (
-          <Tab.Screen key={name} name={name} component={component} />
+        {routes.map(({ name, getComponent }) => (
+          <Tab.Screen key={name} name={name} getComponent={getComponent} />
         ))}
       </Tab.Navigator>
     </TabsContext>

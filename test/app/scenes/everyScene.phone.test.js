@@ -32,11 +32,11 @@ function listTextOutsideText(node) {
     : (node.children ?? []).flatMap(listTextOutsideText);
 }
 
-const waitUntilFocused = ({ component }) =>
+const waitUntilFocused = ({ getComponent }) =>
   waitFor(
     () =>
       expect(
-        screen.UNSAFE_getByType(component).props.navigation.isFocused(),
+        screen.UNSAFE_getByType(getComponent()).props.navigation.isFocused(),
       ).toBe(true),
     WAIT,
   );
@@ -52,7 +52,7 @@ async function openScene({ serverCache }, route, path) {
 }
 
 async function closeScene(route) {
-  const { navigation } = screen.UNSAFE_getByType(route.component).props;
+  const { navigation } = screen.UNSAFE_getByType(route.getComponent()).props;
   if (!route.tab && navigation.canGoBack())
     await act(async () => navigation.goBack());
 }

@@ -6,7 +6,7 @@ export const homeRoutes = [
     name: "Home",
     path: "home",
     roles: ["traveller"],
-    component: Home,
+    getComponent: () => Home,
     tab: {
       icon: "home",
       labelKey: "home.tab",

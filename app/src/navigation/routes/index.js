@@ -17,7 +17,8 @@ import { tripsRoutes } from "./trips";
  * @property {string} name
  * @property {string} path its address under /app/, such as "trips/:id"
  * @property {string[]} roles who has it; "anonymous" is anyone signed out
- * @property {import("react").ComponentType} component
+ * @property {() => import("react").ComponentType} getComponent called when the route
+ *   first opens. Requires are inlined, so the scene's modules are not evaluated before.
  * @property {{icon: string, labelKey: string, useBadgeCount?: () => number}} [tab] makes
  *   it a tab. The icon needs an "-outline" variant. The hook runs whichever tab is open.
  */

@@ -11,7 +11,15 @@ export const initialRoutes = {
   tabRoutes: [],
   stackRoutes: [
     ...signInRoutes,
-    { name: "EmergencyCard", path: "emergency", component: PendingScene },
-    { name: "RollCallLink", path: "roll-call-answer", component: PendingScene },
+    {
+      name: "EmergencyCard",
+      path: "emergency",
+      getComponent: () => PendingScene,
+    },
+    {
+      name: "RollCallLink",
+      path: "roll-call-answer",
+      getComponent: () => PendingScene,
+    },
   ],
 };

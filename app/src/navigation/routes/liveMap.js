@@ -6,7 +6,7 @@ export const liveMapRoutes = [
     name: "LiveMap",
     path: "live-map/:id?",
     roles: ["watcher"],
-    component: LiveMap,
+    getComponent: () => LiveMap,
     tab: {
       icon: "map-marker-radius",
       labelKey: "liveMap.title",

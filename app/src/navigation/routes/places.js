@@ -7,14 +7,19 @@ export const placesRoutes = [
     name: "Map",
     path: "map",
     roles: ["traveller"],
-    component: PlaceSearch,
+    getComponent: () => PlaceSearch,
     tab: { icon: "map", labelKey: "places.tab" },
   },
-  { name: "Places", path: "places", roles: ["admin"], component: Places },
+  {
+    name: "Places",
+    path: "places",
+    roles: ["admin"],
+    getComponent: () => Places,
+  },
   {
     name: "PlaceEditor",
     path: "places/edit/:id?",
     roles: ["admin"],
-    component: PlaceEditor,
+    getComponent: () => PlaceEditor,
   },
 ];

@@ -9,16 +9,26 @@ import { ReportRisk } from "~/scenes/ReportRisk/ReportRisk";
 const roles = ["traveller"];
 
 export const reportsRoutes = [
-  { name: "ReportRisk", path: "report", roles, component: ReportRisk },
-  { name: "ReportPin", path: "report/pin", roles, component: ReportPin },
-  { name: "MyReports", path: "reports", roles, component: MyReports },
-  { name: "MyReport", path: "reports/:id", roles, component: MyReport },
-  { name: "Outbox", path: "outbox", roles, component: Outbox },
+  { name: "ReportRisk", path: "report", roles, getComponent: () => ReportRisk },
+  {
+    name: "ReportPin",
+    path: "report/pin",
+    roles,
+    getComponent: () => ReportPin,
+  },
+  { name: "MyReports", path: "reports", roles, getComponent: () => MyReports },
+  {
+    name: "MyReport",
+    path: "reports/:id",
+    roles,
+    getComponent: () => MyReport,
+  },
+  { name: "Outbox", path: "outbox", roles, getComponent: () => Outbox },
   {
     name: "Reports",
     path: "reports/:id?",
     roles: ["admin"],
-    component: Reports,
+    getComponent: () => Reports,
     tab: {
       icon: "flag",
       labelKey: "reports.console.tab",

@@ -10,14 +10,14 @@ export const rollCallsRoutes = [
     name: "Whereabouts",
     path: "whereabouts/:id?",
     roles: ["watcher"],
-    component: Whereabouts,
+    getComponent: () => Whereabouts,
     tab: { icon: "account-group", labelKey: "rollCalls.whereabouts.title" },
   },
   {
     name: "RollCalls",
     path: "roll-calls/:id?",
     roles: ["watcher"],
-    component: RollCalls,
+    getComponent: () => RollCalls,
     tab: {
       icon: "account-check",
       labelKey: "rollCalls.title",
@@ -28,18 +28,18 @@ export const rollCallsRoutes = [
     name: "RollCallComposer",
     path: "new-roll-call",
     roles: ["watcher"],
-    component: RollCallComposer,
+    getComponent: () => RollCallComposer,
   },
   {
     name: "MyRollCalls",
     path: "roll-calls",
     roles: ["traveller"],
-    component: MyRollCalls,
+    getComponent: () => MyRollCalls,
   },
   {
     name: "RollCallLink",
     path: "roll-call-answer",
     roles: ["anonymous", "traveller"],
-    component: RollCallLink,
+    getComponent: () => RollCallLink,
   },
 ];

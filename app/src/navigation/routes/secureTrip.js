@@ -6,23 +6,28 @@ import { TrackOpenings } from "~/scenes/TrackOpenings/TrackOpenings";
 const roles = ["traveller"];
 
 export const secureTripRoutes = [
-  { name: "SecureTrip", path: "secure-trip", roles, component: SecureTrip },
+  {
+    name: "SecureTrip",
+    path: "secure-trip",
+    roles,
+    getComponent: () => SecureTrip,
+  },
   {
     name: "TrackOpenings",
     path: "secure-trip/openings",
     roles,
-    component: TrackOpenings,
+    getComponent: () => TrackOpenings,
   },
   {
     name: "PastSessions",
     path: "secure-trip/history",
     roles,
-    component: PastSessions,
+    getComponent: () => PastSessions,
   },
   {
     name: "PastSession",
     path: "secure-trip/history/:id",
     roles,
-    component: PastSession,
+    getComponent: () => PastSession,
   },
 ];

@@ -3,11 +3,16 @@ import { Credits } from "~/scenes/Settings/Credits";
 import { Settings } from "~/scenes/Settings/Settings";
 
 export const settingsRoutes = [
-  { name: "Settings", path: "settings", roles: ROLES, component: Settings },
+  {
+    name: "Settings",
+    path: "settings",
+    roles: ROLES,
+    getComponent: () => Settings,
+  },
   {
     name: "Credits",
     path: "settings/credits",
     roles: ROLES,
-    component: Credits,
+    getComponent: () => Credits,
   },
 ];

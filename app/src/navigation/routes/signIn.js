@@ -4,17 +4,22 @@ import { SignIn } from "~/scenes/SignIn/SignIn";
 
 /** These scenes, and all that they import, are in the browser's first download. */
 export const signInRoutes = [
-  { name: "SignIn", path: "sign-in", roles: ["anonymous"], component: SignIn },
+  {
+    name: "SignIn",
+    path: "sign-in",
+    roles: ["anonymous"],
+    getComponent: () => SignIn,
+  },
   {
     name: "ForgotPassword",
     path: "forgot-password",
     roles: ["anonymous"],
-    component: ForgotPassword,
+    getComponent: () => ForgotPassword,
   },
   {
     name: "SetPassword",
     path: "set-password",
     roles: ["anonymous"],
-    component: SetPassword,
+    getComponent: () => SetPassword,
   },
 ];
