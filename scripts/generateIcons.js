@@ -1,9 +1,10 @@
 // Derives the app's icons from app/assets/mark.svg.
 import path from "node:path";
+import palette from "open-color/open-color.json" with { type: "json" };
 import sharp from "sharp";
 
 const ASSETS_DIRECTORY = path.resolve(import.meta.dirname, "../app/assets");
-const BRAND_COLOR = "#1864ab";
+const BRAND_COLOR = palette.blue[9];
 const TRANSPARENT = "#ffffff00";
 
 const ICONS = [
