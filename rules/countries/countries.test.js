@@ -1,5 +1,7 @@
 import assert from "node:assert/strict";
 import { describe, test } from "node:test";
+import { borders } from "@rapideditor/country-coder";
+import { findCountryContaining } from "../../scripts/geography/createBorderTopology.js";
 import { COUNTRY_CODES } from "../fields.js";
 import { getBoundsCenter, isInBounds } from "../geometry.js";
 import {
@@ -36,6 +38,18 @@ describe("findCountryAt", () => {
       assert.equal(findCountryAt({ lat, lng }), expected);
     });
   }
+
+  test("answers as country-coder does, a few metres from each border point", () => {
+    const coordinates = borders.features
+      .flatMap(({ geometry }) => geometry?.coordinates.flat(2) ?? [])
+      .map(([lng, lat]) => [lng + 0.0000317, lat + 0.0000173]);
+    const mismatches = coordinates.filter(
+      ([lng, lat]) =>
+        findCountryAt({ lat, lng }) !== findCountryContaining([lng, lat]),
+    );
+    assert.ok(coordinates.length > 10_000);
+    assert.deepEqual(mismatches, []);
+  });
 });
 
 test("every country has both names, bounds and a time zone", () => {

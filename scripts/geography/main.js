@@ -4,6 +4,7 @@ import { driveSide } from "@rapideditor/country-coder";
 import { getCountryCallingCode, isSupportedCountry } from "libphonenumber-js";
 import { COUNTRY_CODES } from "../../rules/fields.js";
 import { readWorldTowns } from "../../server/src/towns/readWorldTowns.js";
+import { createBorderTopology } from "./createBorderTopology.js";
 import { getCountryNames } from "./getCountryNames.js";
 import { getMainlandBbox } from "./getMainlandBbox.js";
 import { listEmergencyNumbers } from "./listEmergencyNumbers.js";
@@ -76,6 +77,9 @@ writeModule(
     FACTS_BY_COUNTRY: mapCountries(getCountryFacts),
   },
 );
+writeModule("rules/countries/generated/borders.js", "country-coder (ISC)", {
+  BORDER_TOPOLOGY: createBorderTopology(),
+});
 writeModule("app/src/geography/generated/towns.js", "GeoNames (CC BY 4.0)", {
   TOWN_ROWS: Object.values(townsByCountry)
     .flatMap((towns) => towns.filter(isMainTown))
