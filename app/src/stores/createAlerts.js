@@ -1,4 +1,8 @@
-import { isAlertCurrent, localizeAlert } from "@portolan/rules/alerts.js";
+import {
+  isAlertCurrent,
+  listAlertedCountries,
+  localizeAlert,
+} from "@portolan/rules/alerts.js";
 import { listTripCountries } from "@portolan/rules/trips.js";
 import {
   createAlertNotifications,
@@ -17,6 +21,7 @@ import {
 export function createAlerts(services) {
   const {
     platform,
+    session,
     socket,
     events,
     lifecycle,
@@ -71,13 +76,26 @@ export function createAlerts(services) {
     for (const item of unreadItems.reverse()) await showNotification(item);
   }
 
+  /** Whether `trips` give the user other countries than the inbox was loaded for. */
+  function hasAudienceChanged(trips) {
+    const countries = listAlertedCountries(
+      session.getUser(),
+      trips.flatMap((trip) => trip.legs),
+      clock.now(),
+    );
+    const loadedCountries = inbox.getInbox().countries;
+    return (
+      countries.length !== loadedCountries.length ||
+      countries.some((country) => !loadedCountries.includes(country))
+    );
+  }
+
   /** Makes the trips' alerts readable offline, before departure too. */
   async function prefetchTripAlerts(trips) {
     const countries = new Set(trips.flatMap(listTripCountries));
     // The inbox downloads its own countries' lists, and only when they changed.
     inbox.getInbox().countries.forEach((country) => countries.delete(country));
     await Promise.all([...countries].map(cache.prefetchCountry));
-    await inbox.refresh();
   }
 
   socket.onFrame("alert.new", handleNewAlert);
@@ -89,6 +107,9 @@ export function createAlerts(services) {
       inbox.refresh();
   });
   events.on("tripsChanged", prefetchTripAlerts);
+  events.on("tripsChanged", (trips) => {
+    if (hasAudienceChanged(trips)) inbox.refresh();
+  });
   lifecycle.addPeriodicTask(checkForAlerts);
 
   if (platform.pushGateway) {

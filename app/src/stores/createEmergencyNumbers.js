@@ -45,11 +45,15 @@ export function createEmergencyNumbers({
   events.on("signedIn", async ({ orgId }) => {
     await initialLoad;
     const { organisation } = store.getState();
-    if (organisation && organisation.id !== orgId) await saveState(EMPTY_STATE);
-    // Some networks never let the socket open.
+    if (organisation?.id === orgId) return;
+    if (organisation) await saveState(EMPTY_STATE);
     if (platform.appState.isActive()) await refreshCorrections();
   });
   events.on("socketOpened", refreshCorrections);
+  // Some networks never let the socket open.
+  socket.store.subscribe(({ status }, previous) => {
+    if (previous.status === "idle" && status === "failed") refreshCorrections();
+  });
   socket.onFrame("emergencyNumbers.changed", refreshCorrections);
   session.addEndHandler(async ({ reason }) => {
     if (reason === "signOut") await saveState(EMPTY_STATE);

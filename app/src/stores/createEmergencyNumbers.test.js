@@ -44,3 +44,25 @@ test("another organisation's member does not inherit the corrections", async () 
   await driver.signIn("tom", buildMembership("other"));
   expect(getCorrections()).toEqual([]);
 });
+
+describe("a launch with stored corrections", () => {
+  const countRequests = () =>
+    driver.server.requests.filter(({ path }) => path === "/emergency-numbers")
+      .length;
+
+  beforeEach(async () => {
+    driver.server.requests.length = 0;
+    await driver.restart();
+  });
+
+  test("fetches them once when the socket opens", async () => {
+    await driver.openSocket();
+    expect(countRequests()).toBe(1);
+  });
+
+  test("fetches them once when the socket fails", async () => {
+    driver.platform.sockets.at(-1).onclose();
+    await jest.advanceTimersByTimeAsync(0);
+    expect(countRequests()).toBe(1);
+  });
+});
