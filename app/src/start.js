@@ -1,4 +1,3 @@
-import "intl-pluralrules";
 import { registerRootComponent } from "expo";
 import { Fragment } from "react";
 import { App } from "~/App";

@@ -1,22 +1,24 @@
 import { SECOND_MS } from "@portolan/rules/durations.js";
 import { useIsFocused } from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
-import { useConnection } from "./useConnection";
+import { useStore } from "zustand";
 import { useServices } from "./useServices";
 
 const POLL_INTERVAL_MS = 8 * SECOND_MS;
 
 /** The TanStack options of an ApiQuery that a screen shows. */
 export function useQueryOptions({ isLive, ...query }) {
-  const { serverCache } = useServices();
+  const { serverCache, socket } = useServices();
   const isFocused = useIsFocused();
-  const { socketStatus } = useConnection();
-  const isSocketOpen = socketStatus === "open";
+  const isMissingFrames = useStore(
+    socket.store,
+    ({ status }) => isLive && status !== "open",
+  );
 
   // Also after a failed refetch, since the frame that asked for it will not come again.
   const getPollInterval = ({ state }) =>
     isLive &&
-    (!isSocketOpen ||
+    (isMissingFrames ||
       state.error?.code === "unreachable" ||
       state.error?.status >= 500)
       ? POLL_INTERVAL_MS
@@ -25,7 +27,7 @@ export function useQueryOptions({ isLive, ...query }) {
   return serverCache.toQueryOptions({
     subscribed: isFocused,
     // The server cache refetches as soon as an idle socket opens or fails.
-    refetchOnMount: socketStatus !== "idle",
+    refetchOnMount: () => socket.store.getState().status !== "idle",
     refetchInterval: getPollInterval,
     ...query,
   });

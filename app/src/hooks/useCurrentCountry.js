@@ -11,8 +11,8 @@ import { useTrips } from "./useTrips";
  * @returns {{country: string|null, basis: string|null, chooseCountry: (code: string) => void}}
  */
 export function useCurrentCountry() {
-  const { position } = usePosition();
-  const { trips } = useTrips();
+  const position = usePosition((state) => state.position);
+  const { trips } = useTrips({ notifyOnChangeProps: ["data"] });
   const [chosenCountry, chooseCountry] = useStoredValue("chosenCountry", null);
   const now = useNow(MINUTE_MS);
   return {

@@ -15,7 +15,7 @@ export function useLocalTimes(country, { isDeviceThere = false } = {}) {
   const now = useNow(MINUTE_MS);
   const timeZones = getCountryTimeZones(country);
 
-  if (isDeviceThere) {
+  if (isDeviceThere && timeZones.length > 1) {
     const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
     if (timeZones.includes(timeZone)) return [formatTime(now, timeZone)];
   }

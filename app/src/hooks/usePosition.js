@@ -5,11 +5,12 @@ import { useServices } from "./useServices";
 
 /**
  * The device's position, kept fresh while the screen is in front. It never prompts.
+ * @param {(state: object) => unknown} [select] narrows the result, to render less often
  * @returns {{position: object|null, permission: object|null, isLocating: boolean}}
  */
-export function usePosition() {
+export function usePosition(select) {
   const { position } = useServices();
   useForegroundPolling(position.refresh, MINUTE_MS);
 
-  return useStore(position.store);
+  return useStore(position.store, select);
 }

@@ -1,8 +1,13 @@
 import { toNestErrors } from "@hookform/resolvers";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import * as z from "zod";
 import { useFormat } from "~/i18n/useFormat";
 import { useAction } from "./useAction";
+
+// The browser's content security policy forbids the code generation that zod
+// tries once a schema has parsed a few values.
+z.config({ jitless: true });
 
 function getValidationCode({ code, params, origin, minimum, format, input }) {
   if (params?.code) return params.code;

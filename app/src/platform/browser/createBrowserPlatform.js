@@ -1,6 +1,5 @@
 import { lazy } from "react";
 import { enableScreens } from "react-native-screens";
-import * as z from "zod";
 import { createCommonPlatform } from "../common/createCommonPlatform";
 import { appState } from "./appState";
 import { createNotifier } from "./createNotifier";
@@ -24,8 +23,6 @@ const MapView = lazy(async () => ({
 export function createBrowserPlatform() {
   // Takes inactive tabs out of the layout, and so out of the keyboard's order.
   enableScreens();
-  // The content security policy forbids the code generation that zod would try.
-  z.config({ jitless: true });
   const tabStore = createWebStorageStore(sessionStorage);
 
   return {
