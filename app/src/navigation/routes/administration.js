@@ -4,7 +4,7 @@ import { ImportMembers } from "~/scenes/Console/ImportMembers/ImportMembers";
 import { EditMember } from "~/scenes/Console/MemberEditor/EditMember";
 import { InviteMember } from "~/scenes/Console/MemberEditor/InviteMember";
 import { Members } from "~/scenes/Console/Members/Members";
-import { useMailProblemCount } from "~/scenes/Console/Organisation/MailStatus";
+import { useProblemCount } from "~/scenes/Console/Organisation/useProblemCount";
 import { Organisation } from "~/scenes/Console/Organisation/Organisation";
 import { ChangePassword } from "~/scenes/Passwords/ChangePassword";
 
@@ -24,7 +24,7 @@ export const administrationRoutes = [
     tab: {
       icon: "office-building",
       labelKey: "organisation.title",
-      useBadgeCount: useMailProblemCount,
+      useBadgeCount: useProblemCount,
     },
   },
   {
