@@ -13,6 +13,7 @@ const WAIT = { timeout: 30_000 };
 
 let server;
 let Root;
+let services;
 
 beforeAll(async () => {
   server = await connectSampleServer();
@@ -22,6 +23,7 @@ beforeAll(async () => {
   Root = registerComponent.mock.calls[0][1]();
 });
 
+afterEach(() => act(() => services.session.signOut()));
 afterAll(() => server.stop());
 
 /** A browser shows such text; a phone crashes on it. */
@@ -66,7 +68,7 @@ test.each(["anonymous", ...ROLES])(
       if (!/not wrapped in act/.test(args[0])) errors.push(args);
     });
     render(<Root />);
-    const { services } = screen.UNSAFE_getByType(App).props;
+    services = screen.UNSAFE_getByType(App).props.services;
     if (role !== "anonymous") {
       await act(() => services.session.signIn(server.getCredentials(role)));
     }
@@ -88,7 +90,6 @@ test.each(["anonymous", ...ROLES])(
         await closeScene(route);
       }
     }
-    await act(() => services.session.signOut());
   },
   300_000,
 );
