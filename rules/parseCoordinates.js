@@ -1,6 +1,6 @@
 import { latitudeSchema, longitudeSchema } from "./fields.js";
 
-const NUMBER = String.raw`\d+(?:[.,]\d+)?|[.,]\d+`;
+const NUMBER = String.raw`\d+(?:[.,]\d+)?(?:E[-+]\d+)?|[.,]\d+`;
 
 // Captures a sign, degrees, minutes, seconds and a hemisphere. O is the French W.
 const createAnglePattern = (hemispheres) =>
@@ -22,6 +22,9 @@ const AMBIGUOUS_COMMAS = /^[-+]?\d+(,\d+){1,2}$/;
 // After a sign, or beside a group of three digits. In a pair it could be the separator.
 const SPACE_IN_NUMBER = /([-+]|\d{3}) | (?=\d{3})/g;
 
+// Allowed around a pair only: a spreadsheet writes a negative number as "(1.25)".
+const OUTER_BRACKET = /^\(|\)$/g;
+
 const normalizeSymbols = (text) =>
   text
     // Before NFKC, which turns the ordinal indicator into the letter O.
@@ -31,7 +34,6 @@ const normalizeSymbols = (text) =>
     .replace(/[−–]/g, "-")
     .replace(/[′’‘]/g, "'")
     .replace(/[”“]|''/g, '"')
-    .replace(/[()]/g, "")
     .replace(/\s+/g, " ")
     .trim();
 
@@ -65,7 +67,10 @@ export const parseLongitude = (text) => parseAngle(text, LONGITUDE);
  * @returns {{lat: number, lng: number}|null} null when `text` is not a position
  */
 export function parseCoordinates(text) {
-  const match = normalizeSymbols(text).match(POSITION);
+  const match = normalizeSymbols(text)
+    .replace(OUTER_BRACKET, "")
+    .trim()
+    .match(POSITION);
   if (!match || AMBIGUOUS_COMMAS.test(match[0])) return null;
 
   const lat = latitudeSchema.safeParse(toDegrees(match.slice(1, 6)));
