@@ -76,6 +76,8 @@ export async function createAppDriver({
     /** The outbox rows of every owner. */
     listRows: () =>
       device.database.sqlite.prepare("SELECT * FROM outboxItems").all(),
+    listRequests: (path) =>
+      server.requests.filter((request) => request.path === path),
     listWrites: () =>
       server.requests.filter(
         ({ method, path }) => method !== "GET" && !path.startsWith("/auth/"),

@@ -25,24 +25,15 @@ export function createDocumentRepository({ platform, database }, ownerId) {
     removeUnreferencedFiles,
     createImageName: () => filePrefix + platform.createId(),
 
-    /** `unreadableIds` are rows whose key is gone, as after restoring a backup. */
+    /** `unreadableIds` are rows whose key the system's keychain has lost. */
     async list() {
       const documents = [];
       const unreadableIds = [];
-      for (const {
-        id,
-        encryptedFields,
-        imageUris,
-        updatedAt,
-      } of await listRows()) {
-        const fields = await userCipher.decryptJson(encryptedFields);
-        if (fields)
-          documents.push({
-            ...fields,
-            id,
-            imageUris: JSON.parse(imageUris),
-            updatedAt,
-          });
+      for (const row of await listRows()) {
+        const { id, updatedAt } = row;
+        const imageUris = JSON.parse(row.imageUris);
+        const fields = await userCipher.decryptJson(row.encryptedFields);
+        if (fields) documents.push({ ...fields, id, imageUris, updatedAt });
         else unreadableIds.push(id);
       }
       return { documents, unreadableIds };

@@ -24,26 +24,26 @@ async function loadState({ documents }) {
   return documents.store.getState();
 }
 
-let app;
+let driver;
 beforeEach(async () => {
-  app = await createAppDriver();
+  driver = await createAppDriver();
 });
 
 test("a document and its image are readable after a restart", async () => {
-  const imageName = await savePassport(app.services);
-  await app.restart();
-  expect((await loadState(app.services)).documents).toMatchObject([
+  const imageName = await savePassport(driver.services);
+  await driver.restart();
+  expect((await loadState(driver.services)).documents).toMatchObject([
     { number: NUMBER, imageUris: [imageName] },
   ]);
   expect(
-    Buffer.from(await app.services.documents.readImage(imageName)),
+    Buffer.from(await driver.services.documents.readImage(imageName)),
   ).toEqual(JPEG);
 });
 
 test("neither the number nor a JPEG header is in what is stored", async () => {
-  await savePassport(app.services);
-  await app.services.documents.saveDraft({ number: NUMBER });
-  const { database, files } = app.device;
+  await savePassport(driver.services);
+  await driver.services.documents.saveDraft({ number: NUMBER });
+  const { database, files } = driver.device;
   const storedBytes = Buffer.concat([
     database.sqlite.serialize(),
     ...files.entries.values(),
@@ -60,9 +60,9 @@ test("neither the number nor a JPEG header is in what is stored", async () => {
 });
 
 test("deleting a document removes its files", async () => {
-  await savePassport(app.services);
-  await app.services.documents.remove(["passport-id"]);
-  expect(await app.device.files.listNames()).toEqual([]);
+  await savePassport(driver.services);
+  await driver.services.documents.remove(["passport-id"]);
+  expect(await driver.device.files.listNames()).toEqual([]);
 });
 
 test.each([
@@ -71,62 +71,67 @@ test.each([
 ])(
   "a full disk while %s leaves the earlier version whole",
   async (step, spyOnWrite) => {
-    const imageName = await savePassport(app.services);
-    const write = spyOnWrite(app.device).mockRejectedValue(new Error("ENOSPC"));
+    const imageName = await savePassport(driver.services);
+    const write = spyOnWrite(driver.device).mockRejectedValue(
+      new Error("ENOSPC"),
+    );
 
     await expect(
-      savePassport(app.services, { number: "changed" }),
+      savePassport(driver.services, { number: "changed" }),
     ).rejects.toThrow("ENOSPC");
 
     write.mockRestore();
-    expect((await loadState(app.services)).documents).toMatchObject([
+    expect((await loadState(driver.services)).documents).toMatchObject([
       { number: NUMBER },
     ]);
-    expect(await app.device.files.listNames()).toEqual([imageName]);
+    expect(await driver.device.files.listNames()).toEqual([imageName]);
   },
 );
 
 test("an image left by a crash during a save is removed at launch", async () => {
-  await app.device.files.write(app.services.documents.createImageName(), JPEG);
-  await app.restart();
-  await loadState(app.services);
-  expect(await app.device.files.listNames()).toEqual([]);
+  await driver.device.files.write(
+    driver.services.documents.createImageName(),
+    JPEG,
+  );
+  await driver.restart();
+  await loadState(driver.services);
+  expect(await driver.device.files.listNames()).toEqual([]);
 });
 
 test("a keychain error does not replace the key", async () => {
-  await savePassport(app.services);
+  await savePassport(driver.services);
   const read = jest
-    .spyOn(app.device.keychain, "read")
+    .spyOn(driver.device.keychain, "read")
     .mockRejectedValue(new Error("locked"));
 
   await expect(
-    savePassport(app.services, { number: "changed" }),
+    savePassport(driver.services, { number: "changed" }),
   ).rejects.toThrow("locked");
 
   read.mockRestore();
-  expect((await loadState(app.services)).documents).toMatchObject([
+  expect((await loadState(driver.services)).documents).toMatchObject([
     { number: NUMBER },
   ]);
 });
 
-test("a document restored without its key is reported as unreadable", async () => {
-  await savePassport(app.services);
-  await app.device.keychain.remove(
-    `documentKey.${app.services.session.getUser().id}`,
+test("a document whose key is lost is reported as unreadable", async () => {
+  await savePassport(driver.services);
+  await driver.device.keychain.remove(
+    `documentKey.${driver.services.session.getUser().id}`,
   );
-  expect(await loadState(app.services)).toMatchObject({
+  expect(await loadState(driver.services)).toMatchObject({
     documents: [],
     unreadableIds: ["passport-id"],
   });
 });
 
 test("erasing one user's documents leaves another's", async () => {
-  const imageName = await savePassport(app.services);
-  await app.signIn("tom");
-  await savePassport(app.services);
+  const imageName = await savePassport(driver.services);
+  await driver.signIn("tom");
+  await savePassport(driver.services);
 
-  await app.services.documents.removeAll();
+  await driver.services.documents.removeAll();
 
-  expect((await loadState(app.services)).documents).toEqual([]);
-  expect(await app.device.files.listNames()).toEqual([imageName]);
+  expect((await loadState(driver.services)).documents).toEqual([]);
+  expect(await driver.device.files.listNames()).toEqual([imageName]);
 });

@@ -6,13 +6,12 @@ jest.useFakeTimers();
 
 const QUERY = { queryKey: ["items"], path: "/items", isPersisted: true };
 
-let app;
-const getQueryOptions = () => app.services.serverCache.toQueryOptions(QUERY);
-const countRequests = () =>
-  app.server.requests.filter(({ path }) => path === QUERY.path).length;
+let driver;
+const getQueryOptions = () => driver.services.serverCache.toQueryOptions(QUERY);
+const countRequests = () => driver.listRequests(QUERY.path).length;
 
 beforeEach(async () => {
-  app = await createAppDriver({
+  driver = await createAppDriver({
     replies: { "GET /items": () => ({ items: [], next: "cursor" }) },
   });
 });
@@ -21,33 +20,33 @@ describe("a return to the app refetches a shown query once", () => {
   let initialRequestCount;
 
   beforeEach(async () => {
-    const { queryClient } = app.services.serverCache;
+    const { queryClient } = driver.services.serverCache;
     new QueryObserver(queryClient, getQueryOptions()).subscribe(() => {});
     await advanceTime();
     initialRequestCount = countRequests();
-    await app.setPhoneState({ isForeground: true });
+    await driver.setPhoneState({ isForeground: true });
   });
 
   test("when the socket opens", async () => {
-    await app.openSocket();
+    await driver.openSocket();
     expect(countRequests()).toBe(initialRequestCount + 1);
   });
 
   test("when the socket opens during another query's request", async () => {
-    app.services.serverCache.load({ queryKey: ["user"], path: "/me" });
-    await app.openSocket();
+    driver.services.serverCache.load({ queryKey: ["user"], path: "/me" });
+    await driver.openSocket();
     expect(countRequests()).toBe(initialRequestCount + 1);
   });
 
   test("when the socket fails", async () => {
-    app.services.platform.sockets.at(-1).onclose();
+    driver.services.platform.sockets.at(-1).onclose();
     await advanceTime();
     expect(countRequests()).toBe(initialRequestCount + 1);
   });
 });
 
 test("only the first four pages of a list outlive a restart", async () => {
-  app.services.serverCache.queryClient.prefetchInfiniteQuery({
+  driver.services.serverCache.queryClient.prefetchInfiniteQuery({
     ...getQueryOptions(),
     initialPageParam: null,
     getNextPageParam: (page) => page.next,
@@ -55,34 +54,36 @@ test("only the first four pages of a list outlive a restart", async () => {
   });
   await advanceTime();
 
-  await app.restart();
+  await driver.restart();
 
-  const { queryClient } = app.services.serverCache;
+  const { queryClient } = driver.services.serverCache;
   expect(queryClient.getQueryData(QUERY.queryKey).pages).toHaveLength(4);
 });
 
 describe("a stored query", () => {
   const getData = () =>
-    app.services.serverCache.queryClient.getQueryData(QUERY.queryKey);
+    driver.services.serverCache.queryClient.getQueryData(QUERY.queryKey);
 
-  beforeEach(() => app.services.serverCache.load(QUERY));
+  beforeEach(() => driver.services.serverCache.load(QUERY));
 
   test("is in the cache after an offline restart", async () => {
-    app.server.setBehaviour("offline");
-    await app.restart();
+    driver.server.setBehaviour("offline");
+    await driver.restart();
     expect(getData()).toMatchObject({ items: [] });
   });
 
   test("is not replaced by a captive portal's JSON", async () => {
-    app.server.setBehaviour("portalJson");
-    await expect(app.services.serverCache.load(QUERY)).rejects.toMatchObject({
-      code: "unreachable",
-    });
+    driver.server.setBehaviour("portalJson");
+    await expect(driver.services.serverCache.load(QUERY)).rejects.toMatchObject(
+      {
+        code: "unreachable",
+      },
+    );
     expect(getData()).toMatchObject({ items: [] });
   });
 
   test("is erased when the user's role changes", async () => {
-    const { session } = app.services;
+    const { session } = driver.services;
     await session.updateUser({ ...session.getUser(), role: "watcher" });
     await advanceTime();
     expect(getData()).toBeUndefined();

@@ -3,16 +3,16 @@ import { advanceTime } from "../../../test/app/fakeTimers";
 
 jest.useFakeTimers();
 
-let app;
+let driver;
 let firstSocket;
-const getStatus = () => app.services.socket.store.getState().status;
+const getStatus = () => driver.services.socket.store.getState().status;
 const listOpenSockets = () =>
-  app.services.platform.sockets.filter((socket) => !socket.isClosed);
+  driver.services.platform.sockets.filter((socket) => !socket.isClosed);
 
 beforeEach(async () => {
-  app = await createAppDriver();
-  await app.setPhoneState({ isForeground: true });
-  [firstSocket] = app.services.platform.sockets;
+  driver = await createAppDriver();
+  await driver.setPhoneState({ isForeground: true });
+  [firstSocket] = driver.services.platform.sockets;
   firstSocket.onopen();
 });
 
@@ -36,14 +36,14 @@ test("an unanswered ping shows the cut, and one new socket replaces it", async (
 
 test("simultaneous reasons to reconnect open one socket", async () => {
   firstSocket.onclose();
-  app.services.events.emit("networkAvailable");
-  app.services.events.emit("foreground");
+  driver.services.events.emit("networkAvailable");
+  driver.services.events.emit("foreground");
   await advanceTime(1000);
   expect(listOpenSockets()).toHaveLength(1);
 });
 
 test("the socket stays closed while the app is in the background", async () => {
-  await app.setPhoneState({ isForeground: false });
+  await driver.setPhoneState({ isForeground: false });
   await advanceTime(60_000);
   expect(listOpenSockets()).toEqual([]);
 });
@@ -52,7 +52,7 @@ test("a handshake that completes after it was abandoned is closed again", async 
   firstSocket.onclose();
   await advanceTime(500);
   const [slowSocket] = listOpenSockets();
-  await app.setPhoneState({ isForeground: false });
+  await driver.setPhoneState({ isForeground: false });
 
   slowSocket.isClosed = false;
   slowSocket.onopen();
@@ -62,10 +62,10 @@ test("a handshake that completes after it was abandoned is closed again", async 
 test("a refused handshake is confirmed over HTTP before the session ends", async () => {
   firstSocket.onclose();
   await advanceTime(500);
-  expect(app.services.session.getUser()).not.toBeNull();
+  expect(driver.services.session.getUser()).not.toBeNull();
 
-  app.server.setBehaviour("unauthenticated");
+  driver.server.setBehaviour("unauthenticated");
   listOpenSockets()[0].onclose();
   await advanceTime();
-  expect(app.services.session.getUser()).toBeNull();
+  expect(driver.services.session.getUser()).toBeNull();
 });

@@ -3,32 +3,17 @@ import { createInstance } from "i18next";
 import { I18nextProvider } from "react-i18next";
 import { Map } from "~/containers/Map/Map";
 import { ServicesContext } from "~/hooks/useServices";
+import {
+  animateToRegion,
+  recordMarkerRender,
+} from "../../../../../test/app/fakePhone/maps";
 import { NativeMap } from "./NativeMap";
-
-const mockAnimateToRegion = jest.fn();
-const mockRecordMarkerRender = jest.fn();
 
 // An icon would load its font after the test has ended.
 jest.mock("~/components/Icon", () => ({ Icon: () => null }));
-jest.mock("react-native-maps", () => {
-  const { useImperativeHandle } = require("react");
-  const { View } = require("react-native");
-  return {
-    __esModule: true,
-    default: function MapView({ ref, ...props }) {
-      useImperativeHandle(ref, () => ({
-        animateToRegion: mockAnimateToRegion,
-      }));
-      return <View testID="native-map" {...props} />;
-    },
-    Marker(props) {
-      mockRecordMarkerRender(props.accessibilityLabel);
-      return <View testID="native-marker" {...props} />;
-    },
-    Polyline: (props) => <View testID="native-line" {...props} />,
-    Circle: View,
-  };
-});
+jest.mock("react-native-maps", () =>
+  require("../../../../../test/app/fakePhone/maps"),
+);
 
 const SERVICES = { platform: { deviceKind: "phone", MapView: NativeMap } };
 const LEA = {
@@ -66,10 +51,10 @@ beforeEach(() => jest.clearAllMocks());
 
 test("one moved marker redraws one marker", () => {
   renderMap({ markers: [LEA, TOM], onMarkerPress() {} });
-  mockRecordMarkerRender.mockClear();
+  recordMarkerRender.mockClear();
   const markers = [{ ...LEA }, { ...TOM, lat: -1.31 }];
   screen.rerender(createMap({ markers, onMarkerPress() {} }));
-  expect(mockRecordMarkerRender.mock.calls).toEqual([["Tom"]]);
+  expect(recordMarkerRender.mock.calls).toEqual([["Tom"]]);
 });
 
 test("a marker that turns stale is replaced, since its picture is captured once", () => {
@@ -99,9 +84,9 @@ test("a line is split at the antimeridian", () => {
 test("a fit waits until the native map is ready", () => {
   renderMap({ markers: [] });
   screen.rerender(createMap({ markers: [LEA] }));
-  expect(mockAnimateToRegion).not.toHaveBeenCalled();
+  expect(animateToRegion).not.toHaveBeenCalled();
   emitMapEvent("mapReady");
-  expect(mockAnimateToRegion.mock.lastCall[0].longitude).toBe(LEA.lng);
+  expect(animateToRegion.mock.lastCall[0].longitude).toBe(LEA.lng);
 });
 
 test("Android's negative width across the antimeridian is read as a narrow view", () => {

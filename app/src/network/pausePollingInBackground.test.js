@@ -1,9 +1,11 @@
 import { MINUTE_MS } from "@portolan/rules/durations.js";
-import { QueryObserver } from "@tanstack/react-query";
+import { environmentManager, QueryObserver } from "@tanstack/react-query";
 import { createAppDriver } from "../../../test/app/createAppDriver";
 import { advanceMinutes } from "../../../test/app/fakeTimers";
 
 jest.useFakeTimers();
+// With no `window`, TanStack Query would assume a server and never poll.
+environmentManager.setIsServer(() => false);
 
 let driver;
 let queryFn;
