@@ -1,5 +1,6 @@
 import { MINUTE_MS } from "@portolan/rules/durations.js";
 import { MAIL_PRIORITY } from "../mail/createMailQueue.js";
+import { listCallActions } from "../mail/listCallActions.js";
 import { listWatchedSessionsById } from "./queries.js";
 
 const MAX_LISTED_SESSIONS = 50;
@@ -55,14 +56,22 @@ export const staleMail = {
     const unlistedCount = staleSessions.length - lines.length;
     if (unlistedCount > 0) lines.push(text.more(unlistedCount));
 
+    const paragraphs = [lines.join("\n"), text.advice];
+    const liveMapUrl = `${settings.publicUrl}/app/live-map`;
+    if (staleSessions.length > 1) {
+      return {
+        subject: text.subjectForMany(staleSessions.length),
+        paragraphs,
+        actions: [{ label: text.action, url: liveMapUrl }],
+      };
+    }
+    const [{ id, traveller }] = staleSessions;
     return {
-      subject:
-        staleSessions.length === 1
-          ? text.subjectForOne(staleSessions[0].traveller.displayName)
-          : text.subjectForMany(staleSessions.length),
-      paragraphs: [lines.join("\n"), text.advice],
+      subject: text.subjectForOne(traveller.displayName),
+      paragraphs,
       actions: [
-        { label: text.action, url: `${settings.publicUrl}/app/live-map` },
+        ...listCallActions(traveller.phone, recipient.locale),
+        { label: text.action, url: `${liveMapUrl}/${id}` },
       ],
     };
   },

@@ -28,6 +28,13 @@ test("watchers are mailed when a session has been stale for 15 minutes", async (
   assert.match(mail.text, /no position for 18 min/);
 });
 
+test("the mail about one traveller links to their phone and their track", async () => {
+  await organisation.traveller.patch("/me", { phone: "+33639981234" });
+  const [mail] = await sweepAfterMinutes(18);
+  assert.ok(mail.html.includes('href="tel:+33639981234"'));
+  assert.ok(mail.html.includes(`/app/live-map/${session.id}"`));
+});
+
 test("one silence gives one mail, even when older fixes arrive", async () => {
   const lateFix = createFix(+server.clock.now() + MINUTE_MS);
   await sweepAfterMinutes(30);
