@@ -1,4 +1,5 @@
 import { STATUS_CODES } from "node:http";
+import { API_REPLY_HEADER } from "@portolan/rules/errors.js";
 import { WebSocketServer } from "ws";
 import * as z from "zod";
 import { ApiError } from "../http/ApiError.js";
@@ -30,11 +31,13 @@ function readAuthorization({ headers }) {
   return offer ? `Bearer ${offer[1]}` : headers.authorization;
 }
 
-function refuseUpgrade(stream, error) {
+function refuseUpgrade(stream, error, now) {
   const body = JSON.stringify({ error });
   const head = [
     `HTTP/1.1 ${error.status} ${STATUS_CODES[error.status]}`,
     "Connection: close",
+    `Date: ${now.toUTCString()}`,
+    `${API_REPLY_HEADER}: 1`,
     "Content-Type: application/json",
     `Content-Length: ${Buffer.byteLength(body)}`,
   ];
@@ -108,7 +111,7 @@ export function attachSocketServer(httpServer, context, authenticate) {
         acceptConnection({ socket, stream, ...identity }),
       );
     } catch (error) {
-      refuseUpgrade(stream, toApiError(error, log));
+      refuseUpgrade(stream, toApiError(error, log), clock.now());
     }
   });
 

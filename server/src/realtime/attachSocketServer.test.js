@@ -15,6 +15,13 @@ test("a handshake with an invalid token gets 401", async () => {
   await assert.rejects(openTestSocket(server.url, "invalid"), /401/);
 });
 
+test("a refused handshake has the headers of every API reply", async () => {
+  const socket = new WebSocket(socketUrl);
+  const [, { headers }] = await once(socket, "unexpected-response");
+  assert.equal(headers["portolan-api"], "1");
+  assert.match(headers.date, / GMT$/);
+});
+
 test("a token in the URL is not accepted", async () => {
   const socket = new WebSocket(`${socketUrl}?token=${traveller.getToken()}`);
   await assert.rejects(once(socket, "open"), /401/);
