@@ -6,7 +6,6 @@ const ESM_PACKAGES = [
   "@react-navigation",
   "standard-navigation",
   "@shopify/flash-list",
-  "@rapideditor",
   "p-limit",
   "yocto-queue",
   "supercluster",
