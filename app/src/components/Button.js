@@ -35,6 +35,7 @@ export function Button({
   isCompact,
   isBusy,
   disabled,
+  maxFontSizeMultiplier,
   style,
   ...props
 }) {
@@ -58,7 +59,12 @@ export function Button({
     >
       {isBusy && <ActivityIndicator aria-hidden color={text} />}
       {!isBusy && icon && <Icon name={icon} size={20} color={text} />}
-      <Text variant="strong" color={text} style={styles.label}>
+      <Text
+        variant="strong"
+        color={text}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

@@ -1,15 +1,19 @@
 import { View } from "react-native";
 import { defineStyles } from "~/theme/defineStyles";
 import { Icon } from "./Icon";
+import { Row } from "./Row";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+import { useIsLargeText } from "./useIsLargeText";
 
 /**
  * A row of a Card or a list.
  * @param {string} [props.icon] or `leading`, for an Avatar or an IconTile
  * @param {import("react").ReactNode} [props.trailing] a chevron by default when
  *   pressable. A pressable row must not hold another control.
- * @param {number} [props.maxLines] truncates the title and the subtitle
+ * @param {import("react").ReactNode} [props.badges] stacked before `trailing`, or under
+ *   the text when it is large
+ * @param {number} [props.maxLines] truncates the title and the subtitle; doubled for large text
  * @param {import("react").ReactNode} [props.children] shown under the subtitle
  */
 export function ListRow({
@@ -18,6 +22,7 @@ export function ListRow({
   icon,
   leading,
   trailing,
+  badges,
   maxLines,
   isSelected,
   onPress,
@@ -27,6 +32,8 @@ export function ListRow({
 }) {
   const styles = useStyles();
   const Container = onPress ? Touchable : View;
+  const isLargeText = useIsLargeText();
+  const lineCount = isLargeText && maxLines ? 2 * maxLines : maxLines;
   const hasChevron = onPress && trailing === undefined;
   return (
     <Container
@@ -37,16 +44,20 @@ export function ListRow({
     >
       {icon ? <Icon name={icon} color="link" /> : leading}
       <View style={styles.labels}>
-        <Text variant="strong" numberOfLines={maxLines}>
+        <Text variant="strong" numberOfLines={lineCount}>
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="caption" numberOfLines={maxLines}>
+          <Text variant="caption" numberOfLines={lineCount}>
             {subtitle}
           </Text>
         )}
         {children}
+        {badges && isLargeText && <Row style={styles.badgeRow}>{badges}</Row>}
       </View>
+      {badges && !isLargeText && (
+        <View style={styles.badgeColumn}>{badges}</View>
+      )}
       {hasChevron ? <Icon name="chevron-right" color="muted" /> : trailing}
     </Container>
   );
@@ -68,4 +79,6 @@ const useStyles = defineStyles(({ colors }) => ({
     boxShadow: `inset 3px 0 0 ${colors.link}`,
   },
   labels: { flex: 1 },
+  badgeColumn: { alignItems: "flex-end", gap: 4, maxWidth: "45%" },
+  badgeRow: { marginTop: 4 },
 }));

@@ -25,6 +25,7 @@ export function Notice({
   icon,
   tone = "warning",
   action,
+  maxFontSizeMultiplier,
   style,
   ...props
 }) {
@@ -48,7 +49,11 @@ export function Notice({
             {title}
           </Text>
         )}
-        <Text color={text} style={styles.message}>
+        <Text
+          color={text}
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
+          style={styles.message}
+        >
           {message}
         </Text>
         {action && (

@@ -8,6 +8,15 @@ export function QueryPlaceholder({ query: { error, refetch } }) {
   const { t } = useTranslation();
   const { formatError } = useFormat();
   if (!error) return <Spinner />;
+  if (error.code === "not_found") {
+    return (
+      <EmptyState
+        icon="help-circle-outline"
+        title={t("common.notFound")}
+        message={formatError(error)}
+      />
+    );
+  }
   return (
     <EmptyState
       icon={

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { MAX_BAR_FONT_SCALE } from "~/theme/metrics";
 import { IconButton } from "./IconButton";
 import { TextInput } from "./TextInput";
 
@@ -11,6 +12,7 @@ export function SearchField({ label, value, onChange, ...props }) {
       placeholder={label}
       value={value}
       maxLength={100}
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"

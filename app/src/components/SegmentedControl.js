@@ -1,16 +1,18 @@
 import { View } from "react-native";
 import { defineStyles } from "~/theme/defineStyles";
-import { RADIUS, TOUCH_SIZE } from "~/theme/metrics";
+import { MAX_BAR_FONT_SCALE, RADIUS, TOUCH_SIZE } from "~/theme/metrics";
 import { useTheme } from "~/theme/useTheme";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+import { useIsLargeText } from "./useIsLargeText";
 import { useRovingFocus } from "./useRovingFocus";
 
 /** One choice among two or three short options. Props are those of ChipGroup. */
 export function SegmentedControl({ label, options, value, onChange }) {
   const styles = useStyles();
   const selectedColor = useTheme().tones.primary.text;
+  const isLargeText = useIsLargeText();
   const getOptionProps = useRovingFocus({
     values: options.map((option) => option.value),
     selectedValue: value,
@@ -32,13 +34,13 @@ export function SegmentedControl({ label, options, value, onChange }) {
             ]}
             {...getOptionProps(index)}
           >
-            {isSelected && (
+            {isSelected && !isLargeText && (
               <Icon name="check" size={16} color={selectedColor} />
             )}
             <Text
               variant="strong"
               color={isSelected ? selectedColor : "text"}
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
               style={styles.label}
             >
               {option.label}

@@ -1,5 +1,6 @@
 import { View } from "react-native";
 import { defineStyles } from "~/theme/defineStyles";
+import { MAX_BAR_FONT_SCALE } from "~/theme/metrics";
 import { Text } from "./Text";
 
 /** @param {{label: string, value: string, color?: string}[]} props.stats shown side by side */
@@ -16,14 +17,14 @@ export function StatRow({ stats }) {
           <Text
             variant="heading"
             color={color}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             style={styles.value}
           >
             {value}
           </Text>
           <Text
             variant="caption"
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             style={styles.label}
           >
             {label}

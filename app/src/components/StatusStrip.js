@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
-import { TOUCH_SIZE } from "~/theme/metrics";
+import { MAX_BAR_FONT_SCALE, TOUCH_SIZE } from "~/theme/metrics";
 import { useTheme } from "~/theme/useTheme";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
@@ -34,7 +34,11 @@ export function StatusStrip({
     >
       <Content style={styles.content} onPress={onPress}>
         <Icon name={icon} size={20} color={text} />
-        <Text color={text} maxFontSizeMultiplier={1.4} style={styles.message}>
+        <Text
+          color={text}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.message}
+        >
           {message}
         </Text>
         {onPress && <Icon name="chevron-right" size={18} color={text} />}
@@ -52,7 +56,7 @@ export function StatusStrip({
             <Text
               variant="strong"
               color={text}
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
               style={styles.label}
             >
               {action.label}

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { MAX_BAR_FONT_SCALE } from "~/theme/metrics";
 import { Button } from "./Button";
 import { Notice } from "./Notice";
 
@@ -19,7 +20,13 @@ export function SubmitButton({
   const message = error || (isIncomplete && t("common.formIncomplete"));
   return (
     <>
-      {message && <Notice tone="error" message={message} />}
+      {message && (
+        <Notice
+          tone="error"
+          message={message}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        />
+      )}
       <Button isBusy={form.isBusy} onPress={form.submit} {...props} />
     </>
   );

@@ -2,6 +2,9 @@ import { Text as NativeText, StyleSheet } from "react-native";
 import { FONTS } from "~/theme/metrics";
 import { useTheme } from "~/theme/useTheme";
 
+// These start large, so at 200% a single word would not fit a phone's width.
+const MAX_FONT_SCALE_BY_VARIANT = { display: 1.5, title: 1.5 };
+
 /**
  * @param {"display"|"title"|"heading"|"section"|"strong"|"body"|"label"|"caption"} [props.variant]
  * @param {string} [props.color] a key of `theme.colors`, or a tone's text colour
@@ -11,6 +14,7 @@ export function Text({ variant = "body", color, style, ...props }) {
   const colorName = color ?? (variant === "caption" ? "muted" : "text");
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE_BY_VARIANT[variant]}
       style={[
         styles[variant],
         { color: colors[colorName] ?? colorName },

@@ -88,5 +88,10 @@ const useStyles = defineStyles(({ colors }) => ({
     outlineStyle: "solid",
     outlineWidth: 0,
   },
-  multiline: { minHeight: 104, textAlignVertical: "top" },
+  multiline: {
+    minHeight: 104,
+    textAlignVertical: "top",
+    // A phone's multiline input grows by itself; this makes a browser's do so.
+    fieldSizing: "content",
+  },
 }));

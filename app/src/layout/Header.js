@@ -13,6 +13,7 @@ import { useConnection } from "~/hooks/useConnection";
 import { useIsWide } from "~/hooks/useIsWide";
 import { useUser } from "~/hooks/useUser";
 import { defineStyles } from "~/theme/defineStyles";
+import { MAX_BAR_FONT_SCALE } from "~/theme/metrics";
 import { useTheme } from "~/theme/useTheme";
 import { TabList } from "./TabList";
 import { TabsContext } from "./TabsContext";
@@ -31,7 +32,8 @@ function SocketBadge() {
   const styles = useStyles();
   const { tones } = useTheme();
   const { socketStatus } = useConnection();
-  const isIconOnly = useWindowDimensions().width < MIN_BADGE_WINDOW_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  const isIconOnly = width / fontScale < MIN_BADGE_WINDOW_WIDTH;
   const { tone, icon } = BADGE_BY_SOCKET_STATUS[socketStatus];
   const label = t(`common.connection.${socketStatus}`);
   return (
@@ -79,7 +81,7 @@ export function Header({ title, actions, onBack }) {
         role="heading"
         color={tones.header.text}
         numberOfLines={2}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={[styles.title, hasTabs ? styles.brand : styles.flexible]}
       >
         {hasTabs ? t("common.appName") : title}
@@ -116,7 +118,7 @@ const useStyles = defineStyles(({ tones }) => ({
   },
   logo: { padding: 10 },
   title: { paddingVertical: 16, paddingHorizontal: 4 },
-  flexible: { flex: 1 },
+  flexible: { flex: 1, minWidth: 0 },
   brand: { marginRight: 32 },
   tabs: { flex: 1, alignSelf: "stretch" },
   socketBadge: { marginHorizontal: 4 },

@@ -1,6 +1,6 @@
 import { SECOND_MS } from "@portolan/rules/durations.js";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { Avatar } from "~/components/Avatar";
 import { Badge } from "~/components/Badge";
 import { CaseStatusBadge } from "~/components/CaseStatusBadge";
@@ -44,8 +44,9 @@ export function CaseRow({ assistCase, isSelected, onPress }) {
       subtitle={formatCasePreview(t, assistCase)}
       maxLines={1}
       isSelected={isSelected}
-      trailing={
-        <View style={styles.badges}>
+      trailing={null}
+      badges={
+        <>
           <AssignmentBadge assistCase={assistCase} />
           {unreadCount > 0 && (
             <View
@@ -55,7 +56,7 @@ export function CaseRow({ assistCase, isSelected, onPress }) {
               <Badge tone="primary" icon="message-text" label={unreadCount} />
             </View>
           )}
-        </View>
+        </>
       }
       onPress={onPress}
     >
@@ -64,7 +65,3 @@ export function CaseRow({ assistCase, isSelected, onPress }) {
     </ListRow>
   );
 }
-
-const styles = StyleSheet.create({
-  badges: { alignItems: "flex-end", gap: 4, maxWidth: "35%" },
-});

@@ -10,6 +10,7 @@ import { useNow } from "~/hooks/useNow";
 import { useServices } from "~/hooks/useServices";
 import { useUser } from "~/hooks/useUser";
 import { useFormat } from "~/i18n/useFormat";
+import { MAX_BAR_FONT_SCALE } from "~/theme/metrics";
 import { CloseCaseDialog } from "./CloseCaseDialog";
 import { HandOverDialog } from "./HandOverDialog";
 import { useCaseRequest } from "./useCaseRequest";
@@ -31,7 +32,11 @@ function CaseSummary({ assistCase, isOwn }) {
           {traveller.displayName}
         </Text>
       )}
-      <Text variant="caption" testID="case-summary">
+      <Text
+        variant="caption"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        testID="case-summary"
+      >
         {t("assistance.desk.summary", { state, age })}
       </Text>
     </View>
@@ -62,6 +67,7 @@ function CaseActions({ assistCase, isOwn, lastSeenMessageId }) {
       isCompact
       variant={variant}
       label={t(`assistance.actions.${name}`)}
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       disabled={change.isBusy}
       style={!isWide && styles.narrowButton}
       onPress={onPress}

@@ -6,6 +6,7 @@ import { Composer } from "~/containers/Conversation/Composer";
 import { useIsWide } from "~/hooks/useIsWide";
 import { useServices } from "~/hooks/useServices";
 import { defineStyles } from "~/theme/defineStyles";
+import { MAX_BAR_FONT_SCALE } from "~/theme/metrics";
 import { useCaseRequest } from "./useCaseRequest";
 
 /** Writes a reply or an internal note. Each has its own draft, so a note is never sent by mistake. */
@@ -62,6 +63,7 @@ export function OperatorComposer({ assistCase: { id, status, traveller } }) {
               label={t("assistance.note.toggle")}
               icon={isWide ? "lock-outline" : undefined}
               tone="report"
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
               isSelected={isNote}
               onPress={() => setIsNoteSelected(!isNote)}
             />

@@ -4,7 +4,7 @@ import { Text } from "~/components/Text";
 import { Touchable } from "~/components/Touchable";
 import { useRovingFocus } from "~/components/useRovingFocus";
 import { defineStyles } from "~/theme/defineStyles";
-import { TOUCH_SIZE } from "~/theme/metrics";
+import { MAX_BAR_FONT_SCALE, TOUCH_SIZE } from "~/theme/metrics";
 
 const PANES = ["messages", "details"];
 
@@ -42,7 +42,7 @@ export function PaneTabs({ value, unreadCount, onChange }) {
           <Text
             variant="strong"
             color={pane === value ? "link" : "muted"}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           >
             {getLabel(pane)}
           </Text>

@@ -40,7 +40,7 @@ function BatteryRow({ messages }) {
       subtitle={t("assistance.details.batteryAge", {
         age: formatAge(reading.sentAt, now),
       })}
-      trailing={
+      badges={
         isLow && (
           <Badge tone="error" label={t("assistance.details.lowBattery")} />
         )

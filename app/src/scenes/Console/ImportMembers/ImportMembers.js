@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "~/components/Button";
 import { Notice } from "~/components/Notice";
 import { Screen } from "~/layout/Screen";
+import { MAX_BAR_FONT_SCALE } from "~/theme/metrics";
 import { FileInstructions } from "./FileInstructions";
 import { ImportReport } from "./ImportReport";
 import { useMemberImport } from "./useMemberImport";
@@ -43,7 +44,13 @@ export function ImportMembers({ navigation }) {
       layout={upload ? "column" : "scroll"}
       footer={
         <>
-          {errorMessage && <Notice tone="error" message={errorMessage} />}
+          {errorMessage && (
+            <Notice
+              tone="error"
+              message={errorMessage}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            />
+          )}
           <Button {...getMainAction()} />
         </>
       }

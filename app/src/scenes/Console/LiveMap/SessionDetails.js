@@ -52,17 +52,15 @@ function SessionSummary({ session, status, onClose }) {
           duration: formatDuration(now - new Date(startedAt)),
         })}
         leading={<Avatar name={traveller.displayName} tone={status.tone} />}
+        badges={<StatusBadge status={status} />}
         trailing={
-          <>
-            <StatusBadge status={status} />
-            {isWide && (
-              <IconButton
-                icon="close"
-                label={t("common.close")}
-                onPress={onClose}
-              />
-            )}
-          </>
+          isWide && (
+            <IconButton
+              icon="close"
+              label={t("common.close")}
+              onPress={onClose}
+            />
+          )
         }
       />
       <StatRow stats={stats} />

@@ -40,11 +40,12 @@ export const SessionRow = memo(function SessionRow({
       maxLines={2}
       isSelected={isSelected}
       leading={<Avatar name={traveller.displayName} tone={status.tone} />}
-      trailing={
-        <View style={styles.status}>
+      trailing={null}
+      badges={
+        <>
           <StatusBadge status={status} />
           {lastFix && <FixAge recordedAt={lastFix.recordedAt} />}
-        </View>
+        </>
       }
       onPress={() => onSelect(id)}
     >
@@ -65,7 +66,6 @@ export const SessionRow = memo(function SessionRow({
 });
 
 const styles = StyleSheet.create({
-  status: { alignItems: "flex-end", gap: 2, maxWidth: "45%" },
   battery: { flexDirection: "row", alignItems: "center", gap: 2 },
   batteryLabel: { flexShrink: 1 },
 });

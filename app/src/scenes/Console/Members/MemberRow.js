@@ -32,7 +32,8 @@ export function MemberRow({ member, isChecked, ...props }) {
           <Avatar name={displayName} tone={active ? "primary" : "stale"} />
         )
       }
-      trailing={status !== "active" && <MemberStatusBadge status={status} />}
+      trailing={null}
+      badges={status !== "active" && <MemberStatusBadge status={status} />}
       {...props}
     >
       {role === "traveller" && missingFeatures.length > 0 && (

@@ -4,9 +4,11 @@ import { StyleSheet } from "react-native";
 import { Button } from "~/components/Button";
 import { Row } from "~/components/Row";
 import { Text } from "~/components/Text";
+import { useAnnouncement } from "~/components/useAnnouncement";
 import { useConfirmedAction } from "~/hooks/useConfirmedAction";
 import { useMemberApi } from "~/hooks/useMemberApi";
 import { useServices } from "~/hooks/useServices";
+import { MAX_BAR_FONT_SCALE } from "~/theme/metrics";
 import { BulkFeaturesDialog } from "./BulkFeaturesDialog";
 
 /** @param props.selection from useMemberSelection */
@@ -16,6 +18,8 @@ export function SelectionActions({ selection }) {
   const memberApi = useMemberApi();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const { count, isAll, requestBody } = selection;
+  const summary = t("members.selection.count", { count });
+  useAnnouncement(summary);
 
   const resend = useConfirmedAction(
     {
@@ -35,7 +39,7 @@ export function SelectionActions({ selection }) {
     <>
       <Row style={styles.summary}>
         <Text variant="strong" aria-live="polite">
-          {t("members.selection.count", { count })}
+          {summary}
         </Text>
         <Button
           variant="text"
@@ -52,6 +56,7 @@ export function SelectionActions({ selection }) {
           label={t("members.selection.resend")}
           disabled={count === 0}
           isBusy={resend.isBusy}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           style={styles.action}
           onPress={resend.run}
         />
@@ -59,6 +64,7 @@ export function SelectionActions({ selection }) {
           isCompact
           label={t("members.selection.changePlan")}
           disabled={count === 0}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           style={styles.action}
           onPress={() => setIsDialogOpen(true)}
         />

@@ -10,12 +10,6 @@ import { useNow } from "~/hooks/useNow";
 import { useFormat } from "~/i18n/useFormat";
 import { MAIL_STATUS_QUERY } from "~/stores/administrationQueries";
 
-/** For the tab's badge: members whose mail failed, plus one for an outage. */
-export function useMailProblemCount() {
-  const { data } = useApiQuery(MAIL_STATUS_QUERY);
-  return data ? data.failureCount + (data.outage ? 1 : 0) : 0;
-}
-
 function QueueRow({ waitingCount, outage }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormat();
