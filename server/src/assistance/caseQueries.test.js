@@ -52,17 +52,25 @@ test("pages of the queue and of closed cases hold each case once, in order", asy
   assert.deepEqual(await listCaseIds("status=closed"), caseIds.toReversed());
 });
 
-test("filters and counts select open, assigned and closed cases", async () => {
+test("filters select open, assigned and closed cases", async () => {
   const [open, mine, closed] = await openCases(3);
   await operator.post(`/cases/${mine}/assign`);
   await operator.post(`/cases/${closed}/close`);
   assert.deepEqual(await listCaseIds("status=open"), [open]);
   assert.deepEqual(await listCaseIds(`assignedTo=${operator.id}`), [mine]);
   assert.deepEqual(await listCaseIds("status=closed"), [closed]);
-  const { lastQueuedAt, ...counts } = (await operator.get("/cases/counts"))
-    .body;
-  assert.equal(lastQueuedAt, (await getCase(operator, open)).openedAt);
-  assert.deepEqual(counts, { all: 2, open: 1, mine: 1 });
+});
+
+test("the counts cover unclosed cases", async () => {
+  const [open, mine, closed] = await openCases(3);
+  await operator.post(`/cases/${mine}/assign`);
+  await operator.post(`/cases/${closed}/close`);
+  assert.deepEqual((await operator.get("/cases/counts")).body, {
+    all: 2,
+    open: 1,
+    mine: 1,
+    lastQueuedAt: (await getCase(operator, open)).openedAt,
+  });
 });
 
 test("the waiting time counts from the first message after a reply", async () => {

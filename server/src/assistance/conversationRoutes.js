@@ -13,7 +13,11 @@ import { addTravellerMessage } from "./addTravellerMessage.js";
 import { publishCaseChange, publishNote } from "./caseFrames.js";
 import { findCase, findReadableCase } from "./caseQueries.js";
 import { lockCase } from "./caseTransitions.js";
-import { advanceReadMark, listMessages } from "./messageQueries.js";
+import {
+  advanceReadMark,
+  clearEscalationIfRead,
+  listMessages,
+} from "./messageQueries.js";
 import { findNote, insertNote, listNotes } from "./noteQueries.js";
 
 const MESSAGE_WRITER_BY_ROLE = {
@@ -63,6 +67,7 @@ export function addConversationRoutes(context) {
     const updatedCase = await db.transaction(async (tx) => {
       const { id } = await lockCase(tx, req.user, req.params.id);
       if (await advanceReadMark(tx, id, req.user.role, sequence)) {
+        await clearEscalationIfRead(tx, id);
         await publishCaseChange(tx, id);
       }
       return findCase(tx, id);

@@ -73,18 +73,20 @@ const createTemplate = ({ role, isNeeded, getPath }) => ({
   },
 });
 
-const isUntaken = ({ status }) => status === "open";
+// A new emergency joins the traveller's unclosed case, whose operator may be off duty.
+const isUnattended = ({ status, waitingSince, unreadCount }) =>
+  status === "open" || (waitingSince !== null && unreadCount.operator > 0);
 
 /** The mail that each role receives about a case. */
 export const TEMPLATE_BY_ROLE = {
   operator: createTemplate({
     role: "operator",
-    isNeeded: isUntaken,
+    isNeeded: isUnattended,
     getPath: (caseId) => `cases/${caseId}`,
   }),
   admin: createTemplate({
     role: "admin",
-    isNeeded: isUntaken,
+    isNeeded: isUnattended,
     getPath: () => "members",
   }),
   traveller: createTemplate({

@@ -1,4 +1,7 @@
-import { REPLY_REMINDER_DELAY_MS } from "@portolan/rules/assistance.js";
+import {
+  ESCALATION_DELAY_MS,
+  REPLY_REMINDER_DELAY_MS,
+} from "@portolan/rules/assistance.js";
 import { toPage } from "../http/pagination.js";
 
 const MESSAGE_PAGE_SIZE = 500;
@@ -8,7 +11,16 @@ const MESSAGE_COLUMNS = `
   m.lat, m.lng, m.accuracy_m, m.recorded_at, m.battery_pct, m.sent_at, m.received_at,
   (SELECT display_name FROM users WHERE id = m.sender_id) AS sender_name`;
 
-const REMINDER_DELAY = `interval '${REPLY_REMINDER_DELAY_MS} milliseconds'`;
+const toInterval = (durationMs) => `interval '${durationMs} milliseconds'`;
+
+const REMINDER_DELAY = toInterval(REPLY_REMINDER_DELAY_MS);
+
+/** Sets when `role` is mailed about message `m`. An open case has had that time since it was queued. */
+const buildEscalationAssignment = (role) => `
+  ${role}_mail_due_at = coalesce(
+    c.${role}_mail_due_at,
+    CASE WHEN c.status = 'in_progress' AND m.kind <> 'position'
+      THEN m.received_at + ${toInterval(ESCALATION_DELAY_MS[role])} END)`;
 
 export const findMessage = (db, messageId) =>
   db.queryRow(
@@ -84,7 +96,9 @@ export const applyTravellerMessage = (tx, messageId) =>
             ORDER BY recorded_at DESC NULLS LAST, is_new DESC LIMIT 1),
           battery_pct = coalesce(m.battery_pct, c.battery_pct),
           waiting_since = coalesce(
-            c.waiting_since, CASE WHEN m.kind <> 'position' THEN m.received_at END)
+            c.waiting_since, CASE WHEN m.kind <> 'position' THEN m.received_at END),
+          ${buildEscalationAssignment("operator")},
+          ${buildEscalationAssignment("admin")}
         FROM case_messages m WHERE m.id = $1 AND c.id = m.case_id`,
     },
     [messageId],
@@ -93,6 +107,7 @@ export const applyTravellerMessage = (tx, messageId) =>
 export const applyReply = (tx, caseId, now) =>
   tx.query(
     `UPDATE cases SET waiting_since = NULL,
+       operator_mail_due_at = NULL, admin_mail_due_at = NULL,
        traveller_mail_due_at =
          coalesce(traveller_mail_due_at, $2::timestamptz + ${REMINDER_DELAY})
      WHERE id = $1`,
@@ -118,6 +133,14 @@ export async function advanceReadMark(tx, caseId, role, sequence) {
   const result = await tx.query(READ_MARK_STATEMENTS[role], [caseId, sequence]);
   return result.rowCount > 0;
 }
+
+/** Ends the escalation of a case in progress once the operators have read all of it. */
+export const clearEscalationIfRead = (tx, caseId) =>
+  tx.query(
+    `UPDATE cases SET operator_mail_due_at = NULL, admin_mail_due_at = NULL
+     WHERE id = $1 AND status = 'in_progress' AND operator_read_sequence = last_sequence`,
+    [caseId],
+  );
 
 /** Whether the traveller wrote after `messageId`. An id outside the case has seen nothing. */
 export async function hasLaterTravellerMessage(db, caseId, messageId) {

@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import { after, beforeEach, test } from "node:test";
+import { after, beforeEach, describe, test } from "node:test";
 import { MINUTE_MS } from "@portolan/rules/durations.js";
 import { NAIROBI, openCase, postMessage } from "../../../test/support/cases.js";
 import { startTestServer } from "../../../test/support/startTestServer.js";
@@ -39,6 +39,40 @@ test("a taken case is not escalated", async () => {
   await operator.post(`/cases/${caseId}/assign`);
   await sweepAfter(10);
   assert.deepEqual(countMail(operator, admin), [0, 0]);
+});
+
+test("an untaken case is escalated even when it has been read", async () => {
+  await operator.post(`/cases/${caseId}/read`, { sequence: 1 });
+  await sweepAfter(2);
+  assert.deepEqual(countMail(operator), [1]);
+});
+
+describe("a new message in a case in progress", () => {
+  beforeEach(async () => {
+    await operator.post(`/cases/${caseId}/assign`);
+    await postMessage(traveller, caseId);
+  });
+
+  test("is mailed to operators at 2 minutes and admins at 10, while unread", async () => {
+    await sweepAfter(2);
+    assert.deepEqual(countMail(operator, admin), [1, 0]);
+    await sweepAfter(8);
+    assert.deepEqual(countMail(operator, admin), [1, 1]);
+  });
+
+  test("is not escalated once answered", async () => {
+    await postMessage(operator, caseId);
+    await sweepAfter(10);
+    assert.deepEqual(countMail(operator, admin), [0, 0]);
+  });
+
+  test("once read, leaves the next message its whole delay", async () => {
+    await operator.post(`/cases/${caseId}/read`, { sequence: 2 });
+    await sweepAfter(1);
+    await postMessage(traveller, caseId);
+    await sweepAfter(1);
+    assert.deepEqual(countMail(operator), [0]);
+  });
 });
 
 test("a released case escalates from the time of its release", async () => {
