@@ -34,7 +34,6 @@ function createTransform(platform) {
 /** `*.phone.test.js` runs under both phone presets; other tests need no native module. */
 export default {
   testTimeout: 60_000,
-  maxWorkers: 3,
   projects: [
     {
       ...shared,

@@ -4,7 +4,7 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import { test } from "node:test";
 import { getSampleEmail, SAMPLE_PASSWORD } from "../../dev/samples/accounts.js";
-import { buildWebApp, getWebDirectory, runExpo } from "../support/expo.js";
+import { runExpo } from "../support/expo.js";
 
 const DEV_MARKERS = [
   SAMPLE_PASSWORD,
@@ -29,31 +29,32 @@ function assertIsReleaseCode(code) {
   );
 }
 
-test("the Android and iOS bundles build, with no stand-in or login", async (t) => {
+/** Runs `expo export` with `args` into a directory that is removed after test `t`, and returns it. */
+async function exportApp(t, args, variables) {
   const outputDirectory = mkdtempSync(path.join(tmpdir(), "portolan-bundles-"));
   t.after(() => rmSync(outputDirectory, { recursive: true }));
-
-  // React Native ships no Hermes compiler for Linux on Arm.
   await runExpo(
     "app",
-    [
-      "export",
-      "--platform=android",
-      "--platform=ios",
-      "--no-bytecode",
-      "--no-minify",
-      `--output-dir=${outputDirectory}`,
-    ],
+    ["export", `--output-dir=${outputDirectory}`, ...args],
+    variables,
+  );
+  return outputDirectory;
+}
+
+test("the Android and iOS bundles build, with no stand-in or login", async (t) => {
+  // React Native ships no Hermes compiler for Linux on Arm.
+  const outputDirectory = await exportApp(
+    t,
+    ["--platform=android", "--platform=ios", "--no-bytecode", "--no-minify"],
     { PORTOLAN_SERVER_URL: "https://portolan.example.com" },
   );
-
   assertIsReleaseCode(readFiles(outputDirectory, /android.*\.js$/));
   assertIsReleaseCode(readFiles(outputDirectory, /ios.*\.js$/));
 });
 
-test("the browser bundle builds, with no stand-in or login", async () => {
-  await buildWebApp("app");
-  assertIsReleaseCode(readFiles(getWebDirectory("app"), /\.js$/));
+test("the browser bundle builds, with no stand-in or login", async (t) => {
+  const outputDirectory = await exportApp(t, ["--platform=web"]);
+  assertIsReleaseCode(readFiles(outputDirectory, /\.js$/));
 });
 
 test("the server's source has no stand-in or login", () => {
