@@ -8,8 +8,8 @@ test("a traveller resets a forgotten password by typing the mailed code", async 
   openApp,
 }) => {
   const page = await openApp(null);
-  await page.getByRole("button", { name: "Forgot your password?" }).click();
   await page.getByRole("textbox", { name: "Email" }).fill(traveller.email);
+  await page.getByRole("button", { name: "Forgot your password?" }).click();
   await page.getByRole("button", { name: "Email me a code" }).click();
 
   const { code } = readPasswordMail(await server.waitForMail(traveller.email));

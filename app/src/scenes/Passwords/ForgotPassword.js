@@ -1,6 +1,6 @@
 import { forgotPasswordSchema } from "@portolan/rules/accounts.js";
 import { useTranslation } from "react-i18next";
-import { TextField } from "~/components/TextField";
+import { AccountEmailField } from "~/containers/AccountEmailField";
 import { useFocusedNavigation } from "~/hooks/useFocusedNavigation";
 import { useServices } from "~/hooks/useServices";
 import { useValidatedForm } from "~/hooks/useValidatedForm";
@@ -16,7 +16,7 @@ export function ForgotPassword({ route }) {
     defaultValues: { email: route.params?.email ?? "" },
     async onSubmit({ email }) {
       await http.send("POST", "/auth/forgot-password", { body: { email } });
-      navigation.replace("SetPassword", { email });
+      navigation.replace("SetPassword", { email, isCodeRequested: true });
     },
   });
 
@@ -29,14 +29,12 @@ export function ForgotPassword({ route }) {
       submitLabel={t("passwords.forgot.submit")}
       link={{
         label: t("passwords.forgot.haveCode"),
-        onPress: () => navigation.replace("SetPassword"),
+        onPress: () =>
+          navigation.replace("SetPassword", { email: form.getValues("email") }),
       }}
     >
-      <TextField
+      <AccountEmailField
         control={form.control}
-        name="email"
-        type="email"
-        label={t("signIn.email")}
         enterKeyHint="send"
         onSubmitEditing={form.submit}
       />

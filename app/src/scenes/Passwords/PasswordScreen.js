@@ -4,6 +4,7 @@ import { Card } from "~/components/Card";
 import { IconTile } from "~/components/IconTile";
 import { SubmitButton } from "~/components/SubmitButton";
 import { Text } from "~/components/Text";
+import { useIsLargeText } from "~/components/useIsLargeText";
 import { Screen } from "~/layout/Screen";
 
 /**
@@ -19,11 +20,12 @@ export function PasswordScreen({
   form,
   children,
 }) {
+  const isLargeText = useIsLargeText();
   return (
     <Screen title={title}>
       <Card isPadded style={styles.card}>
         <View style={styles.introduction}>
-          <IconTile icon={icon} />
+          {!isLargeText && <IconTile icon={icon} />}
           <Text style={styles.introductionText}>{introduction}</Text>
         </View>
         {children}

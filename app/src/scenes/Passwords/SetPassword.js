@@ -2,22 +2,25 @@ import { setPasswordSchema } from "@portolan/rules/accounts.js";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { TextField } from "~/components/TextField";
+import { AccountEmailField } from "~/containers/AccountEmailField";
 import { useServices } from "~/hooks/useServices";
 import { useValidatedForm } from "~/hooks/useValidatedForm";
 import { NewPasswordField } from "./NewPasswordField";
 import { PasswordScreen } from "./PasswordScreen";
 
-/** A mail's link gives both parameters; ForgotPassword gives only the email. */
-function getIntroductionKey({ email, code }) {
+/** Only a mail's link gives `code`. */
+function getIntroductionKey({ code, isCodeRequested }) {
   if (code) return "passwords.set.fromLink";
-  return email ? "passwords.set.afterRequest" : "passwords.set.introduction";
+  return isCodeRequested
+    ? "passwords.set.afterRequest"
+    : "passwords.set.introduction";
 }
 
 /** Accepts an invitation or a reset code, then signs in. */
 export function SetPassword({ navigation, route }) {
   const { t } = useTranslation();
   const { http, session } = useServices();
-  const { email = "", code = "" } = route.params ?? {};
+  const { email = "", code = "", isCodeRequested } = route.params ?? {};
   // A code works once, so a retry after a failed sign-in must not send it again.
   const usedCode = useRef(null);
 
@@ -44,7 +47,7 @@ export function SetPassword({ navigation, route }) {
       form={form}
       icon="email-lock"
       title={t("passwords.set.title")}
-      introduction={t(getIntroductionKey({ email, code }))}
+      introduction={t(getIntroductionKey({ code, isCodeRequested }))}
       submitLabel={t("passwords.set.submit")}
       link={{
         label: t("passwords.set.requestCode"),
@@ -54,13 +57,8 @@ export function SetPassword({ navigation, route }) {
           }),
       }}
     >
-      <TextField
+      <AccountEmailField
         control={form.control}
-        name="email"
-        type="email"
-        label={t("signIn.email")}
-        autoComplete="username"
-        enterKeyHint="next"
         onSubmitEditing={() => form.setFocus("code")}
       />
       <TextField

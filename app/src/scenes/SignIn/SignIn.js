@@ -6,11 +6,11 @@ import { Button } from "~/components/Button";
 import { Card } from "~/components/Card";
 import { ListRow } from "~/components/ListRow";
 import { Logo } from "~/components/Logo";
-import { Row } from "~/components/Row";
 import { Text } from "~/components/Text";
 import { Column } from "~/layout/Column";
 import { defineStyles } from "~/theme/defineStyles";
 import { SignInForm } from "./SignInForm";
+import { useSignInForm } from "./useSignInForm";
 
 export function SignIn() {
   const { t, i18n } = useTranslation();
@@ -18,6 +18,10 @@ export function SignIn() {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const otherLanguage = i18n.language === "fr" ? "en" : "fr";
+  const form = useSignInForm();
+
+  const openWithEmail = (routeName) =>
+    navigation.navigate(routeName, { email: form.getValues("email") });
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
@@ -29,13 +33,21 @@ export function SignIn() {
       >
         <View style={styles.hero}>
           <Logo size={72} />
-          <Text variant="display" role="heading" style={styles.heroText}>
+          <Text
+            variant="display"
+            role="heading"
+            maxFontSizeMultiplier={1.4}
+            style={styles.heroText}
+          >
             {t("common.appName")}
           </Text>
           <Text style={styles.heroText}>{t("signIn.tagline")}</Text>
         </View>
         <Column style={styles.content}>
-          <SignInForm />
+          <SignInForm
+            form={form}
+            onForgotPassword={() => openWithEmail("ForgotPassword")}
+          />
           <Card>
             <ListRow
               icon="phone-alert"
@@ -43,20 +55,20 @@ export function SignIn() {
               subtitle={t("signIn.emergencyCardHint")}
               onPress={() => navigation.navigate("EmergencyCard")}
             />
+            <ListRow
+              icon="email-open-outline"
+              title={t("signIn.haveCode")}
+              subtitle={t("signIn.haveCodeHint")}
+              onPress={() => openWithEmail("SetPassword")}
+            />
           </Card>
-          <Row style={styles.links}>
-            <Button
-              variant="text"
-              label={t("signIn.haveCode")}
-              onPress={() => navigation.navigate("SetPassword")}
-            />
-            <Button
-              variant="text"
-              icon="web"
-              label={t(`common.languages.${otherLanguage}`)}
-              onPress={() => i18n.changeLanguage(otherLanguage)}
-            />
-          </Row>
+          <Button
+            variant="text"
+            icon="web"
+            label={t(`common.languages.${otherLanguage}`)}
+            style={styles.language}
+            onPress={() => i18n.changeLanguage(otherLanguage)}
+          />
         </Column>
       </ScrollView>
     </KeyboardAvoidingView>
@@ -76,5 +88,5 @@ const useStyles = defineStyles(({ colors, tones }) => ({
   },
   heroText: { color: tones.header.text, textAlign: "center" },
   content: { maxWidth: 440, gap: 12, marginTop: -48, padding: 16 },
-  links: { justifyContent: "space-between" },
+  language: { alignSelf: "center" },
 }));
