@@ -1,5 +1,5 @@
 import { loadSampleAlerts } from "../../dev/samples/alerts.js";
-import { followCountries } from "../support/alerts.js";
+import { followCountries, publishTestAlert } from "../support/alerts.js";
 import { postReport } from "../support/reports.js";
 import { defineScreens } from "./support/defineScreens.js";
 
@@ -18,6 +18,10 @@ defineScreens(
     const page = await openApp(organisation.traveller, { path: `alert/${id}` });
     await page.getByText(t("alerts.facts.issuer")).waitFor();
     await capture(page, "alert-detail");
+    await page
+      .getByRole("button", { name: t("home.advice") })
+      .scrollIntoViewIfNeeded();
+    await capture(page, "alert-next-steps");
 
     await page.getByRole("button", { name: t("common.back") }).click();
     await page.getByRole("tab", { name: t("alerts.tab") }).click();
@@ -42,6 +46,24 @@ defineScreens(
     await page.getByRole("button", { name: "Afghanistan" }).click();
     await page.getByText(t("common.loadFailed")).waitFor();
     await capture(page, "alerts-offline");
+  },
+);
+
+defineScreens(
+  "ended alerts",
+  async ({ organisation: { admin, traveller }, openApp, capture, t }) => {
+    const page = await openApp(traveller, {
+      path: "alerts",
+      phone: { locationPermission: "denied" },
+    });
+    await page.getByText(t("alerts.noCountry.title")).waitFor();
+    await capture(page, "alerts-no-country");
+
+    const { id } = await publishTestAlert(admin, { locale: "en" });
+    await admin.post(`/alerts/${id}/withdraw`);
+    await page.goto(`alert/${id}`);
+    await page.getByText(t("alerts.ended.withdrawn")).waitFor();
+    await capture(page, "alert-withdrawn");
   },
 );
 
@@ -81,5 +103,9 @@ defineScreens(
     await page.getByRole("radio", { name: t("alerts.expiry.onDate") }).click();
     await page.getByLabel(t("alerts.expiry.lastDay")).scrollIntoViewIfNeeded();
     await capture(page, "alert-composer-expiry");
+
+    await page.getByRole("switch").click();
+    await clickButton("alerts.publication.submit");
+    await capture(page, "alert-composer-confirmation");
   },
 );

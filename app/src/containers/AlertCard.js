@@ -12,7 +12,7 @@ import { useTheme } from "~/theme/useTheme";
 
 /**
  * An alert's full text under a band of its severity's colour.
- * @param {object} props.alert already localised; `country` is null in an unfinished draft
+ * @param {object} props.alert already localized; `country` is null in an unfinished draft
  * @param {string} [props.locale] the language of the band, when not the app's
  * @param {boolean} [props.isEnded] greys the band
  */
@@ -22,6 +22,11 @@ export function AlertCard({ alert, locale, isEnded }) {
   const t = i18n.getFixedT(language);
   const { country, severity, category, title, body } = alert;
   const tone = useTheme().tones[isEnded ? "stale" : `severity${severity}`];
+  const subtitleParts = [
+    country &&
+      `${getCountryFlag(country)} ${getCountryName(country, language)}`,
+    t(`alerts.category.${category}`),
+  ];
 
   return (
     <Card>
@@ -33,14 +38,11 @@ export function AlertCard({ alert, locale, isEnded }) {
         />
         <View style={styles.bandLabels}>
           <Text variant="heading" color={tone.text}>
-            {t(`alerts.severity.${severity}`)} ·{" "}
-            {t(`alerts.category.${category}`)}
+            {t(`alerts.severityTitle.${severity}`)}
           </Text>
-          {country && (
-            <Text color={tone.text}>
-              {getCountryFlag(country)} {getCountryName(country, language)}
-            </Text>
-          )}
+          <Text color={tone.text}>
+            {subtitleParts.filter(Boolean).join(" · ")}
+          </Text>
         </View>
       </View>
       <View style={styles.content}>

@@ -1,13 +1,15 @@
 import { useTranslation } from "react-i18next";
 import { Card } from "~/components/Card";
 import { ListRow } from "~/components/ListRow";
+import { useNow } from "~/hooks/useNow";
 import { useUser } from "~/hooks/useUser";
 import { useFormat } from "~/i18n/useFormat";
 
 /** Where an alert applies, who issued it, and when. */
 export function AlertFacts({ alert }) {
   const { t } = useTranslation();
-  const { formatDateTime } = useFormat();
+  const { formatAge, formatDateTime } = useFormat();
+  const publicationAge = formatAge(alert.publishedAt, useNow());
   const organisationName = useUser()?.organisation.name;
   const formatIfSet = (timestamp) => timestamp && formatDateTime(timestamp);
 
@@ -52,7 +54,7 @@ export function AlertFacts({ alert }) {
             key={name}
             icon={icon}
             title={value}
-            subtitle={t(`alerts.facts.${name}`)}
+            subtitle={t(`alerts.facts.${name}`, { publicationAge })}
           />
         ))}
     </Card>

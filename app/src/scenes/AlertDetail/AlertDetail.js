@@ -10,25 +10,27 @@ import { useAlert } from "~/hooks/useAlerts";
 import { useNow } from "~/hooks/useNow";
 import { useServices } from "~/hooks/useServices";
 import { Screen } from "~/layout/Screen";
+import { NextSteps } from "./NextSteps";
 
 function AlertContent({ alert }) {
   const { t, i18n } = useTranslation();
   const { alerts } = useServices();
   const status = getAlertStatus(alert, useNow());
   const isEnded = status !== "current";
-  const localisedAlert = localizeAlert(alert, i18n.language);
-  const { locale } = localisedAlert;
+  const localizedAlert = localizeAlert(alert, i18n.language);
+  const { locale } = localizedAlert;
 
   useEffect(() => alerts.markRead([alert]), [alerts, alert]);
 
   return (
     <>
       {isEnded && <Notice message={t(`alerts.ended.${status}`)} />}
-      <AlertCard alert={localisedAlert} isEnded={isEnded} />
+      <AlertCard alert={localizedAlert} isEnded={isEnded} />
       {locale && locale !== i18n.language && (
         <Text variant="caption">{t("alerts.notTranslated")}</Text>
       )}
-      <AlertFacts alert={localisedAlert} />
+      <AlertFacts alert={localizedAlert} />
+      {!isEnded && <NextSteps country={alert.country} />}
     </>
   );
 }

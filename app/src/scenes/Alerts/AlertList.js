@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { RefreshControl, ScrollView, StyleSheet, View } from "react-native";
 import { Button } from "~/components/Button";
 import { Card } from "~/components/Card";
 import { EmptyState } from "~/components/EmptyState";
@@ -7,6 +7,7 @@ import { PagedList } from "~/components/PagedList";
 import { QueryPlaceholder } from "~/components/QueryPlaceholder";
 import { AlertRow } from "~/containers/AlertRow";
 import { LastUpdated } from "~/containers/LastUpdated";
+import { useAction } from "~/hooks/useAction";
 import { useCountryAlerts } from "~/hooks/useAlerts";
 import { useServices } from "~/hooks/useServices";
 import { useStoredValue } from "~/hooks/useStoredValue";
@@ -42,6 +43,10 @@ const renderRow = (alert) => (
 export function AlertList({ country, header }) {
   const { t } = useTranslation();
   const query = useCountryAlerts(country);
+  const refresh = useAction(query.refetch);
+  const refreshControl = (
+    <RefreshControl refreshing={refresh.isBusy} onRefresh={refresh.run} />
+  );
   const listHeader = (
     <>
       <View style={styles.header}>{header}</View>
@@ -56,12 +61,16 @@ export function AlertList({ country, header }) {
         renderRow={renderRow}
         ListHeaderComponent={listHeader}
         hasDividers={false}
+        refreshControl={refreshControl}
         contentContainerStyle={styles.content}
       />
     );
   }
   return (
-    <ScrollView contentContainerStyle={[styles.content, styles.fullHeight]}>
+    <ScrollView
+      refreshControl={refreshControl}
+      contentContainerStyle={[styles.content, styles.fullHeight]}
+    >
       {listHeader}
       {query.data ? (
         <EmptyState
@@ -82,11 +91,13 @@ const styles = StyleSheet.create({
   header: { gap: 12, paddingTop: 12 },
   status: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
-    gap: 8,
+    alignContent: "center",
+    columnGap: 8,
     minHeight: TOUCH_SIZE,
   },
-  lastUpdated: { flex: 1 },
-  markRead: { maxWidth: "60%", marginRight: -8 },
+  lastUpdated: { flexGrow: 1, flexBasis: 112, paddingVertical: 6 },
+  markRead: { paddingHorizontal: 0 },
   row: { marginBottom: 8 },
 });

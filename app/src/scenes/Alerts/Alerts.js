@@ -22,7 +22,7 @@ export function Alerts({ route, navigation }) {
   const selectCountry = (code) => navigation.setParams({ country: code });
 
   return (
-    <Screen title={t("alerts.tab")} layout="column">
+    <Screen title={t("alerts.tab")} layout={country ? "column" : "scroll"}>
       {country ? (
         <>
           <CountryShortcuts

@@ -1,7 +1,7 @@
 import { getCountryName } from "@portolan/rules/countries/names.js";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
-import { Chip } from "~/components/Chip";
+import { ScrollView, StyleSheet } from "react-native";
+import { ChipGroup } from "~/components/ChipGroup";
 import { useAlertInbox } from "~/hooks/useAlertInbox";
 
 /** A chip for each country that counts in the tab's badge, with its share of that count. */
@@ -17,22 +17,27 @@ export function CountryShortcuts({ selectedCountry, onSelect }) {
   }
 
   return (
-    <View role="radiogroup" aria-label={t("alerts.yourCountries")}>
-      <ScrollView horizontal contentContainerStyle={styles.chips}>
-        {countries.map((country) => (
-          <Chip
-            key={country}
-            role="radio"
-            label={getLabel(country)}
-            isSelected={country === selectedCountry}
-            onPress={() => onSelect(country)}
-          />
-        ))}
-      </ScrollView>
-    </View>
+    <ScrollView horizontal style={styles.strip}>
+      <ChipGroup
+        label={t("alerts.yourCountries")}
+        options={countries.map((country) => ({
+          value: country,
+          label: getLabel(country),
+        }))}
+        value={selectedCountry}
+        style={styles.chips}
+        onChange={onSelect}
+      />
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { gap: 8, paddingHorizontal: 16, paddingTop: 12, paddingBottom: 4 },
+  strip: { flexGrow: 0, flexShrink: 0 },
+  chips: {
+    flexWrap: "nowrap",
+    paddingHorizontal: 16,
+    paddingTop: 12,
+    paddingBottom: 4,
+  },
 });

@@ -11,6 +11,7 @@ import { ChipGroup } from "~/components/ChipGroup";
 import { EmptyState } from "~/components/EmptyState";
 import { ListRow } from "~/components/ListRow";
 import { PagedList } from "~/components/PagedList";
+import { Row } from "~/components/Row";
 import { useApiPages } from "~/hooks/useApiPages";
 import { useNow } from "~/hooks/useNow";
 import { useSelectedId } from "~/hooks/useSelectedId";
@@ -36,14 +37,15 @@ function PublishedAlertRow({ alert }) {
       subtitle={subtitle}
       maxLines={2}
       leading={<AlertSeverityTile severity={alert.severity} />}
-      trailing={
-        status === "current" ? undefined : (
-          <Badge label={t(`alerts.status.${status}`)} />
-        )
-      }
       isSelected={alert.id === selectedId}
       onPress={() => setSelectedId(alert.id)}
-    />
+    >
+      {status !== "current" && (
+        <Row style={styles.status}>
+          <Badge label={t(`alerts.status.${status}`)} />
+        </Row>
+      )}
+    </ListRow>
   );
 }
 
@@ -87,4 +89,7 @@ export function PublishedAlertList() {
   );
 }
 
-const styles = StyleSheet.create({ toolbar: { gap: 12, padding: 16 } });
+const styles = StyleSheet.create({
+  toolbar: { gap: 12, padding: 16 },
+  status: { marginTop: 4 },
+});

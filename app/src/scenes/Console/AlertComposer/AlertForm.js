@@ -30,6 +30,7 @@ export function AlertForm({ mode, draft, notice }) {
       layout="full"
       footer={
         <SubmitButton
+          hasErrorSummary
           form={form}
           icon="bullhorn"
           label={t(`alerts.${mode}.submit`)}

@@ -3,6 +3,7 @@ import {
   isMailedSeverity,
   newAlertSchema,
 } from "@portolan/rules/alerts.js";
+import { getCountryName } from "@portolan/rules/countries/names.js";
 import { useRef, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -53,22 +54,22 @@ export function useAlertForm(mode, draft) {
     return attemptCount.current > 1 ? api.put(`/alerts/${id}`, input) : alert;
   }
 
+  /** Repeats the country and severity, which decide who is notified and how. */
+  function confirmPublication({ country, severity }) {
+    const summary = `${getCountryName(country, i18n.language)} · ${t(`alerts.severityTitle.${severity}`)}`;
+    return feedback.confirm({
+      title: t("alerts.publication.question"),
+      message: `${summary}\n\n${reachText}`,
+      confirmLabel: t("alerts.publication.confirm"),
+    });
+  }
+
   async function submitAlert(input) {
     if (!isAlertCurrent(input, clock.now())) {
-      const error = { message: t("alerts.expiry.past") };
-      form.setError("expiresAt", error);
-      // The field may be scrolled out of view.
-      form.setError("root", error);
+      form.setError("expiresAt", { message: t("alerts.expiry.past") });
       return;
     }
-    const isConfirmed =
-      mode === "correction" ||
-      (await feedback.confirm({
-        title: t("alerts.publication.question"),
-        message: reachText,
-        confirmLabel: t("alerts.publication.confirm"),
-      }));
-    if (!isConfirmed) return;
+    if (mode === "publication" && !(await confirmPublication(input))) return;
 
     alerts.applyAlert(await saveAlert(input));
     feedback.showMessage(t(`alerts.${mode}.done`));
