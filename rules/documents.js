@@ -41,6 +41,15 @@ export const documentSchema = z
     describeViolation("expiry_before_issue", "Must be on or after issueDate", [
       "expiryDate",
     ]),
+  )
+  .refine(
+    ({ type, images, ...details }) =>
+      images.length > 0 || Object.values(details).some(Boolean),
+    describeViolation(
+      "blank_document",
+      "Must have an image or a field besides type",
+      ["images"],
+    ),
   );
 
 /** @returns {{status: "none"|"valid"|"expiring"|"expired", daysLeft: number|null}} */
@@ -61,7 +70,7 @@ export function maskNumber(number) {
     MAX_VISIBLE_CHARACTERS,
     Math.floor(characters.length / 2),
   );
-  return `•••• ${characters.slice(characters.length - visibleCount).join("")}`;
+  return `••••\u00a0${characters.slice(characters.length - visibleCount).join("")}`;
 }
 
 const getExpiryDate = (document) => document.expiryDate ?? "9999-12-31";

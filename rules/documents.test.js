@@ -30,6 +30,12 @@ test("expiry before issue is an error on the expiry date", () => {
   );
 });
 
+test("a document with only a type is refused", () => {
+  assert.deepEqual(listErrorPaths({ number: "", issuingCountry: null }), [
+    "images",
+  ]);
+});
+
 test("a fifth image is refused", () => {
   assert.deepEqual(
     listErrorPaths({ images: Array(5).fill({ name: "image" }) }),
@@ -51,9 +57,9 @@ for (const [expiryDate, expected] of [
 
 test("a masked number shows at most four characters and at most half", () => {
   assert.deepEqual(["19AB04821", "4821", "7"].map(maskNumber), [
-    "•••• 4821",
-    "•••• 21",
-    "•••• ",
+    "••••\u00a04821",
+    "••••\u00a021",
+    "••••\u00a0",
   ]);
 });
 

@@ -36,6 +36,7 @@ test("an offline sign-out can erase the documents, and revokes the device once o
     path: "documents/edit",
     phone: { isAirplaneMode: true },
   });
+  await page.getByLabel("Number").fill("19AB04821");
   await page.getByRole("button", { name: "Save" }).click();
 
   await page.getByRole("button", { name: "Settings", exact: true }).click();

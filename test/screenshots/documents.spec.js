@@ -43,14 +43,27 @@ defineScreens("documents", async ({ organisation, openApp, capture, t }) => {
   await page.context().grantPermissions([]);
   await getButton("documents.add").click();
   await capture(page, "documents-camera-denied");
+  await getButton("common.save").click();
+  await page
+    .getByText(t("documents.validation.blank_document"))
+    .scrollIntoViewIfNeeded();
+  await capture(page, "documents-form-error");
   await fillDocument("insurance", "AX-550937", 300);
   await getButton("common.save").click();
+  await getButton("documents.add").click();
+  await fillDocument("visa", "V-2210937", -12);
+  await getButton("common.save").click();
+  await getButton("documents.add").waitFor();
+  await page.getByText(t("documents.saved")).waitFor({ state: "hidden" });
   await capture(page, "documents");
 
   await page
     .getByRole("button", { name: t("documents.types.passport") })
     .click();
   await capture(page, "documents-detail");
+  await getButton("documents.delete").click();
+  await capture(page, "documents-delete");
+  await getButton("common.cancel").click();
   await getButton("documents.viewImage", { number: 1 }).click();
   await getButton("documents.zoomIn").click();
   await capture(page, "documents-viewer");

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Card } from "~/components/Card";
 import { ListRow } from "~/components/ListRow";
+import { useIsLargeText } from "~/components/useIsLargeText";
 import { ICON_BY_DOCUMENT_TYPE } from "./documentIcons";
 import { DocumentImage } from "./DocumentImage";
 import { ExpiryStatus } from "./ExpiryStatus";
@@ -15,23 +16,26 @@ export function DocumentCard({ document, onPress }) {
     issuingCountry && getCountryName(issuingCountry, i18n.language),
     number && maskNumber(number),
   ];
+  const isLargeText = useIsLargeText();
+  const thumbnail = (
+    <DocumentImage
+      name={imageUris[0]}
+      icon={ICON_BY_DOCUMENT_TYPE[type]}
+      style={isLargeText ? styles.stackedThumbnail : styles.thumbnail}
+    />
+  );
 
   return (
     <Card>
       <ListRow
         title={t(`documents.types.${type}`)}
         subtitle={details.filter(Boolean).join(" · ")}
-        leading={
-          <DocumentImage
-            name={imageUris[0]}
-            icon={ICON_BY_DOCUMENT_TYPE[type]}
-            style={styles.thumbnail}
-          />
-        }
+        leading={!isLargeText && thumbnail}
         style={styles.row}
         onPress={onPress}
       >
         <ExpiryStatus document={document} />
+        {isLargeText && thumbnail}
       </ListRow>
     </Card>
   );
@@ -39,5 +43,6 @@ export function DocumentCard({ document, onPress }) {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: 14 },
+  stackedThumbnail: { width: 120, marginTop: 8 },
   thumbnail: { width: "26%", maxWidth: 120 },
 });

@@ -1,6 +1,5 @@
 import { getCountryName } from "@portolan/rules/countries/names.js";
 import { useTranslation } from "react-i18next";
-import { Button } from "~/components/Button";
 import { Card } from "~/components/Card";
 import { IconButton } from "~/components/IconButton";
 import { ListRow } from "~/components/ListRow";
@@ -21,7 +20,9 @@ export function DocumentDetail({ navigation, route }) {
   const { formatDate } = useFormat();
   const { copyText } = useDeviceActions();
   const deletion = useDeleteDocuments([id], navigation.goBack);
-  const document = useDocuments().documents.find((it) => it.id === id);
+  const document = useDocuments().documents.find(
+    (candidate) => candidate.id === id,
+  );
   if (!document) return <DocumentsPlaceholder />;
 
   const { type, number, issuingCountry, issueDate, expiryDate, imageUris } =
@@ -32,12 +33,21 @@ export function DocumentDetail({ navigation, route }) {
     <Screen
       title={title}
       actions={
-        <IconButton
-          icon="pencil-outline"
-          tone="header"
-          label={t("common.edit")}
-          onPress={() => navigation.navigate("DocumentEditor", { id })}
-        />
+        <>
+          <IconButton
+            icon="pencil-outline"
+            tone="header"
+            label={t("common.edit")}
+            onPress={() => navigation.navigate("DocumentEditor", { id })}
+          />
+          <IconButton
+            icon="trash-can-outline"
+            tone="header"
+            label={t("documents.delete")}
+            disabled={deletion.isBusy}
+            onPress={deletion.run}
+          />
+        </>
       }
     >
       <Card>
@@ -91,13 +101,6 @@ export function DocumentDetail({ navigation, route }) {
           </Card>
         </Touchable>
       ))}
-      <Button
-        isDestructive
-        variant="outlined"
-        icon="delete-outline"
-        label={t("documents.delete")}
-        onPress={deletion.run}
-      />
     </Screen>
   );
 }

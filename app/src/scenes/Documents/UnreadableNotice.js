@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { Notice } from "~/components/Notice";
 import { useDeleteDocuments } from "./useDeleteDocuments";
 
-/** Explains documents that a backup restored without their key. */
+/** Explains documents whose encryption key is missing from the keychain. */
 export function UnreadableNotice({ ids }) {
   const { t } = useTranslation();
   const deletion = useDeleteDocuments(ids);

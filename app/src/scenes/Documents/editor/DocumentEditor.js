@@ -43,7 +43,7 @@ export function DocumentEditor({ route }) {
   const { status, documents } = useDocuments();
   const [newId] = useState(useServices().platform.createId);
   const draft = useRecoveredDraft();
-  const document = documents.find((it) => it.id === id);
+  const document = documents.find((candidate) => candidate.id === id);
 
   if (status !== "ready" || (id && !document)) return <DocumentsPlaceholder />;
   if (draft) return <DocumentForm key="recovered" isRecovered {...draft} />;

@@ -1,4 +1,6 @@
 import { DOCUMENT_TYPES, documentSchema } from "@portolan/rules/documents.js";
+import { useEffect } from "react";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { ChipGroup } from "~/components/ChipGroup";
 import { FormField } from "~/components/FormField";
@@ -43,7 +45,14 @@ export function DocumentForm({
       navigation.goBack();
     },
   });
-  const releaseGuard = useDiscardGuard(isRecovered || form.formState.isDirty);
+  const { control, trigger, formState } = form;
+  const releaseGuard = useDiscardGuard(isRecovered || formState.isDirty);
+
+  // These two fields carry errors that a change to another field can fix.
+  const currentValues = useWatch({ control });
+  useEffect(() => {
+    if (formState.isSubmitted) trigger(["images", "expiryDate"]);
+  }, [currentValues, formState.isSubmitted, trigger]);
 
   const scan = useScan({
     pickedUri,
@@ -57,7 +66,6 @@ export function DocumentForm({
   if (scan.photo) return <CropStep scan={scan} />;
   if (scan.isCameraOpen) return <CameraStep scan={scan} />;
 
-  const { control } = form;
   const typeOptions = DOCUMENT_TYPES.map((type) => ({
     value: type,
     label: t(`documents.types.${type}`),
@@ -69,6 +77,7 @@ export function DocumentForm({
       title={t(isNew ? "documents.add" : "documents.edit")}
       footer={
         <SubmitButton
+          hasErrorSummary
           form={form}
           label={t("common.save")}
           error={form.submitError && t("documents.saveFailed")}
