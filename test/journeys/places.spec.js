@@ -112,6 +112,27 @@ test("offline, search is unavailable and the saved places stay listed", async ({
   await expect(getPlaceRow(page, "Clinique du Fleuve")).toBeVisible();
 });
 
+test("a trip's leg lists the places near its city until the map is left", async ({
+  server,
+  organisation: { traveller },
+  openApp,
+}) => {
+  const leg = buildLeg(server.clock.now(), {
+    country: "SN",
+    city: "Saint-Louis",
+  });
+  const { id } = await createTrip(traveller, [leg]);
+  const page = await openApp(traveller, { path: `trips/${id}` });
+
+  await page.getByTestId("trip-leg").click();
+  await expect(page.getByText("Nearest to Saint-Louis")).toBeVisible();
+  await expect(getPlaceRow(page, "Clinique du Fleuve")).toBeInViewport();
+
+  await page.getByRole("tab", { name: "Trips" }).click();
+  await page.getByRole("tab", { name: "Map" }).click();
+  await expect(page.getByText("Nearest to you")).toBeVisible();
+});
+
 test("a cluster opens into its places", async ({
   server,
   organisation,
@@ -153,8 +174,8 @@ test("the deployer's tiles replace the bundled map", async ({
 }) => {
   const page = await openApp(organisation.traveller);
   const tileUrl = `${server.url}/tiles/{z}/{x}/{y}.png`;
-  await page.route("**/map-settings", (route) =>
-    route.fulfill({ json: { tileUrl } }),
+  await page.route("**/map-settings", async (route) =>
+    route.fulfill({ response: await route.fetch(), json: { tileUrl } }),
   );
   const tileRequest = page.waitForRequest(/\/tiles\//);
   await page.getByRole("tab", { name: "Map" }).click();

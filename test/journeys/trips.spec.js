@@ -120,6 +120,7 @@ test("a failed save keeps the form for another attempt", async ({
   await getButton(page, "Add a leg").click();
   await getButton(page, "Remove leg 3").click();
   await getButton(page, "Remove leg 1").click();
+  await getButton(page.getByRole("dialog"), "Remove").click();
 
   await page.phone.setState({ isAirplaneMode: true });
   await getButton(page, "Save trip").click();

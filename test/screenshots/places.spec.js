@@ -15,6 +15,9 @@ defineScreens("map", async ({ server, organisation, openApp, capture, t }) => {
   await page.getByRole("button", HOSPITAL_ROW).waitFor();
   await capture(page, "map");
 
+  await page.getByRole("button", { name: t("places.hideMap") }).click();
+  await capture(page, "map-list");
+
   await page
     .getByRole("checkbox", { name: t("places.types.hospital") })
     .click();
@@ -22,6 +25,7 @@ defineScreens("map", async ({ server, organisation, openApp, capture, t }) => {
   await capture(page, "map-place");
 
   await page.getByLabel(t("places.search")).fill("zzz");
+  await page.getByRole("button", { name: t("places.showMap") }).click();
   await page.getByText(t("places.noMatch")).waitFor();
   await capture(page, "map-no-match");
 
@@ -41,6 +45,10 @@ defineScreens("map", async ({ server, organisation, openApp, capture, t }) => {
     .getByRole("button", { name: `${t("common.country")}, Kenya` })
     .click();
   await capture(page, "country-picker");
+
+  await page.goto("map?country=PE&city=Cusco");
+  await page.getByRole("button", { name: /CUZ/ }).waitFor();
+  await capture(page, "map-destination-not-listed");
 });
 
 defineScreens("admin places", async ({ organisation, openApp, capture, t }) => {

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { createSheet } from "../support/sheets.js";
 import { defineScreens } from "./support/defineScreens.js";
 
@@ -25,7 +26,14 @@ defineScreens("advice", async ({ organisation, openApp, capture, t }) => {
 
   await pressButton(page, t("common.back"));
   await page.getByTestId("sheet-row").first().click();
+  await page
+    .getByRole("button", { name: t("sheets.source.open") })
+    .scrollIntoViewIfNeeded();
   await capture(page, "sheet-source");
+
+  await page.goto(`countries/KE/sheets/${randomUUID()}`);
+  await page.getByText(t("sheets.missing.title")).waitFor();
+  await capture(page, "sheet-missing");
 
   await page.phone.setState({ isAirplaneMode: true });
   await page.goto("countries/BR");
@@ -53,6 +61,11 @@ defineScreens(
     await pressButton(page, sheet.title);
     await pressButton(page, t("common.edit"));
     await capture(page, "admin-sheet-editor");
+
+    await pressButton(page, t("common.back"));
+    await pressButton(page, t("sheets.admin.add"));
+    await pressButton(page, t("sheets.editor.save"));
+    await capture(page, "admin-sheet-editor-errors");
 
     await pressButton(page, t("common.back"));
     await pressButton(page, t("sheets.essentials.numbers"));

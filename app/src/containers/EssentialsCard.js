@@ -34,6 +34,7 @@ function NumberButton({ number, service }) {
       icon="phone"
       label={label}
       aria-label={t("common.callNumber", { number: label })}
+      style={styles.number}
       onPress={() => dialNumber(number)}
     />
   );
@@ -100,4 +101,7 @@ export function EssentialsCard({ country, hasTitle }) {
   );
 }
 
-const styles = StyleSheet.create({ numbers: { gap: 8, padding: 14 } });
+const styles = StyleSheet.create({
+  numbers: { gap: 8, padding: 14 },
+  number: { flexGrow: 1, paddingHorizontal: 10 },
+});

@@ -3,11 +3,11 @@ import { Notice } from "~/components/Notice";
 import { CountrySelect } from "~/containers/CountrySelect";
 import { LocationNotice } from "~/containers/LocationNotice";
 
-/** Without a position, says why and offers the country to centre on instead. */
+/** Without a position or a chosen area, says why and offers the country to centre on instead. */
 export function CountryFallback({ scope }) {
   const { t } = useTranslation();
   const { position, country, canLocate, isLocating, chooseCountry } = scope;
-  if (position) return null;
+  if (position || scope.hasChosenArea) return null;
 
   const message = t(
     country ? "places.centredOnCountry" : "places.chooseCountry",

@@ -17,7 +17,10 @@ export function OfflineResults({ scope, types }) {
         message={t(`places.offline.${hasSavedPlaces ? "saved" : "noneSaved"}`)}
       />
       <CountryFallback scope={scope} />
-      <SavedPlaces types={types.length > 0 ? types : undefined} />
+      <SavedPlaces
+        preferredTown={scope.destination?.city}
+        types={types.length > 0 ? types : undefined}
+      />
     </ScrollColumn>
   );
 }

@@ -1,24 +1,22 @@
 import { PLACE_TYPES } from "@portolan/rules/places.js";
-import { FlashList } from "@shopify/flash-list";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Divider } from "react-native-paper";
 import { EmptyState } from "~/components/EmptyState";
 import { Notice } from "~/components/Notice";
-import { QueryPlaceholder } from "~/components/QueryPlaceholder";
+import { PagedList } from "~/components/PagedList";
 import { SectionTitle } from "~/components/SectionTitle";
 import { PlaceRow } from "~/containers/Places/PlaceRow";
 import { CountryFallback } from "./CountryFallback";
 
 function ListHeader({ scope, types, missingTypes }) {
   const { t } = useTranslation();
-  const { origin, hasChosenArea, chooseArea } = scope;
+  const { origin, hasChosenArea, resetArea } = scope;
   const missingNames = (types.length > 0 ? types : PLACE_TYPES)
     .filter((type) => missingTypes.includes(type))
     .map((type) => t(`places.typesPlural.${type}`).toLowerCase());
   const resetAction = {
-    label: t("places.resetArea"),
-    onPress: () => chooseArea(null),
+    label: t(scope.position ? "places.nearMe" : "places.resetArea"),
+    onPress: resetArea,
   };
   return (
     <View style={styles.header}>
@@ -42,41 +40,28 @@ function ListHeader({ scope, types, missingTypes }) {
 export function PlaceList({ scope, types, results, onSelect }) {
   const { t } = useTranslation();
   const { query, places, missingTypes } = results;
-
-  function renderEmptyState() {
-    if (!scope.origin) return null;
-    if (!query.data) return <QueryPlaceholder query={query} />;
-    return (
-      <EmptyState
-        icon="map-search-outline"
-        title={t("places.noMatch")}
-        message={t("places.noMatchHint")}
-      />
-    );
-  }
-
-  function loadNextPage() {
-    if (query.hasNextPage) query.fetchNextPage({ cancelRefetch: false });
-  }
+  // Without an origin there is no request to wait for.
+  const isLoaded = Boolean(query.data) || !scope.origin;
 
   return (
-    <FlashList
-      data={places}
-      keyExtractor={(place) => place.id}
-      renderItem={({ item }) => (
-        <PlaceRow place={item} onPress={() => onSelect(item)} />
+    <PagedList
+      query={{ ...query, data: isLoaded ? places : undefined }}
+      renderRow={(place) => (
+        <PlaceRow place={place} onPress={() => onSelect(place)} />
       )}
-      ItemSeparatorComponent={Divider}
-      ListHeaderComponent={
+      header={
         <ListHeader scope={scope} types={types} missingTypes={missingTypes} />
       }
-      ListEmptyComponent={renderEmptyState()}
-      ListFooterComponent={
-        query.hasNextPage ? <QueryPlaceholder query={query} /> : null
+      emptyState={
+        scope.origin && (
+          <EmptyState
+            icon="map-search-outline"
+            title={t("places.noMatch")}
+            message={t("places.noMatchHint")}
+          />
+        )
       }
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      onEndReached={loadNextPage}
+      isScrollAnchored={false}
     />
   );
 }

@@ -20,11 +20,12 @@ const listPlacesToFit = (places) =>
     .slice(0, MAX_FITTED_PLACE_COUNT)
     .filter((place) => place.distanceM <= 3 * places[0].distanceM + 5000);
 
-/** The Map props that show the country, or the origin with its nearest results. */
+/** The Map props that show the country, or the origin with the selected place or its nearest results. */
 function useFitProps(
   { origin, position, country, hasChosenArea },
   filter,
   results,
+  selectedPlace,
 ) {
   const { query, places, isOffline } = results;
   const [fitKey, setFitKey] = useState(null);
@@ -33,10 +34,13 @@ function useFitProps(
   const isSettled = isOffline || !(query.isPending || query.isPlaceholderData);
   if (isSettled && fitKey !== searchKey) setFitKey(searchKey);
 
-  if (country && !position && !hasChosenArea && !filter.q) {
+  if (country && !position && !hasChosenArea && !filter.q && !selectedPlace) {
     return { fitKey, fitBounds: getCountryBounds(country) };
   }
-  const fitPositions = origin ? [origin, ...listPlacesToFit(places)] : [];
+  const fittedPlaces = selectedPlace
+    ? [selectedPlace]
+    : listPlacesToFit(places);
+  const fitPositions = origin ? [origin, ...fittedPlaces] : fittedPlaces;
   const maxFitZoom = places.length > 0 ? MAX_FIT_ZOOM : undefined;
   return { fitKey, fitPositions, maxFitZoom };
 }
@@ -77,7 +81,7 @@ export function PlaceMap({ scope, filter, results, selectedPlace, onSelect }) {
 
   return (
     <Map
-      {...useFitProps(scope, filter, results)}
+      {...useFitProps(scope, filter, results, selectedPlace)}
       markers={markers}
       clusters={clusters}
       isClustered={isOffline}

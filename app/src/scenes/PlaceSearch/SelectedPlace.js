@@ -12,7 +12,8 @@ export function SelectedPlace({ place, scope: { position, origin }, onClose }) {
   const { formatDistance } = useFormat();
   useHardwareBack(onClose);
 
-  const start = position ? { ...position, kind: "user" } : origin;
+  const start =
+    position && origin.kind !== "town" ? { ...position, kind: "user" } : origin;
   const distanceLabel =
     start &&
     t(`places.distance.${start.kind}`, {

@@ -1,6 +1,6 @@
 import { PLACE_TYPES } from "@portolan/rules/places.js";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { ScrollView } from "react-native";
 import { Icon } from "~/components/Icon";
 import { Text } from "~/components/Text";
 import { Touchable } from "~/components/Touchable";
@@ -45,14 +45,20 @@ export function TypeFilter({ types, onChange }) {
   }
 
   return (
-    <View role="group" aria-label={t("places.filter")} style={styles.group}>
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      role="group"
+      aria-label={t("places.filter")}
+      contentContainerStyle={styles.group}
+    >
       {PLACE_TYPES.map(renderChip)}
-    </View>
+    </ScrollView>
   );
 }
 
 const useStyles = defineStyles(({ colors, tones }) => ({
-  group: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
+  group: { flexGrow: 1, gap: 6 },
   chip: {
     flexGrow: 1,
     alignItems: "center",
@@ -63,6 +69,7 @@ const useStyles = defineStyles(({ colors, tones }) => ({
     borderColor: colors.outline,
     borderWidth: 1,
     borderRadius: RADIUS.card,
+    outlineOffset: -2,
   },
   selected: {
     backgroundColor: tones.primary.background,

@@ -2,21 +2,49 @@ import { getCountryBounds } from "@portolan/rules/countries/facts.js";
 import { getBoundsCenter } from "@portolan/rules/geometry.js";
 import { useMemo, useState } from "react";
 import { searchMainTowns } from "~/geography/mainTowns";
+import { useApiQuery } from "~/hooks/useApiQuery";
 import { useCurrentCountry } from "~/hooks/useCurrentCountry";
 import { usePosition } from "~/hooks/usePosition";
+import { getTownsQuery } from "~/stores/townQueries";
+
+const toTownOrigin = ({ name, lat, lng }) => ({
+  kind: "town",
+  town: name,
+  lat,
+  lng,
+});
 
 function getCountryOrigin(country) {
   const [town] = searchMainTowns("", { country, limit: 1 });
   return town
-    ? { kind: "town", town: town.name, lat: town.lat, lng: town.lng }
+    ? toTownOrigin(town)
     : { kind: "area", ...getBoundsCenter(getCountryBounds(country)) };
 }
 
+/** The origin for a leg. Its `city` is free text: an unknown one gives the country's origin. */
+function useDestinationOrigin(destination) {
+  const { country, city } = destination ?? {};
+  const { data: serverTowns } = useApiQuery({
+    ...getTownsQuery(country, city),
+    enabled: Boolean(destination),
+  });
+  return useMemo(() => {
+    if (!country) return null;
+    const towns = [
+      ...searchMainTowns(city, { country }),
+      ...(serverTowns ?? []),
+    ];
+    const town = towns.find(({ name }) => name === city) ?? towns[0];
+    return town ? toTownOrigin(town) : getCountryOrigin(country);
+  }, [country, city, serverTowns]);
+}
+
 /**
- * Where the list is measured from: an area chosen on the map, else the device's
- * position, else the chosen country's largest town. `origin` is null with none of these.
+ * Where the list is measured from: an area chosen on the map, else `destination`, else the
+ * device's position, else the chosen country's largest town. `origin` is null with none of these.
  */
-export function useSearchOrigin() {
+export function useSearchOrigin(destination, clearDestination) {
+  const destinationOrigin = useDestinationOrigin(destination);
   const { position, permission, isLocating } = usePosition();
   const currentCountry = useCurrentCountry();
   const [pickedCountry, setPickedCountry] = useState(null);
@@ -25,20 +53,27 @@ export function useSearchOrigin() {
 
   const origin = useMemo(() => {
     if (area) return { kind: "area", lat: area.lat, lng: area.lng };
+    if (destinationOrigin) return destinationOrigin;
     if (position) return { kind: "user", lat: position.lat, lng: position.lng };
     return country ? getCountryOrigin(country) : null;
-  }, [area, position, country]);
+  }, [area, destinationOrigin, position, country]);
+
+  function resetArea() {
+    setArea(null);
+    clearDestination();
+  }
 
   return {
     origin,
+    destination,
     position,
     country,
     isLocating,
     canLocate: permission?.status === "granted" && permission.isEnabled,
-    hasChosenArea: area !== null,
+    hasChosenArea: Boolean(area ?? destination),
     chooseArea: setArea,
+    resetArea,
     chooseCountry(code) {
-      setArea(null);
       setPickedCountry(code);
       currentCountry.chooseCountry(code);
     },

@@ -1,6 +1,7 @@
 import { getCountryName } from "@portolan/rules/countries/names.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { Card } from "~/components/Card";
 import { CountryFlag } from "~/components/CountryFlag";
 import { IconButton } from "~/components/IconButton";
@@ -30,12 +31,13 @@ export function FollowedCountries() {
             <ListRow
               key={code}
               title={country}
-              leading={<CountryFlag country={code} />}
+              leading={<CountryFlag country={code} size={20} />}
               trailing={
                 <IconButton
                   icon="close"
                   label={t("settings.followed.remove", { country })}
                   disabled={isBusy}
+                  style={styles.remove}
                   onPress={() => unfollowing.run(code)}
                 />
               }
@@ -59,3 +61,5 @@ export function FollowedCountries() {
     </>
   );
 }
+
+const styles = StyleSheet.create({ remove: { margin: -12 } });

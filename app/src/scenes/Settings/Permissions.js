@@ -1,5 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
 import { Badge } from "~/components/Badge";
 import { Card } from "~/components/Card";
@@ -12,7 +13,6 @@ import { usePosition } from "~/hooks/usePosition";
 import { useServices } from "~/hooks/useServices";
 import { useSettingsAction } from "~/hooks/useSettingsAction";
 import { useUser } from "~/hooks/useUser";
-import { StyleSheet } from "react-native";
 
 const BADGE_BY_STATUS = {
   granted: { tone: "success", icon: "check" },

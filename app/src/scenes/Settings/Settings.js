@@ -5,11 +5,12 @@ import { LanguageControl } from "~/components/LanguageControl";
 import { ListRow } from "~/components/ListRow";
 import { SectionTitle } from "~/components/SectionTitle";
 import { Text } from "~/components/Text";
-import { ExportMyDataRow } from "~/containers/ExportMyDataRow";
+import { TrackingHistoryLinks } from "~/containers/TrackingHistoryLinks";
 import { useServices } from "~/hooks/useServices";
 import { useUser } from "~/hooks/useUser";
 import { Screen } from "~/layout/Screen";
 import { CallbackNumberRow } from "./CallbackNumberRow";
+import { ExportMyDataRow } from "./ExportMyDataRow";
 import { FollowedCountries } from "./FollowedCountries";
 import { Permissions } from "./Permissions";
 import { PlanFeatures } from "./PlanFeatures";
@@ -37,7 +38,6 @@ export function Settings({ navigation }) {
       <SectionTitle title={t("settings.language")} />
       <LanguageControl
         label={t("settings.language")}
-
         value={i18n.language}
         onChange={profile.setLanguage}
       />
@@ -66,6 +66,7 @@ export function Settings({ navigation }) {
         )}
         <ExportMyDataRow />
       </Card>
+      {isTraveller && <TrackingHistoryLinks />}
 
       <SectionTitle title={t("settings.about")} />
       <Card>

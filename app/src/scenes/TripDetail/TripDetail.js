@@ -1,18 +1,18 @@
 import { MINUTE_MS } from "@portolan/rules/durations.js";
 import { getLeadingPhase } from "@portolan/rules/sheets.js";
-import { listTripCountries } from "@portolan/rules/trips.js";
+import { getTripStatus, listTripCountries } from "@portolan/rules/trips.js";
 import { useTranslation } from "react-i18next";
 import { SectionTitle } from "~/components/SectionTitle";
-import { CountryAlerts } from "~/containers/CountryAlerts";
 import { EssentialsCard } from "~/containers/EssentialsCard";
 import { SheetList } from "~/containers/Sheets/SheetList";
-import { TripDocumentWarnings } from "~/containers/TripDocumentWarnings";
 import { TripPlaceholder } from "~/containers/Trips/TripPlaceholder";
 import { useNow } from "~/hooks/useNow";
 import { useTrips } from "~/hooks/useTrips";
 import { Screen } from "~/layout/Screen";
+import { CountryAlerts } from "./CountryAlerts";
 import { Itinerary } from "./Itinerary";
 import { TripActions } from "./TripActions";
+import { TripDocumentWarnings } from "./TripDocumentWarnings";
 
 export function TripDetail({ route }) {
   const { t } = useTranslation();
@@ -35,8 +35,12 @@ export function TripDetail({ route }) {
       actions={<TripActions trip={trip} />}
     >
       <Itinerary trip={trip} now={now} />
-      <TripDocumentWarnings trip={trip} />
-      <CountryAlerts countries={countries} />
+      {getTripStatus(trip, now) !== "past" && (
+        <>
+          <TripDocumentWarnings trip={trip} />
+          <CountryAlerts countries={countries} />
+        </>
+      )}
       <SheetList
         countries={countries}
         leadingPhase={getLeadingPhase(trip, now)}

@@ -1,6 +1,6 @@
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { FieldGroup } from "~/components/FieldGroup";
 import { Row } from "~/components/Row";
 import { TextField } from "~/components/TextField";
@@ -8,11 +8,15 @@ import { CountryField } from "~/containers/CountryField";
 import { DateField } from "~/containers/DateField";
 import { TownSuggestions } from "./TownSuggestions";
 
+const MIN_DATE_WIDTH = 156;
+
 export function LegFields({ form: { control, setValue }, index, onRemove }) {
   const { t } = useTranslation();
   const name = `legs.${index}`;
   const leg = useWatch({ control, name });
   const number = index + 1;
+  const { fontScale } = useWindowDimensions();
+  const dateStyle = [styles.date, { flexBasis: MIN_DATE_WIDTH * fontScale }];
 
   return (
     <FieldGroup
@@ -46,14 +50,14 @@ export function LegFields({ form: { control, setValue }, index, onRemove }) {
           control={control}
           name={`${name}.startDate`}
           label={t("trips.editor.startDate")}
-          style={styles.date}
+          style={dateStyle}
         />
         <DateField
           control={control}
           name={`${name}.endDate`}
           label={t("trips.editor.endDate")}
           initialDate={leg.startDate}
-          style={styles.date}
+          style={dateStyle}
         />
       </Row>
     </FieldGroup>
@@ -62,5 +66,5 @@ export function LegFields({ form: { control, setValue }, index, onRemove }) {
 
 const styles = StyleSheet.create({
   dates: { alignItems: "flex-start", rowGap: 12 },
-  date: { flexGrow: 1, flexBasis: 156 },
+  date: { flexGrow: 1, flexShrink: 1 },
 });

@@ -5,6 +5,7 @@ import { Button } from "~/components/Button";
 import { searchMainTowns } from "~/geography/mainTowns";
 import { useApiQuery } from "~/hooks/useApiQuery";
 import { useDebouncedValue } from "~/hooks/useDebouncedValue";
+import { getTownsQuery } from "~/stores/townQueries";
 
 const MAX_SUGGESTIONS = 6;
 const MIN_SERVER_QUERY_LENGTH = 2;
@@ -17,15 +18,13 @@ function useTownNames(country, text) {
   );
   const debouncedText = useDebouncedValue(text);
   const { data } = useApiQuery({
-    queryKey: ["towns", country, text],
-    path: "/towns",
-    params: { country, q: text },
+    ...getTownsQuery(country, text),
     enabled:
       text === debouncedText &&
       text.length >= MIN_SERVER_QUERY_LENGTH &&
       !bundledNames.includes(text),
   });
-  const serverNames = data?.items.map((town) => town.name) ?? [];
+  const serverNames = data?.map((town) => town.name) ?? [];
   return [...new Set([...bundledNames, ...serverNames])];
 }
 

@@ -46,10 +46,25 @@ export function useTripForm(trip) {
     if (formState.isSubmitted) trigger("legs");
   }, [legs, formState.isSubmitted, trigger]);
 
+  async function removeLeg(index) {
+    const { country, city, endDate } = legs[index];
+    // `startDate` is left out, since a new leg copies it from the previous one.
+    const isBlank = !country && !city && !endDate;
+    const canRemove =
+      isBlank ||
+      (await feedback.confirm({
+        title: t("trips.editor.legRemoval.title", { number: index + 1 }),
+        message: t("trips.editor.legRemoval.message"),
+        confirmLabel: t("trips.editor.legRemoval.confirm"),
+        isDestructive: true,
+      }));
+    if (canRemove) remove(index);
+  }
+
   return {
     form,
     legFields: fields,
-    removeLeg: remove,
+    removeLeg,
     addLeg: () =>
       append(
         { ...EMPTY_LEG, startDate: legs.at(-1).endDate },

@@ -1,14 +1,18 @@
 import { MINUTE_MS } from "@portolan/rules/durations.js";
 import { groupTripsByStatus } from "@portolan/rules/trips.js";
 import { useNavigation } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Button } from "~/components/Button";
 import { EmptyState } from "~/components/EmptyState";
+import {
+  FloatingButton,
+  FLOATING_BUTTON_INSET,
+} from "~/components/FloatingButton";
+import { PagedList } from "~/components/PagedList";
 import { QueryPlaceholder } from "~/components/QueryPlaceholder";
 import { SectionTitle } from "~/components/SectionTitle";
 import { LastUpdated } from "~/containers/LastUpdated";
+import { useAction } from "~/hooks/useAction";
 import { useNow } from "~/hooks/useNow";
 import { useTrips } from "~/hooks/useTrips";
 import { Screen } from "~/layout/Screen";
@@ -19,23 +23,28 @@ const listRows = (trips, now) =>
     group.map((trip, index) => ({ trip, status, isFirst: index === 0 })),
   );
 
-function TripList({ trips, fetchedAt }) {
+function TripList({ query: { trips, data, refetch } }) {
   const { t } = useTranslation();
   const now = useNow(MINUTE_MS);
+  const refresh = useAction(refetch);
   return (
-    <FlashList
-      data={listRows(trips, now)}
+    <PagedList
+      query={{ data: listRows(trips, now) }}
       keyExtractor={({ trip }) => trip.id}
-      maintainVisibleContentPosition={{ disabled: true }}
-      renderItem={({ item: { trip, status, isFirst } }) => (
+      hasDividers={false}
+      isScrollAnchored={false}
+      renderRow={({ trip, status, isFirst }) => (
         <View style={styles.row}>
           {isFirst && <SectionTitle title={t(`trips.status.${status}`)} />}
           <TripCard trip={trip} status={status} />
         </View>
       )}
       ListFooterComponent={
-        <LastUpdated fetchedAt={fetchedAt} style={styles.footer} />
+        <LastUpdated fetchedAt={data.fetchedAt} style={styles.footer} />
       }
+      contentContainerStyle={styles.content}
+      refreshing={refresh.isBusy}
+      onRefresh={refresh.run}
     />
   );
 }
@@ -65,8 +74,8 @@ export function Trips() {
       )}
       {hasTrips && (
         <>
-          <TripList trips={trips} fetchedAt={data.fetchedAt} />
-          <Button style={styles.addButton} {...addAction} />
+          <TripList query={query} />
+          <FloatingButton {...addAction} />
         </>
       )}
     </Screen>
@@ -74,8 +83,7 @@ export function Trips() {
 }
 
 const styles = StyleSheet.create({
+  content: { paddingBottom: FLOATING_BUTTON_INSET },
   row: { gap: 12, paddingTop: 12, paddingHorizontal: 16 },
-  // Lets the last trip scroll clear of the button.
-  footer: { padding: 16, paddingBottom: 88 },
-  addButton: { position: "absolute", right: 16, bottom: 16 },
+  footer: { padding: 16 },
 });

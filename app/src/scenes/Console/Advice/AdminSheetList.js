@@ -5,17 +5,16 @@ import {
   SHEET_PHASES,
 } from "@portolan/rules/sheets.js";
 import { useNavigation } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Divider } from "react-native-paper";
 import { Badge } from "~/components/Badge";
 import { Button } from "~/components/Button";
 import { EmptyState } from "~/components/EmptyState";
 import { IconTile } from "~/components/IconTile";
 import { ListRow } from "~/components/ListRow";
-import { QueryPlaceholder } from "~/components/QueryPlaceholder";
+import { PagedList } from "~/components/PagedList";
+import { Row } from "~/components/Row";
 import { SearchField } from "~/components/SearchField";
 import { Text } from "~/components/Text";
 import { ICON_BY_SHEET_KIND } from "~/containers/Sheets/icons";
@@ -76,23 +75,33 @@ function SheetRow({ sheet, isFirstInSection }) {
         title={sheet.title}
         subtitle={labels.join(" · ")}
         maxLines={2}
-        trailing={
-          sheet.hidden ? <Badge label={t("sheets.admin.hidden")} /> : undefined
-        }
         isSelected={sheet.id === selectedId}
         onPress={() => setSelectedId(sheet.id)}
-      />
+      >
+        {sheet.hidden && (
+          <Row style={styles.status}>
+            <Badge icon="eye-off-outline" label={t("sheets.admin.hidden")} />
+          </Row>
+        )}
+      </ListRow>
     </>
   );
 }
 
-/** @param props.query the result of useAllSheets */
-export function AdminSheetList({ query }) {
+/**
+ * @param props.query the result of useAllSheets
+ * @param props.header scrolls with the sheets
+ */
+export function AdminSheetList({ query, header }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const [search, setSearch] = useState("");
   const sheets = useSortedSheets(query.sheets ?? [], search);
+  const rows = sheets.map((sheet, index) => ({
+    sheet,
+    isFirstInSection: sheet.orgId !== sheets[index - 1]?.orgId,
+  }));
 
   return (
     <>
@@ -108,36 +117,27 @@ export function AdminSheetList({ query }) {
           onChange={setSearch}
         />
       </View>
-      {query.sheets ? (
-        <FlashList
-          data={sheets}
-          keyExtractor={(sheet) => sheet.id}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
-          renderItem={({ item, index }) => (
-            <SheetRow
-              sheet={item}
-              isFirstInSection={item.orgId !== sheets[index - 1]?.orgId}
-            />
-          )}
-          ItemSeparatorComponent={Divider}
-          ListEmptyComponent={
-            <EmptyState
-              icon="magnify"
-              title={t("sheets.admin.noMatch.title")}
-              message={t("sheets.admin.noMatch.message")}
-            />
-          }
-        />
-      ) : (
-        <QueryPlaceholder query={query} />
-      )}
+      <PagedList
+        query={{ ...query, data: query.sheets && rows }}
+        keyExtractor={({ sheet }) => sheet.id}
+        renderRow={(row) => <SheetRow {...row} />}
+        header={header}
+        emptyState={
+          <EmptyState
+            icon="magnify"
+            title={t("sheets.admin.noMatch.title")}
+            message={t("sheets.admin.noMatch.message")}
+          />
+        }
+        isScrollAnchored={false}
+      />
     </>
   );
 }
 
 const useStyles = defineStyles(({ colors }) => ({
-  toolbar: { gap: 10, padding: 14 },
+  toolbar: { gap: 12, padding: 16 },
+  status: { marginTop: 4 },
   section: {
     paddingHorizontal: 14,
     paddingVertical: 8,

@@ -1,5 +1,4 @@
 import { useTranslation } from "react-i18next";
-import { Divider } from "react-native-paper";
 import { EmptyState } from "~/components/EmptyState";
 import { IconTile } from "~/components/IconTile";
 import { ListRow } from "~/components/ListRow";
@@ -43,17 +42,18 @@ export function Advice() {
         isNumbersSelected ? "sheets.essentials.numbers" : "sheets.title",
       )}
       list={
-        <>
-          <ListRow
-            leading={<IconTile icon="phone-alert" tone="assistance" />}
-            title={t("sheets.essentials.numbers")}
-            subtitle={t("sheets.numbers.hint")}
-            isSelected={isNumbersSelected}
-            onPress={() => setSelectedId(EMERGENCY_NUMBERS_ID)}
-          />
-          <Divider />
-          <AdminSheetList query={query} />
-        </>
+        <AdminSheetList
+          query={query}
+          header={
+            <ListRow
+              leading={<IconTile icon="phone-alert" tone="assistance" />}
+              title={t("sheets.essentials.numbers")}
+              subtitle={t("sheets.numbers.hint")}
+              isSelected={isNumbersSelected}
+              onPress={() => setSelectedId(EMERGENCY_NUMBERS_ID)}
+            />
+          }
+        />
       }
       detail={<AdviceDetail query={query} selectedId={selectedId} />}
     />

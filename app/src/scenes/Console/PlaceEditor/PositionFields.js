@@ -1,33 +1,30 @@
-import { ownPlaceSchema } from "@portolan/rules/places.js";
+import { formatCoordinates } from "@portolan/rules/geometry.js";
+import { parseCoordinates } from "@portolan/rules/parseCoordinates.js";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { Card } from "~/components/Card";
-import { Field } from "~/components/Field";
+import { ListRow } from "~/components/ListRow";
 import { TextField } from "~/components/TextField";
 import { Map } from "~/containers/Map/Map";
 import { APPEARANCE_BY_PLACE_TYPE } from "~/containers/Places/placeAppearance";
+import { describePosition } from "~/geography/describePosition";
+import { useVicinityFormatter } from "~/hooks/useVicinityFormatter";
 
-const COORDINATE_NAMES = ["lat", "lng"];
-const positionSchema = ownPlaceSchema.pick({ lat: true, lng: true });
-
-/** A pin on a map and its two coordinates; changing either moves the other. */
+/** Coordinates and their pin on a map; changing either moves the other. */
 export function PositionFields({ form: { control, setValue }, type }) {
   const { t } = useTranslation();
-  const [lat, lng] = useWatch({ control, name: COORDINATE_NAMES });
-  const position = positionSchema.safeParse({ lat, lng }).data;
+  const formatVicinity = useVicinityFormatter();
+  const position = parseCoordinates(useWatch({ control, name: "coordinates" }));
   // Typing moves the map to the pin; a tap leaves the map where it is.
   const [keystrokeCount, setKeystrokeCount] = useState(0);
 
-  function movePin(target) {
-    for (const name of COORDINATE_NAMES) {
-      setValue(name, target[name].toFixed(5), {
-        shouldDirty: true,
-        shouldValidate: true,
-      });
-    }
-  }
+  const movePin = (target) =>
+    setValue("coordinates", formatCoordinates(target), {
+      shouldDirty: true,
+      shouldValidate: true,
+    });
 
   const pin = position && {
     ...position,
@@ -37,39 +34,35 @@ export function PositionFields({ form: { control, setValue }, type }) {
   };
   return (
     <>
-      <Field
-        label={t("places.editor.position")}
+      <TextField
+        control={control}
+        name="coordinates"
+        label={t("places.editor.coordinates")}
+        placeholder={t("places.editor.coordinatesPlaceholder")}
         hint={t("places.editor.positionHint")}
-      >
-        <Card>
-          <Map
-            markers={pin ? [pin] : []}
-            fitKey={keystrokeCount}
-            style={styles.map}
-            onMapPress={movePin}
+        autoCorrect={false}
+        // The decimal keypad has no minus sign.
+        keyboardType="numbers-and-punctuation"
+        onChange={() => setKeystrokeCount((count) => count + 1)}
+      />
+      <Card>
+        <Map
+          markers={pin ? [pin] : []}
+          fitKey={keystrokeCount}
+          style={styles.map}
+          onMapPress={movePin}
+        />
+        {/* Reveals swapped coordinates or a missing sign. */}
+        {position && (
+          <ListRow
+            role="status"
+            icon="map-marker"
+            title={formatVicinity(describePosition(position))}
           />
-        </Card>
-      </Field>
-      <View style={styles.coordinates}>
-        {COORDINATE_NAMES.map((name) => (
-          <TextField
-            key={name}
-            control={control}
-            name={name}
-            label={t(`places.editor.${name}`)}
-            // The decimal keypad has no minus sign.
-            keyboardType="numbers-and-punctuation"
-            style={styles.coordinate}
-            onChange={() => setKeystrokeCount((count) => count + 1)}
-          />
-        ))}
-      </View>
+        )}
+      </Card>
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  map: { height: 240 },
-  coordinates: { flexDirection: "row", gap: 12 },
-  coordinate: { flex: 1 },
-});
+const styles = StyleSheet.create({ map: { aspectRatio: 4 / 3 } });

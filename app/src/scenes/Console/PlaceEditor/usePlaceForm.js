@@ -1,20 +1,40 @@
+import { formatPhone } from "@portolan/rules/accounts.js";
+import { describeViolation } from "@portolan/rules/fields.js";
+import { formatCoordinates } from "@portolan/rules/geometry.js";
+import { parseCoordinates } from "@portolan/rules/parseCoordinates.js";
 import { ownPlaceSchema } from "@portolan/rules/places.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import * as z from "zod";
 import { useConfirmedAction } from "~/hooks/useConfirmedAction";
 import { useDiscardGuard } from "~/hooks/useDiscardGuard";
 import { useFocusedNavigation } from "~/hooks/useFocusedNavigation";
 import { useServices } from "~/hooks/useServices";
 import { useValidatedForm } from "~/hooks/useValidatedForm";
 
+const coordinatesSchema = z
+  .string()
+  .min(1)
+  .refine(
+    parseCoordinates,
+    describeViolation(
+      "invalid_coordinates",
+      "Must be a latitude and a longitude",
+    ),
+  )
+  .transform(parseCoordinates);
+
+const formSchema = ownPlaceSchema
+  .omit({ lat: true, lng: true })
+  .extend({ coordinates: coordinatesSchema });
+
 const toFormValues = (place) => ({
   type: place?.type ?? "hospital",
   name: place?.name ?? "",
   address: place?.address ?? "",
-  phone: place?.phone ?? "",
+  phone: formatPhone(place?.phone ?? ""),
   representedCountry: place?.representedCountry ?? null,
-  lat: place?.lat.toFixed(5) ?? "",
-  lng: place?.lng.toFixed(5) ?? "",
+  coordinates: place ? formatCoordinates(place) : "",
 });
 
 /** @param {object} [place] the place to edit; absent for a new one */
@@ -25,11 +45,11 @@ export function usePlaceForm(place) {
   const [path] = useState(() => `/places/${place?.id ?? platform.createId()}`);
 
   const form = useValidatedForm({
-    schema: ownPlaceSchema,
+    schema: formSchema,
     subject: "places",
     defaultValues: toFormValues(place),
-    async onSubmit(values) {
-      await api.put(path, values);
+    async onSubmit({ coordinates, ...fields }) {
+      await api.put(path, { ...fields, ...coordinates });
       closeEditor(t("places.editor.saved"));
     },
   });

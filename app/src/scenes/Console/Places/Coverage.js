@@ -2,19 +2,17 @@ import {
   getCountryName,
   searchCountries,
 } from "@portolan/rules/countries/names.js";
-import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { Divider } from "react-native-paper";
-import { Badge } from "~/components/Badge";
+import { StyleSheet } from "react-native";
+import { Card } from "~/components/Card";
 import { CountryFlag } from "~/components/CountryFlag";
 import { EmptyState } from "~/components/EmptyState";
+import { Icon } from "~/components/Icon";
 import { ListRow } from "~/components/ListRow";
+import { PagedList } from "~/components/PagedList";
 import { QueryPlaceholder } from "~/components/QueryPlaceholder";
-import { Row } from "~/components/Row";
 import { SearchField } from "~/components/SearchField";
-import { APPEARANCE_BY_PLACE_TYPE } from "~/containers/Places/placeAppearance";
 import { useApiQuery } from "~/hooks/useApiQuery";
 
 const COVERAGE_QUERY = {
@@ -26,31 +24,21 @@ const COVERAGE_QUERY = {
 
 function CoverageRow({ country, missingTypes }) {
   const { t, i18n } = useTranslation();
+  const isComplete = missingTypes.length === 0;
+  const types = missingTypes
+    .map((type) => t(`places.typesPlural.${type}`).toLowerCase())
+    .join(", ");
   return (
     <ListRow
       leading={<CountryFlag country={country} />}
       title={getCountryName(country, i18n.language)}
       subtitle={
-        missingTypes.length > 0 ? t("places.admin.coverage.missing") : null
+        isComplete
+          ? t("places.admin.coverage.complete")
+          : t("places.admin.coverage.missing", { types })
       }
-    >
-      <Row style={styles.badges}>
-        {missingTypes.length === 0 && (
-          <Badge
-            tone="success"
-            icon="check"
-            label={t("places.admin.coverage.complete")}
-          />
-        )}
-        {missingTypes.map((type) => (
-          <Badge
-            key={type}
-            icon={APPEARANCE_BY_PLACE_TYPE[type].icon}
-            label={t(`places.typesPlural.${type}`)}
-          />
-        ))}
-      </Row>
-    </ListRow>
+      trailing={isComplete && <Icon name="check-circle" color="link" />}
+    />
   );
 }
 
@@ -62,35 +50,29 @@ export function Coverage() {
 
   return (
     <>
-      <View style={styles.search}>
-        <SearchField
-          label={t("map.countries.search")}
-          value={text}
-          onChange={setText}
-        />
-      </View>
-      <FlashList
-        key={text}
-        tabIndex={0}
-        data={searchCountries(text, i18n.language).map(
-          (code) => query.data[code],
-        )}
-        keyExtractor={(item) => item.country}
-        renderItem={({ item }) => <CoverageRow {...item} />}
-        ItemSeparatorComponent={Divider}
-        ListEmptyComponent={
-          <EmptyState
-            icon="earth-off"
-            title={t("map.countries.noMatch")}
-            message={t("map.countries.noMatchHint")}
-          />
-        }
+      <SearchField
+        label={t("map.countries.search")}
+        value={text}
+        onChange={setText}
       />
+      <Card style={styles.list}>
+        <PagedList
+          key={text}
+          tabIndex={0}
+          query={{ data: searchCountries(text, i18n.language) }}
+          keyExtractor={(country) => country}
+          renderRow={(country) => <CoverageRow {...query.data[country]} />}
+          emptyState={
+            <EmptyState
+              icon="earth-off"
+              title={t("map.countries.noMatch")}
+              message={t("map.countries.noMatchHint")}
+            />
+          }
+        />
+      </Card>
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: 16, paddingBottom: 12 },
-  badges: { gap: 4, marginTop: 4 },
-});
+const styles = StyleSheet.create({ list: { flex: 1 } });

@@ -1,5 +1,9 @@
 import { getCountryName } from "@portolan/rules/countries/names.js";
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { Button } from "~/components/Button";
+import { Card } from "~/components/Card";
 import { EmptyState } from "~/components/EmptyState";
 import { PagedList } from "~/components/PagedList";
 import { PlaceRow } from "~/containers/Places/PlaceRow";
@@ -7,8 +11,11 @@ import { useApiPages } from "~/hooks/useApiPages";
 
 const OWN_PLACES_QUERY = { queryKey: ["places", "own"], path: "/places" };
 
-export function OwnPlaces({ onSelect }) {
+export function OwnPlaces() {
   const { t, i18n } = useTranslation();
+  const navigation = useNavigation();
+  const query = useApiPages(OWN_PLACES_QUERY);
+  const openEditor = (id) => navigation.navigate("PlaceEditor", { id });
   const getSubtitle = ({ type, address, country }) =>
     [
       t(`places.types.${type}`),
@@ -19,22 +26,33 @@ export function OwnPlaces({ onSelect }) {
       .join(" · ");
 
   return (
-    <PagedList
-      query={useApiPages(OWN_PLACES_QUERY)}
-      renderRow={(place) => (
-        <PlaceRow
-          place={place}
-          subtitle={getSubtitle(place)}
-          onPress={() => onSelect(place.id)}
+    <>
+      <Button
+        icon="plus"
+        label={t("places.admin.add")}
+        onPress={() => openEditor()}
+      />
+      <Card style={styles.list}>
+        <PagedList
+          query={query}
+          renderRow={(place) => (
+            <PlaceRow
+              place={place}
+              subtitle={getSubtitle(place)}
+              onPress={() => openEditor(place.id)}
+            />
+          )}
+          emptyState={
+            <EmptyState
+              icon="map-marker-plus-outline"
+              title={t("places.admin.own.empty")}
+              message={t("places.admin.own.emptyHint")}
+            />
+          }
         />
-      )}
-      emptyState={
-        <EmptyState
-          icon="map-marker-plus-outline"
-          title={t("places.admin.own.empty")}
-          message={t("places.admin.own.emptyHint")}
-        />
-      }
-    />
+      </Card>
+    </>
   );
 }
+
+const styles = StyleSheet.create({ list: { flex: 1 } });

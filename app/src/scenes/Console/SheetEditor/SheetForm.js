@@ -36,7 +36,6 @@ function Preview({ control }) {
 export function SheetForm({ sheet }) {
   const { t } = useTranslation();
   const form = useSheetForm(sheet);
-  const hasErrors = Object.keys(form.formState.errors).length > 0;
   const preview = <Preview control={form.control} />;
 
   return (
@@ -47,9 +46,7 @@ export function SheetForm({ sheet }) {
         <SubmitButton
           form={form}
           label={t("sheets.editor.save")}
-          error={
-            hasErrors && (form.submitError ?? t("sheets.editor.incomplete"))
-          }
+          hasErrorSummary
         />
       }
     >

@@ -1,4 +1,4 @@
-import { LOCALES } from "@portolan/rules/accounts.js";
+import { getOtherLocale } from "@portolan/rules/alerts.js";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -39,7 +39,7 @@ export function TextFields({ form: { control, setValue } }) {
     control,
     name: ["locale", "translation"],
   });
-  const otherLocale = LOCALES.find((candidate) => candidate !== locale);
+  const otherLocale = getOtherLocale(locale);
   const setTranslation = (value) =>
     setValue("translation", value, { shouldDirty: true });
 
