@@ -11,7 +11,6 @@ import { ChipGroup } from "~/components/ChipGroup";
 import { EmptyState } from "~/components/EmptyState";
 import { ListRow } from "~/components/ListRow";
 import { PagedList } from "~/components/PagedList";
-import { Row } from "~/components/Row";
 import { useApiPages } from "~/hooks/useApiPages";
 import { useNow } from "~/hooks/useNow";
 import { useSelectedId } from "~/hooks/useSelectedId";
@@ -39,13 +38,10 @@ function PublishedAlertRow({ alert }) {
       leading={<AlertSeverityTile severity={alert.severity} />}
       isSelected={alert.id === selectedId}
       onPress={() => setSelectedId(alert.id)}
-    >
-      {status !== "current" && (
-        <Row style={styles.status}>
-          <Badge label={t(`alerts.status.${status}`)} />
-        </Row>
-      )}
-    </ListRow>
+      badges={
+        status !== "current" && <Badge label={t(`alerts.status.${status}`)} />
+      }
+    />
   );
 }
 
@@ -91,5 +87,4 @@ export function PublishedAlertList() {
 
 const styles = StyleSheet.create({
   toolbar: { gap: 12, padding: 16 },
-  status: { marginTop: 4 },
 });

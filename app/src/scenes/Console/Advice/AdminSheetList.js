@@ -14,7 +14,6 @@ import { EmptyState } from "~/components/EmptyState";
 import { IconTile } from "~/components/IconTile";
 import { ListRow } from "~/components/ListRow";
 import { PagedList } from "~/components/PagedList";
-import { Row } from "~/components/Row";
 import { SearchField } from "~/components/SearchField";
 import { Text } from "~/components/Text";
 import { ICON_BY_SHEET_KIND } from "~/containers/Sheets/icons";
@@ -77,13 +76,8 @@ function SheetRow({ sheet, isFirstInSection }) {
         maxLines={2}
         isSelected={sheet.id === selectedId}
         onPress={() => setSelectedId(sheet.id)}
-      >
-        {sheet.hidden && (
-          <Row style={styles.status}>
-            <Badge icon="eye-off-outline" label={t("sheets.admin.hidden")} />
-          </Row>
-        )}
-      </ListRow>
+        badges={sheet.hidden && <Badge label={t("sheets.admin.hidden")} />}
+      />
     </>
   );
 }
@@ -137,7 +131,6 @@ export function AdminSheetList({ query, header }) {
 
 const useStyles = defineStyles(({ colors }) => ({
   toolbar: { gap: 12, padding: 16 },
-  status: { marginTop: 4 },
   section: {
     paddingHorizontal: 14,
     paddingVertical: 8,
