@@ -15,7 +15,6 @@ function OpenButton(props) {
   const features = useUser()?.features;
   return (
     <ActionButton
-      testID="secure-trip-button"
       title={t("tracking.title")}
       subtitle={t(
         `tracking.button.${features?.tracking ? "shared" : "private"}`,

@@ -13,7 +13,8 @@ import { DeliveryNotice } from "./DeliveryNotice";
 export function MyReport() {
   const { t } = useTranslation();
   const { id } = useRoute().params;
-  const listedReport = useOwnReports().reports.find((it) => it.id === id);
+  const { reports } = useOwnReports();
+  const listedReport = reports.find((report) => report.id === id);
   // A link may name a report beyond the pages that are loaded.
   const query = useApiQuery({ ...getReportQuery(id), enabled: !listedReport });
   const report = listedReport ?? query.data;

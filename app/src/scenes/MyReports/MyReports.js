@@ -1,10 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import { Button } from "~/components/Button";
-import { Card } from "~/components/Card";
+import { CardList } from "~/components/CardList";
 import { EmptyState } from "~/components/EmptyState";
-import { PagedList } from "~/components/PagedList";
 import { LastUpdated } from "~/containers/LastUpdated";
 import { ReportRow } from "~/containers/Report/ReportRow";
 import { useOwnReports } from "~/hooks/useOwnReports";
@@ -31,15 +29,13 @@ export function MyReports() {
         />
       }
     >
-      <PagedList
+      <CardList
         query={{ ...query, data }}
         renderRow={(report) => (
-          <Card style={styles.card}>
-            <ReportRow
-              report={report}
-              onPress={() => navigation.navigate("MyReport", { id: report.id })}
-            />
-          </Card>
+          <ReportRow
+            report={report}
+            onPress={() => navigation.navigate("MyReport", { id: report.id })}
+          />
         )}
         emptyState={
           <EmptyState
@@ -48,15 +44,8 @@ export function MyReports() {
             message={t("reports.mine.emptyMessage")}
           />
         }
-        hasDividers={false}
         ListFooterComponent={fetchedAt && <LastUpdated fetchedAt={fetchedAt} />}
-        contentContainerStyle={styles.list}
       />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { padding: 16 },
-  card: { marginBottom: 12 },
-});

@@ -1,14 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { CardList } from "~/components/CardList";
 import { EmptyState } from "~/components/EmptyState";
 import { IconTile } from "~/components/IconTile";
 import { ListRow } from "~/components/ListRow";
-import { PagedList } from "~/components/PagedList";
 import { useApiPages } from "~/hooks/useApiPages";
+import { useFormat } from "~/i18n/useFormat";
 import { Screen } from "~/layout/Screen";
 import { PAST_CASES_QUERY } from "~/stores/assistance/caseQueries";
 import { formatCasePreview } from "~/stores/assistance/formatCasePreview";
-import { useFormat } from "~/i18n/useFormat";
 
 export function PastCases() {
   const { t } = useTranslation();
@@ -29,7 +29,7 @@ export function PastCases() {
 
   return (
     <Screen layout="column" title={t("assistance.past.title")}>
-      <PagedList
+      <CardList
         query={useApiPages(PAST_CASES_QUERY)}
         renderRow={renderRow}
         emptyState={

@@ -1,11 +1,9 @@
 import { RETENTION_DAYS } from "@portolan/rules/tracking.js";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { CardList } from "~/components/CardList";
 import { EmptyState } from "~/components/EmptyState";
 import { IconTile } from "~/components/IconTile";
 import { ListRow } from "~/components/ListRow";
-import { PagedList } from "~/components/PagedList";
-import { Text } from "~/components/Text";
 import { useFormat } from "~/i18n/useFormat";
 import { Screen } from "~/layout/Screen";
 import { usePastSessions } from "./usePastSessions";
@@ -29,11 +27,9 @@ export function PastSessions({ navigation }) {
 
   return (
     <Screen title={t("tracking.history.title")} layout="column">
-      <Text color="muted" style={styles.intro}>
-        {t("tracking.history.intro", { days: RETENTION_DAYS })}
-      </Text>
-      <PagedList
+      <CardList
         query={query}
+        introduction={t("tracking.history.intro", { days: RETENTION_DAYS })}
         renderRow={renderRow}
         emptyState={
           <EmptyState
@@ -46,5 +42,3 @@ export function PastSessions({ navigation }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ intro: { padding: 16 } });

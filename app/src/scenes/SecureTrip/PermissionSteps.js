@@ -105,7 +105,7 @@ export function PermissionSteps({ device, startButton, onBack }) {
             icon={step.icon}
             title={t(`tracking.permissions.${step.name}.label`)}
             isSelected={step === currentStep}
-            trailing={<StepBadge step={step} />}
+            badges={<StepBadge step={step} />}
           />
         ))}
       </Card>

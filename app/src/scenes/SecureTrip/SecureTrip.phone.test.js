@@ -44,6 +44,21 @@ test("Allow once leads to the settings rather than to another prompt", async () 
   ).toBeOnTheScreen();
 });
 
+test.each([
+  [true, "Contact assistance"],
+  [false, "Emergency card"],
+])(
+  "with assistance %s, a running session offers %s",
+  async (assistance, name) => {
+    const features = { assistance, tracking: true, secureTrip: true };
+    const driver = await createPhoneAppDriver({}, { features });
+    await driver.startSession(5);
+    await renderSecureTrip(driver.services);
+
+    expect(screen.getByRole("button", { name })).toBeOnTheScreen();
+  },
+);
+
 test("a platform with no tracker points to the phone app", async () => {
   const { services } = await createPhoneAppDriver();
   await renderSecureTrip({ ...services, tracker: null });

@@ -5,16 +5,18 @@ import { Card } from "~/components/Card";
 import { StatRow } from "~/components/StatRow";
 import { useNow } from "~/hooks/useNow";
 import { useOutboxItems } from "~/hooks/useOutboxItems";
+import { useTracking } from "~/hooks/useTracking";
 import { useFormat } from "~/i18n/useFormat";
 
 export function SessionStats({ trackingSession, batteryPct }) {
   const { t } = useTranslation();
   const { formatAge, formatNumber, formatPercent } = useFormat();
+  const { health } = useTracking();
   const now = useNow(SECOND_MS);
   const queuedFixes = useOutboxItems("fix").find(
     ({ status }) => status === "queued",
   );
-  const { lastFix, sharedAt, intervalMin, isIntervalForced } = trackingSession;
+  const { lastFix, intervalMin, isIntervalForced } = trackingSession;
 
   const stats = [
     {
@@ -24,10 +26,10 @@ export function SessionStats({ trackingSession, batteryPct }) {
         : t("tracking.session.noFix"),
       color: isStale(trackingSession, now) ? "error" : "text",
     },
-    sharedAt
+    health === "unsent" && queuedFixes
       ? {
           label: t("tracking.session.waiting"),
-          value: formatNumber(queuedFixes?.count ?? 0),
+          value: formatNumber(queuedFixes.count),
         }
       : {
           label: t("tracking.session.interval"),
@@ -43,7 +45,7 @@ export function SessionStats({ trackingSession, batteryPct }) {
     },
   ];
   return (
-    <Card testID="tracking-stats">
+    <Card>
       <StatRow stats={stats} />
     </Card>
   );

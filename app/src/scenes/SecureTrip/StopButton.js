@@ -1,20 +1,18 @@
 import { useTranslation } from "react-i18next";
 import { Button } from "~/components/Button";
-import { useAction } from "~/hooks/useAction";
+import { useConfirmedAction } from "~/hooks/useConfirmedAction";
 import { useServices } from "~/hooks/useServices";
 
 export function StopButton({ isShared }) {
   const { t } = useTranslation();
   const { tracker, feedback, http } = useServices();
 
-  const { run } = useAction(async () => {
-    const isConfirmed = await feedback.confirm({
-      title: t("tracking.stop.title"),
-      message: t(`tracking.stop.${isShared ? "shared" : "private"}`),
-      confirmLabel: t("tracking.stop.confirm"),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
+  const question = {
+    title: t("tracking.stop.title"),
+    message: t(`tracking.stop.${isShared ? "shared" : "private"}`),
+    confirmLabel: t("tracking.stop.confirm"),
+  };
+  const { run } = useConfirmedAction(question, async () => {
     await tracker.stop();
     const isUnsent = isShared && !http.store.getState().isOnline;
     feedback.showMessage(

@@ -1,17 +1,15 @@
 import { RETENTION_DAYS } from "@portolan/rules/tracking.js";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import { Avatar } from "~/components/Avatar";
+import { CardList } from "~/components/CardList";
 import { EmptyState } from "~/components/EmptyState";
 import { ListRow } from "~/components/ListRow";
-import { PagedList } from "~/components/PagedList";
-import { Text } from "~/components/Text";
 import { useApiPages } from "~/hooks/useApiPages";
 import { useUser } from "~/hooks/useUser";
 import { useFormat } from "~/i18n/useFormat";
 import { Screen } from "~/layout/Screen";
 
-// Never from the cache: an old "Nobody has opened your track" may no longer be true.
+// Never from the cache: an old "Nobody has opened your route" may no longer be true.
 const OPENINGS_QUERY = {
   queryKey: ["tracking", "openings"],
   path: "/me/track-openings",
@@ -22,15 +20,17 @@ export function TrackOpenings() {
   const { t } = useTranslation();
   const { formatDateTime } = useFormat();
   const organisation = useUser()?.organisation.name;
+  const introduction = t("tracking.openings.intro", {
+    organisation,
+    days: RETENTION_DAYS,
+  });
   const query = useApiPages(OPENINGS_QUERY);
 
   return (
     <Screen title={t("tracking.openings.title")} layout="column">
-      <Text color="muted" style={styles.intro}>
-        {t("tracking.openings.intro", { organisation })}
-      </Text>
-      <PagedList
+      <CardList
         query={query}
+        introduction={introduction}
         renderRow={({ watcherName, openedAt }) => (
           <ListRow
             leading={<Avatar name={watcherName ?? "?"} />}
@@ -41,15 +41,11 @@ export function TrackOpenings() {
         emptyState={
           <EmptyState
             icon="eye-off-outline"
-            title={t("tracking.openings.empty.title")}
-            message={t("tracking.openings.empty.message", {
-              days: RETENTION_DAYS,
-            })}
+            title={t("tracking.openings.empty")}
+            message={introduction}
           />
         }
       />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ intro: { padding: 16 } });
