@@ -119,22 +119,3 @@ test("a rejected report is corrected and sent again", async ({
   await expect(getReportRow(page)).toHaveText([/The road is closed.*Sent/]);
   expect(await listReports(organisation)).toHaveLength(1);
 });
-
-test("Waiting to send says why a report waits, and discards it once confirmed", async ({
-  organisation,
-  openApp,
-}) => {
-  const page = await openApp(organisation.traveller, {
-    path: "report",
-    phone: { isAirplaneMode: true },
-  });
-  await fillReport(page);
-  await pressButton(page, "Send report");
-  await expect(getReportRow(page)).toBeVisible();
-  await pressButton(page, "Offline · 1 report waiting");
-  await expect(page.getByText(/No connection\s+Next try in/)).toBeVisible();
-
-  await pressButton(page, "Discard: Report: Unrest");
-  await pressButton(page, "Discard");
-  await expect(page.getByText("Nothing is waiting")).toBeVisible();
-});

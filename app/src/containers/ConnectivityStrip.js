@@ -24,7 +24,9 @@ function UnsentItemsStrip({ items, isOnline }) {
 
   const queuedItems = items.filter((item) => item.status === "queued");
   const rejectedItems = items.filter((item) => item.status === "rejected");
-  const isWaiting = queuedItems.some((it) => !isOnline || isDelayed(it, now));
+  const isWaiting = queuedItems.some(
+    (item) => !isOnline || isDelayed(item, now),
+  );
   const hasRejections = rejectedItems.length > 0;
   if (!isWaiting && !hasRejections) return null;
 

@@ -24,6 +24,11 @@ export function useOutboxItemActions(item, onDiscarded) {
       isDestructive: true,
     });
     if (!isConfirmed) return;
+    // The outbox keeps sending during the question.
+    if (!outbox.store.getState().items.some(({ id }) => ids.includes(id))) {
+      feedback.showMessage(t("outbox.discard.alreadySent"));
+      return;
+    }
     await outbox.discard(ids);
     feedback.showMessage(t("outbox.discard.done"));
     onDiscarded?.();

@@ -58,7 +58,7 @@ export function createReports(services) {
   socket.onFrame("report.status", ({ id, userId }) => {
     if (!session.isCurrentUser(userId)) return;
     feedback.showMessage(i18n.t("reports.mine.reviewed"), {
-      label: i18n.t("reports.mine.view"),
+      label: i18n.t("common.view"),
       onPress: () => deepLinks.setPendingPath(`reports/${id}`),
     });
   });

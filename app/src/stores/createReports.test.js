@@ -19,7 +19,6 @@ beforeEach(async () => {
 
 const getDraft = () => driver.services.reports.draft;
 const addPhoto = () => getDraft().setPhoto(Uint8Array.from(PHOTO_BYTES));
-const listStored = (kind) => [...server.records[kind].values()];
 
 function listCachedReports() {
   const { queryClient } = driver.services.serverCache;
@@ -45,7 +44,7 @@ test("a draft's photo survives the app being killed", async () => {
   await addPhoto();
   await driver.restart();
   await submitDraft();
-  expect(listStored("photo")).toMatchObject([{ bytes: PHOTO_BYTES }]);
+  expect(server.listRecords("photo")).toMatchObject([{ bytes: PHOTO_BYTES }]);
 });
 
 test("a submitted draft does not come back after a restart", async () => {
@@ -109,10 +108,10 @@ test("a correction replaces the rejected report, and keeps its photo and time", 
   await getDraft().loadRejectedReport(id);
   await submitDraft({ description: "Phone snatched" });
 
-  expect(listStored("report")).toMatchObject([
+  expect(server.listRecords("report")).toMatchObject([
     { description: "Phone snatched", createdAt: payload.createdAt },
   ]);
-  expect(listStored("photo")).toMatchObject([{ bytes: PHOTO_BYTES }]);
+  expect(server.listRecords("photo")).toMatchObject([{ bytes: PHOTO_BYTES }]);
   expect(driver.listRows()).toEqual([]);
 });
 

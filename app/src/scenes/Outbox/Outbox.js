@@ -1,16 +1,14 @@
-import { FlashList } from "@shopify/flash-list";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button } from "~/components/Button";
 import { EmptyState } from "~/components/EmptyState";
+import { PagedList } from "~/components/PagedList";
 import { SectionTitle } from "~/components/SectionTitle";
 import { Text } from "~/components/Text";
 import { useOutboxItems } from "~/hooks/useOutboxItems";
 import { useSendNow } from "~/hooks/useSendNow";
 import { Screen } from "~/layout/Screen";
 import { OutboxItemCard } from "./OutboxItemCard";
-
-const KEEP_TOP_VISIBLE = { disabled: true };
 
 export function Outbox() {
   const { t } = useTranslation();
@@ -19,7 +17,7 @@ export function Outbox() {
   const rejectedItems = items.filter((item) => item.status === "rejected");
   const queuedItems = items.filter((item) => item.status === "queued");
 
-  const renderItem = ({ item }) => (
+  const renderRow = (item) => (
     <View style={styles.item}>
       {(item === rejectedItems[0] || item === queuedItems[0]) && (
         <SectionTitle title={t(`outbox.sections.${item.status}`)} />
@@ -46,21 +44,20 @@ export function Outbox() {
         )
       }
     >
-      {items.length === 0 ? (
-        <EmptyState
-          icon="check-all"
-          title={t("outbox.empty.title")}
-          message={t("outbox.empty.message")}
-        />
-      ) : (
-        <FlashList
-          data={[...rejectedItems, ...queuedItems]}
-          keyExtractor={(item) => item.id}
-          renderItem={renderItem}
-          maintainVisibleContentPosition={KEEP_TOP_VISIBLE}
-          contentContainerStyle={styles.list}
-        />
-      )}
+      <PagedList
+        query={{ data: [...rejectedItems, ...queuedItems] }}
+        renderRow={renderRow}
+        emptyState={
+          <EmptyState
+            icon="check-all"
+            title={t("outbox.empty.title")}
+            message={t("outbox.empty.message")}
+          />
+        }
+        hasDividers={false}
+        isScrollAnchored={false}
+        contentContainerStyle={styles.list}
+      />
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { IconButton } from "~/components/IconButton";
 import { IconTile } from "~/components/IconTile";
 import { ListRow } from "~/components/ListRow";
 import { Text } from "~/components/Text";
+import { useIsLargeText } from "~/components/useIsLargeText";
 import { RejectedItemActions } from "~/containers/RejectedItemActions";
 import { useNow } from "~/hooks/useNow";
 import { useOutboxItemActions } from "~/hooks/useOutboxItemActions";
@@ -25,6 +26,7 @@ export function OutboxItemCard({ item, queuedItems }) {
   const { t } = useTranslation();
   const { formatItemTitle, formatRejection } = useOutboxFormat();
   const { discardItem } = useOutboxItemActions(item);
+  const isLargeText = useIsLargeText();
   const age = useFormat().formatAge(item.createdAt, useNow());
 
   const title = formatItemTitle(item);
@@ -32,22 +34,21 @@ export function OutboxItemCard({ item, queuedItems }) {
   const isRejected = item.status === "rejected";
   // Without its start or its stop, watchers would see a trip that is not the real one.
   const canDiscard = !isRejected && item.kind !== "session";
+  const discardButton = canDiscard && (
+    <IconButton
+      icon="trash-can-outline"
+      label={t("outbox.discard.label", { title })}
+      style={styles.discard}
+      onPress={discardItem}
+    />
+  );
 
   return (
     <Card>
       <ListRow
         title={title}
         leading={<IconTile {...TILE_BY_KIND[item.kind]} />}
-        trailing={
-          canDiscard && (
-            <IconButton
-              icon="trash-can-outline"
-              label={t("outbox.discard.label", { title })}
-              style={styles.discard}
-              onPress={discardItem}
-            />
-          )
-        }
+        trailing={!isLargeText && discardButton}
         style={styles.row}
       >
         {Boolean(excerpt) && (
@@ -69,6 +70,7 @@ export function OutboxItemCard({ item, queuedItems }) {
             <QueuedState item={item} queuedItems={queuedItems} />
           )}
         </Text>
+        {isLargeText && discardButton}
       </ListRow>
       {isRejected && <RejectedItemActions item={item} style={styles.actions} />}
     </Card>

@@ -5,27 +5,36 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { Button } from "~/components/Button";
-import { ListRow } from "~/components/ListRow";
+import { Icon } from "~/components/Icon";
+import { IconButton } from "~/components/IconButton";
 import { SearchField } from "~/components/SearchField";
 import { Text } from "~/components/Text";
+import { useAnnouncement } from "~/components/useAnnouncement";
 import { PinMap } from "~/containers/Report/PinMap";
 import { describePosition } from "~/geography/describePosition";
 import { useCurrentCountry } from "~/hooks/useCurrentCountry";
 import { useDraftPosition } from "~/hooks/useDraftPosition";
 import { useVicinityFormatter } from "~/hooks/useVicinityFormatter";
 import { Screen } from "~/layout/Screen";
+import { MAX_BAR_FONT_SCALE } from "~/theme/metrics";
 import { PinSearchResults } from "./PinSearchResults";
 
 function PinSummary({ pin }) {
   const formatVicinity = useVicinityFormatter();
+  const vicinity = formatVicinity(describePosition(pin));
+  useAnnouncement(vicinity);
   return (
-    <ListRow
-      role="status"
-      icon="map-marker"
-      title={formatVicinity(describePosition(pin))}
-      subtitle={formatCoordinates(pin)}
-      style={styles.summary}
-    />
+    <View role="status" aria-live="polite" style={styles.summary}>
+      <Icon name="map-marker" color="link" />
+      <View style={styles.flexible}>
+        <Text variant="strong" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          {vicinity}
+        </Text>
+        <Text variant="caption" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          {formatCoordinates(pin)}
+        </Text>
+      </View>
+    </View>
   );
 }
 
@@ -58,14 +67,6 @@ export function ReportPin() {
         disabled={!candidate}
         onPress={() => savePin(candidate)}
       />
-      {automaticPosition && position.isPinned && (
-        <Button
-          variant="text"
-          icon="crosshairs-gps"
-          label={t("reports.pin.useDevice")}
-          onPress={() => savePin(undefined)}
-        />
-      )}
     </>
   );
 
@@ -73,6 +74,16 @@ export function ReportPin() {
     <Screen
       layout="column"
       title={t("reports.pin.title")}
+      actions={
+        automaticPosition && (
+          <IconButton
+            icon="crosshairs-gps"
+            tone="header"
+            label={t("reports.pin.useDevice")}
+            onPress={() => savePin(undefined)}
+          />
+        )
+      }
       footer={!isSearching && footer}
     >
       <View style={styles.search}>
@@ -81,7 +92,11 @@ export function ReportPin() {
           value={query}
           onChange={setQuery}
         />
-        {!isSearching && <Text variant="caption">{t("reports.pin.hint")}</Text>}
+        {!isSearching && (
+          <Text variant="caption" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+            {t("reports.pin.hint")}
+          </Text>
+        )}
       </View>
       {isSearching ? (
         <PinSearchResults
@@ -95,7 +110,7 @@ export function ReportPin() {
           fitBounds={
             !candidate && country ? getCountryBounds(country) : undefined
           }
-          style={styles.map}
+          style={styles.flexible}
           onMapPress={setCandidate}
         />
       )}
@@ -105,6 +120,6 @@ export function ReportPin() {
 
 const styles = StyleSheet.create({
   search: { gap: 6, paddingHorizontal: 16, paddingVertical: 12 },
-  map: { flex: 1 },
-  summary: { minHeight: 0, paddingHorizontal: 0, paddingVertical: 0 },
+  flexible: { flex: 1 },
+  summary: { flexDirection: "row", alignItems: "center", gap: 12 },
 });

@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { Button } from "~/components/Button";
 import { Card } from "~/components/Card";
 import { Field } from "~/components/Field";
 import { ListRow } from "~/components/ListRow";
+import { Text } from "~/components/Text";
 import { LocationNotice } from "~/containers/LocationNotice";
 import { PinMap } from "~/containers/Report/PinMap";
 import { describePosition } from "~/geography/describePosition";
@@ -30,15 +30,12 @@ function PositionCard({ position, onMove }) {
         icon="map-marker"
         title={formatVicinity(describePosition(position))}
         subtitle={formatSource(position)}
-        trailing={
-          <Button
-            variant="text"
-            label={t("reports.position.move")}
-            style={styles.move}
-            onPress={onMove}
-          />
-        }
-      />
+        onPress={onMove}
+      >
+        <Text variant="label" color="link" style={styles.action}>
+          {t("reports.position.move")}
+        </Text>
+      </ListRow>
     </Card>
   );
 }
@@ -73,5 +70,5 @@ export function PositionField({ position, isLocating, error }) {
 
 const styles = StyleSheet.create({
   map: { height: 130 },
-  move: { maxWidth: "40%", marginVertical: -4, marginHorizontal: -8 },
+  action: { marginTop: 2 },
 });

@@ -16,8 +16,10 @@ import { Text } from "~/components/Text";
 import { TextField } from "~/components/TextField";
 import { useDraftPosition } from "~/hooks/useDraftPosition";
 import { Screen } from "~/layout/Screen";
+import { MAX_BAR_FONT_SCALE } from "~/theme/metrics";
 import { PhotoField } from "./PhotoField";
 import { PositionField } from "./PositionField";
+import { UrgencyNotice } from "./UrgencyNotice";
 import { usePhotoPicker } from "./usePhotoPicker";
 import { useReportForm } from "./useReportForm";
 
@@ -33,7 +35,11 @@ function SubmitProblem({ form }) {
     return <Notice tone="error" message={form.submitError} />;
   if (!fields) return null;
   return (
-    <Text variant="label" color="error">
+    <Text
+      variant="label"
+      color="error"
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+    >
       {t("reports.form.missing", { fields })}
     </Text>
   );
@@ -94,6 +100,7 @@ export function ReportForm({ isCorrection }) {
           label: t(`reports.severity.${value}`),
         }))}
       />
+      <UrgencyNotice control={form.control} />
       <TextField
         multiline
         control={form.control}
