@@ -15,7 +15,7 @@ export const CASE_STATUSES = ["open", "in_progress", "closed"];
 const MAX_MESSAGE_LENGTH = 4000;
 const MAX_OUTCOME_LENGTH = 1000;
 
-/** How long a case stays open before each role is mailed. */
+/** How long a case stays open, or a new message unread, before each role is mailed. */
 export const ESCALATION_DELAY_MS = {
   operator: 2 * MINUTE_MS,
   admin: 10 * MINUTE_MS,

@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Card } from "~/components/Card";
@@ -6,6 +6,7 @@ import { CaseStatusBadge } from "~/components/CaseStatusBadge";
 import { ListRow } from "~/components/ListRow";
 import { Row } from "~/components/Row";
 import { Text } from "~/components/Text";
+import { useAnnouncement } from "~/components/useAnnouncement";
 import { useNow } from "~/hooks/useNow";
 import { useFormat } from "~/i18n/useFormat";
 
@@ -14,11 +15,13 @@ export function CurrentCaseCard({ assistCase }) {
   const navigation = useNavigation();
   const { id, status, assigneeName, openedAt } = assistCase;
   const age = useFormat().formatAge(openedAt, useNow());
+  const title = t(`assistance.progress.${status}`, { name: assigneeName });
+  useAnnouncement(useIsFocused() && title);
   return (
     <Card aria-live="polite">
       <ListRow
         icon="face-agent"
-        title={t(`assistance.progress.${status}`, { name: assigneeName })}
+        title={title}
         onPress={() => navigation.navigate("AssistanceConversation", { id })}
       >
         <Row style={styles.status}>

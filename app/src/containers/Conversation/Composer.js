@@ -89,7 +89,5 @@ const styles = StyleSheet.create({
     minHeight: 46,
     maxHeight: 132,
     paddingHorizontal: 16,
-    // A phone's multiline input grows by itself; this makes a browser's do so.
-    fieldSizing: "content",
   },
 });

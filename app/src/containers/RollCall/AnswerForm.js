@@ -48,7 +48,7 @@ export function AnswerForm({
           )}
         </Text>
       )}
-      {status === "need_help" && helpActions}
+      {status === "need_help" && !isChoosing && helpActions}
       {error && (
         <Notice
           tone="error"

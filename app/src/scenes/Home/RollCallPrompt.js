@@ -3,18 +3,20 @@ import { useTranslation } from "react-i18next";
 import { Card } from "~/components/Card";
 import { IconTile } from "~/components/IconTile";
 import { ListRow } from "~/components/ListRow";
+import { useAnnouncement } from "~/components/useAnnouncement";
 import { AnswerForm } from "~/containers/RollCall/AnswerForm";
 import { describeAnswer } from "~/containers/RollCall/describeAnswer";
 import { APPEARANCE_BY_STATUS } from "~/containers/RollCall/statusAppearance";
 import { useOwnRollCalls } from "~/hooks/useOwnRollCalls";
 import { useServices } from "~/hooks/useServices";
 
-const UNSENT_APPEARANCE = { tone: "warning", icon: "cloud-upload-outline" };
+const UNSENT_APPEARANCE = { tone: "report", icon: "cloud-upload-outline" };
 
 function AnswerSummary({ rollCall }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { title, message } = describeAnswer(rollCall, t);
+  useAnnouncement(`${title}. ${message}`);
   const appearance = rollCall.isUnsent
     ? UNSENT_APPEARANCE
     : APPEARANCE_BY_STATUS[rollCall.status];

@@ -1,37 +1,11 @@
-import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { Button } from "~/components/Button";
 import { EmptyState } from "~/components/EmptyState";
 import { QueryPlaceholder } from "~/components/QueryPlaceholder";
 import { AnswerForm } from "~/containers/RollCall/AnswerForm";
 import { useOwnRollCalls } from "~/hooks/useOwnRollCalls";
 import { useServices } from "~/hooks/useServices";
 import { Screen } from "~/layout/Screen";
-
-function HelpActions({ caseId }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <>
-      {caseId && (
-        <Button
-          tone="message"
-          icon="message-text"
-          label={t("rollCalls.prompt.writeToAssistance")}
-          onPress={() =>
-            navigation.navigate("AssistanceConversation", { id: caseId })
-          }
-        />
-      )}
-      <Button
-        tone="assistance"
-        icon="phone"
-        label={t("rollCalls.prompt.emergencyNumbers")}
-        onPress={() => navigation.navigate("EmergencyCard")}
-      />
-    </>
-  );
-}
+import { HelpActions } from "./HelpActions";
 
 export function MyRollCalls() {
   const { t } = useTranslation();
@@ -52,7 +26,7 @@ export function MyRollCalls() {
         <AnswerForm
           key={rollCall.id}
           rollCall={rollCall}
-          helpActions={<HelpActions caseId={rollCall.caseId} />}
+          helpActions={<HelpActions rollCall={rollCall} />}
           onAnswer={(status) => sendAnswer(rollCall.id, status)}
         />
       ))}
