@@ -1,53 +1,73 @@
 import { MINUTE_MS } from "../../rules/durations.js";
 import { NAIROBI, openCase, postMessage } from "../support/cases.js";
+import { createPageActions } from "./support/createPageActions.js";
 import { defineScreens } from "./support/defineScreens.js";
-
-const pressButton = (page, name) =>
-  page.getByRole("button", { name }).first().click();
 
 async function sendText(page, text) {
   await page.getByRole("textbox").fill(text);
   await page.keyboard.press("Enter");
 }
 
+const setAssistanceFeature = ({ admin, traveller }, assistance) =>
+  admin.patch(`/members/${traveller.id}`, { features: { assistance } });
+
 defineScreens(
   "contact assistance",
   async ({ organisation, openApp, capture, t }) => {
     const page = await openApp(organisation.traveller, { path: "assistance" });
-    await page.getByText("-1.28640").waitFor();
+    const { pressButton, waitForText } = createPageActions(page, t);
+    await waitForText("assistance.position.plusCode");
     await capture(page, "assistance");
 
-    for (const [name, key] of [
-      ["assistance-conversation-empty", "contact.messageHint.current"],
-      ["assistance-past-empty", "past.title"],
-      ["emergency-card", "card.title"],
-    ]) {
-      await pressButton(page, t(`assistance.${key}`));
-      await capture(page, name);
-      await pressButton(page, t("common.back"));
-    }
+    await pressButton("assistance.past.title");
+    await capture(page, "assistance-past-empty");
+    await pressButton("common.back");
+
+    await pressButton("assistance.contact.messageHint.current");
+    await capture(page, "assistance-conversation-empty");
+
+    await setAssistanceFeature(organisation, false);
+    await waitForText("assistance.locked.title");
+    await capture(page, "assistance-conversation-locked");
+  },
+);
+
+defineScreens(
+  "assistance with no network or GPS",
+  async ({ organisation, openApp, advanceTime, capture, t }) => {
+    const page = await openApp(organisation.traveller, { path: "assistance" });
+    const { pressButton, waitForText } = createPageActions(page, t);
+    await waitForText("assistance.position.plusCode");
+    await page.phone.setState({ isAirplaneMode: true, position: null });
+    await advanceTime(40 * MINUTE_MS);
+    await pressButton("assistance.contact.messageHint.outdated");
+    await pressButton("assistance.presets.needHelp");
+    await waitForText("assistance.callSuggestion.unsent");
+    await capture(page, "assistance-conversation-outdated");
+
+    await page.phone.setState({ locationPermission: "denied" });
+    await page.goto("assistance");
+    await waitForText("common.location.denied");
+    await capture(page, "assistance-offline-denied");
 
     await page.phone.setState({
-      isAirplaneMode: true,
-      locationPermission: "denied",
+      isAirplaneMode: false,
+      locationPermission: "always",
     });
-    await pressButton(page, t("assistance.contact.call"));
-    await page.getByText(t("assistance.contact.waiting.message")).waitFor();
-    await capture(page, "assistance-offline-denied");
-    await pressButton(page, t("assistance.card.title"));
-    await capture(page, "emergency-card-denied");
+    await waitForText("assistance.progress.open");
+    await capture(page, "assistance-no-signal");
+
+    await advanceTime(3 * MINUTE_MS);
+    await pressButton("assistance.progress.open");
+    await waitForText("assistance.callSuggestion.unanswered");
+    await capture(page, "assistance-conversation-unanswered");
   },
 );
 
 defineScreens(
   "assistance conversation",
-  async ({
-    organisation: { traveller, operator, admin },
-    openApp,
-    advanceTime,
-    capture,
-    t,
-  }) => {
+  async ({ organisation, openApp, capture, t }) => {
+    const { traveller, operator } = organisation;
     const caseId = await openCase(traveller, {
       text: "Need help. My bag was taken outside the hotel.",
       ...NAIROBI,
@@ -58,38 +78,56 @@ defineScreens(
       text: "I can see where you are. Are you hurt? Go back inside the lobby.",
     });
     const page = await openApp(traveller, { path: "assistance" });
-    await page.getByText(operator.displayName).last().waitFor();
+    const { pressButton, waitForText } = createPageActions(page, t);
+    await waitForText("assistance.status.in_progress");
     await capture(page, "assistance-in-progress");
 
-    await pressButton(page, operator.displayName);
+    await pressButton("assistance.status.in_progress");
     await sendText(page, "Not hurt. I am at reception.");
     const sentMarks = page.getByText(`${t("assistance.delivery.sent")} ·`);
     await sentMarks.waitFor();
+    await capture(page, "assistance-conversation");
+
     await page.phone.setState({ isAirplaneMode: true });
     await sendText(page, "My passport was in the bag.");
-    await page.getByText(t("assistance.delivery.waiting")).waitFor();
-    await advanceTime(3 * MINUTE_MS);
-    await page.getByText(t("assistance.callSuggestion.unsent")).waitFor();
+    await waitForText("assistance.callSuggestion.unsent");
     await capture(page, "assistance-conversation-offline");
 
-    const setInPlan = (assistance) =>
-      admin.patch(`/members/${traveller.id}`, { features: { assistance } });
-    await setInPlan(false);
+    await setAssistanceFeature(organisation, false);
     await page.phone.setState({ isAirplaneMode: false });
-    await page.getByRole("button", { name: t("common.retry") }).waitFor();
+    await waitForText("assistance.locked.title");
     await capture(page, "assistance-conversation-rejected");
+    await pressButton("common.back");
+    await capture(page, "assistance-locked");
 
-    await setInPlan(true);
-    await pressButton(page, t("common.retry"));
+    await pressButton("assistance.contact.rejected.action");
+    await setAssistanceFeature(organisation, true);
+    await pressButton("common.retry");
     await sentMarks.nth(1).waitFor();
     await operator.post(`/cases/${caseId}/close`, {
       outcome: "Emergency passport arranged with the consulate.",
     });
-    await page.getByText(t("assistance.conversation.reopenHint")).waitFor();
+    await waitForText("assistance.conversation.reopenHint");
     await capture(page, "assistance-conversation-closed");
 
-    await pressButton(page, t("common.back"));
-    await pressButton(page, t("assistance.past.title"));
+    await pressButton("common.back");
+    await pressButton("assistance.past.title");
     await capture(page, "assistance-past");
+  },
+);
+
+defineScreens(
+  "emergency card",
+  async ({ organisation, openApp, capture, t }) => {
+    const page = await openApp(organisation.traveller, { path: "emergency" });
+    await page.getByText(t("assistance.position.plusCode")).waitFor();
+    await capture(page, "emergency-card");
+
+    const signedOutPage = await openApp(null, {
+      path: "emergency",
+      phone: { locationPermission: "denied" },
+    });
+    await signedOutPage.getByText(t("common.location.denied")).waitFor();
+    await capture(signedOutPage, "emergency-card-denied");
   },
 );

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from "../../rules/durations.js";
+import { createPageActions } from "./support/createPageActions.js";
 import { defineScreens } from "./support/defineScreens.js";
 
 defineScreens(
@@ -8,23 +9,24 @@ defineScreens(
       path: "secure-trip",
       phone: { isAirplaneMode: true },
     });
-    const pressButton = (key) =>
-      page
-        .getByRole("button", { name: t(key) })
-        .first()
-        .click();
-
+    const { pressButton, waitForText } = createPageActions(page, t);
     await pressButton("tracking.setup.start");
-    await page.getByRole("button", { name: t("outbox.sendNow") }).waitFor();
+    await waitForText("outbox.sendNow");
     await advanceTime(15 * MINUTE_MS);
     await page.goto("assistance");
     await pressButton("assistance.contact.call");
     await pressButton("common.connection.offline");
-    await page.getByText(t("outbox.items.call")).waitFor();
+    await waitForText("outbox.items.call");
     await capture(page, "outbox");
 
+    await pressButton("outbox.discard.label", {
+      title: t("outbox.items.call"),
+    });
+    await capture(page, "outbox-discard");
+    await pressButton("common.cancel");
+
     await page.phone.setState({ isAirplaneMode: false });
-    await page.getByText(t("outbox.empty.title")).waitFor();
+    await waitForText("outbox.empty.title");
     await capture(page, "outbox-empty");
   },
 );

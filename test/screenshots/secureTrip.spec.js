@@ -1,18 +1,8 @@
 import { MINUTE_MS } from "../../rules/durations.js";
+import { createPageActions } from "./support/createPageActions.js";
 import { defineScreens } from "./support/defineScreens.js";
 
 const path = "secure-trip";
-
-/** Finds a page's buttons and texts by translation key. */
-const createActions = (page, t) => ({
-  pressButton: (key) =>
-    page
-      .getByRole("button", { name: t(key), exact: true })
-      .last()
-      .click(),
-  waitForText: (key) =>
-    page.getByText(t(key)).filter({ visible: true }).first().waitFor(),
-});
 
 defineScreens(
   "secure trip set-up",
@@ -25,7 +15,7 @@ defineScreens(
         isLocationEnabled: false,
       },
     });
-    const { pressButton, waitForText } = createActions(page, t);
+    const { pressButton, waitForText } = createPageActions(page, t);
     await waitForText("tracking.batteryWarning");
     await capture(page, "secure-trip-setup");
 
@@ -50,6 +40,8 @@ defineScreens(
       isLocationPrecise: false,
       isBatterySaverOn: true,
     });
+    await waitForText("tracking.permissions.skip");
+    await capture(page, "secure-trip-notifications");
     await pressButton("tracking.permissions.skip");
     await capture(page, "secure-trip-ready");
   },
@@ -60,7 +52,7 @@ defineScreens(
   async ({ organisation, openApp, advanceTime, capture, t }) => {
     const { traveller, watcher } = organisation;
     const page = await openApp(traveller, { path });
-    const { pressButton, waitForText } = createActions(page, t);
+    const { pressButton, waitForText } = createPageActions(page, t);
     await pressButton("tracking.setup.start");
     await waitForText("tracking.health.live.title");
     for (const [lat, lng] of [
@@ -78,7 +70,7 @@ defineScreens(
     await capture(page, "secure-trip-live");
     await pressButton("common.back");
     await capture(page, "home-tracking");
-    await page.getByTestId("secure-trip-button").click();
+    await pressButton("tracking.running");
 
     await page.phone.setState({ isAirplaneMode: true, batteryPct: 14 });
     await advanceTime(20 * MINUTE_MS);
@@ -101,6 +93,7 @@ defineScreens(
 
     await pressButton("common.back");
     await pressButton("tracking.session.stop");
+    await capture(page, "secure-trip-stop");
     await pressButton("tracking.stop.confirm");
     await waitForText("tracking.setup.shared.title");
     await pressButton("tracking.history.title");
@@ -112,27 +105,40 @@ defineScreens(
 
 defineScreens(
   "secure trip plans",
-  async ({ organisation, openApp, capture, t }) => {
+  async ({ organisation, openApp, advanceTime, capture, t }) => {
     const { traveller, admin } = organisation;
     const setFeatures = (features) =>
       admin.patch(`/members/${traveller.id}`, {
         features: { ...traveller.features, ...features },
       });
     await setFeatures({ tracking: false });
-    const page = await openApp(traveller, { path, phone: { position: null } });
-    const { pressButton, waitForText } = createActions(page, t);
+    const page = await openApp(traveller, {
+      path,
+      phone: { position: null, batteryPct: 12 },
+    });
+    const { pressButton, waitForText } = createPageActions(page, t);
+    await waitForText("tracking.lowBattery.title");
+    await capture(page, "secure-trip-setup-private");
+
+    await page.phone.setState({ batteryPct: 62 });
     await pressButton("tracking.setup.start");
     await waitForText("tracking.health.private.title");
     await setFeatures({ tracking: true });
     await waitForText("tracking.share.title");
     await capture(page, "secure-trip-private");
 
+    await advanceTime(20 * MINUTE_MS);
+    await waitForText("tracking.health.noSignal.title");
+    await pressButton("common.back");
+    await capture(page, "home-tracking-problem");
+    await pressButton("tracking.running");
+
     await setFeatures({ secureTrip: false });
     await waitForText("tracking.locked.title");
     await capture(page, "secure-trip-locked");
 
     await pressButton("tracking.openings.title");
-    await waitForText("tracking.openings.empty.title");
+    await waitForText("tracking.openings.empty");
     await capture(page, "track-openings-empty");
 
     await pressButton("common.back");
