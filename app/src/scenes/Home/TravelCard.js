@@ -1,17 +1,15 @@
-import { getCountryName } from "@portolan/rules/countries/names.js";
 import { MINUTE_MS } from "@portolan/rules/durations.js";
 import {
   groupTripsByStatus,
   selectCurrentTrip,
 } from "@portolan/rules/trips.js";
 import { useNavigation } from "@react-navigation/native";
-import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Card } from "~/components/Card";
 import { ListRow } from "~/components/ListRow";
+import { CountryAdviceRow } from "~/containers/CountryAdviceRow";
 import { useTripLabels } from "~/containers/Trips/useTripLabels";
 import { useNow } from "~/hooks/useNow";
-import { useServices } from "~/hooks/useServices";
 import { useTrips } from "~/hooks/useTrips";
 
 function TripRow({ trip }) {
@@ -27,25 +25,6 @@ function TripRow({ trip }) {
         .join(" · ")}
       maxLines={2}
       onPress={() => navigation.navigate("TripDetail", { id: trip.id })}
-    />
-  );
-}
-
-function AdviceRow({ country }) {
-  const { t, i18n } = useTranslation();
-  const navigation = useNavigation();
-  const { sheets } = useServices();
-
-  useEffect(() => {
-    sheets.prefetchCountry(country);
-  }, [sheets, country]);
-
-  return (
-    <ListRow
-      icon="book-open-variant"
-      title={t("home.advice")}
-      subtitle={getCountryName(country, i18n.language)}
-      onPress={() => navigation.navigate("CountryAdvice", { country })}
     />
   );
 }
@@ -71,7 +50,7 @@ export function TravelCard({ country }) {
           onPress={() => navigation.navigate("TripEditor")}
         />
       )}
-      {country && <AdviceRow country={country} />}
+      {country && <CountryAdviceRow country={country} />}
     </Card>
   );
 }
