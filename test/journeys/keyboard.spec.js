@@ -1,4 +1,4 @@
-import { openCase } from "../support/cases.js";
+import { openCase, postMessage } from "../support/cases.js";
 import {
   getButton,
   getComposer,
@@ -65,4 +65,18 @@ test("the focus returns to the button that opened a screen", async ({
   await page.keyboard.press("Enter");
 
   await expect(inviteButton).toBeFocused();
+});
+
+test("Tab follows the rows' order after a new one goes to the top", async ({
+  organisation: { traveller, operator, createMember },
+  openApp,
+}) => {
+  await postMessage(operator, await openCase(traveller));
+  const page = await openApp(operator);
+  await expect(getButton(page, "Léa Martin")).toBeVisible();
+
+  await openCase(await createMember({ displayName: "Tom Okafor" }));
+  await getButton(page, "Tom Okafor").press("Tab");
+
+  await expect(getButton(page, "Léa Martin")).toBeFocused();
 });

@@ -1,17 +1,10 @@
-import { loadSampleReports } from "../../dev/samples/reports.js";
 import { defineScreens } from "./support/defineScreens.js";
+import { seedReports } from "./support/seedReports.js";
 
 const pressButton = (page, name) =>
   page.getByRole("button", { name, exact: true }).click();
 const openRow = (page, hasText) =>
   page.getByTestId("report-row").filter({ hasText }).first().click();
-
-/** Loads the sample reports, all written by the organisation's traveller. */
-function seedReports({ traveller, admin }) {
-  const authors = ["traveller", "yann", "mei", "sam", "ana"];
-  const members = Object.fromEntries(authors.map((key) => [key, traveller]));
-  return loadSampleReports({ members: { ...members, admin } });
-}
 
 defineScreens(
   "report review",

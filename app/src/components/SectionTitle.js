@@ -28,5 +28,5 @@ const styles = StyleSheet.create({
     marginTop: 4,
   },
   title: { flexGrow: 1, flexShrink: 1 },
-  action: { marginVertical: -12, marginHorizontal: -8 },
+  action: { marginVertical: -13, marginHorizontal: -8 },
 });

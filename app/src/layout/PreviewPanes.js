@@ -3,7 +3,7 @@ import { useIsWide } from "~/hooks/useIsWide";
 import { COLUMN_WIDTH } from "~/theme/metrics";
 import { ScrollColumn } from "./Column";
 
-/** An editor's fields, with `preview` beside them on a wide window and under them on a phone. */
+/** A scrolling column, with `preview` beside it on a wide window and at its end on a phone. */
 export function PreviewPanes({ preview, children }) {
   const isWide = useIsWide();
   return (

@@ -1,8 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
-import { Card } from "~/components/Card";
+import { CardList } from "~/components/CardList";
 import { EmptyState } from "~/components/EmptyState";
-import { PagedList } from "~/components/PagedList";
 import { AuditEntryRow } from "~/containers/AuditEntryRow";
 import { useApiPages } from "~/hooks/useApiPages";
 import { Screen } from "~/layout/Screen";
@@ -13,17 +11,11 @@ export function AuditLog({ route }) {
   const query = useApiPages(getAuditEntriesQuery(route.params?.memberId));
   return (
     <Screen title={t("organisation.log.title")} layout="column">
-      <PagedList
+      <CardList
         query={query}
         // No row takes focus, so the list itself must, to scroll by keyboard.
         tabIndex={0}
-        contentContainerStyle={styles.content}
-        hasDividers={false}
-        renderRow={(entry) => (
-          <Card style={styles.card}>
-            <AuditEntryRow entry={entry} />
-          </Card>
-        )}
+        renderRow={(entry) => <AuditEntryRow entry={entry} />}
         emptyState={
           <EmptyState
             icon="history"
@@ -35,8 +27,3 @@ export function AuditLog({ route }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { padding: 16 },
-  card: { marginBottom: 8 },
-});

@@ -3,10 +3,9 @@ import { useTranslation } from "react-i18next";
 import { FormDialog } from "~/components/FormDialog";
 import { Text } from "~/components/Text";
 import { TextField } from "~/components/TextField";
+import { useDraftForm } from "~/hooks/useDraftForm";
 import { useSelectedId } from "~/hooks/useSelectedId";
 import { useServices } from "~/hooks/useServices";
-import { useStoredValue } from "~/hooks/useStoredValue";
-import { useValidatedForm } from "~/hooks/useValidatedForm";
 import { useCaseRequest } from "./useCaseRequest";
 
 export function CloseCaseDialog({ assistCase, lastSeenMessageId, onDismiss }) {
@@ -14,37 +13,29 @@ export function CloseCaseDialog({ assistCase, lastSeenMessageId, onDismiss }) {
   const { feedback } = useServices();
   const postToCase = useCaseRequest(assistCase.id);
   const [, setSelectedId] = useSelectedId();
-  const [draft, setDraft] = useStoredValue(
-    `caseDraft:${assistCase.id}:outcome`,
-    "",
-  );
   const name = assistCase.traveller.displayName;
 
-  const form = useValidatedForm({
+  const form = useDraftForm({
     schema: outcomeSchema,
-    defaultValues: { outcome: draft },
+    draftKey: `caseDraft:${assistCase.id}:outcome`,
+    draftField: "outcome",
     async onSubmit({ outcome }) {
       const closedCase = await postToCase("close", {
         outcome,
         lastSeenMessageId,
       });
-      if (!closedCase) return dismissWithDraft();
-      setDraft(undefined);
+      if (!closedCase) return onDismiss();
+      form.clearDraft();
       setSelectedId(undefined);
       feedback.showMessage(t("assistance.close.done"));
     },
   });
 
-  function dismissWithDraft() {
-    setDraft(form.getValues("outcome"));
-    onDismiss();
-  }
-
   return (
     <FormDialog
       form={form}
       title={t("assistance.close.title")}
-      onDismiss={dismissWithDraft}
+      onDismiss={onDismiss}
       submitLabel={t("assistance.actions.closeCase")}
     >
       <Text>{t("assistance.close.message", { name })}</Text>

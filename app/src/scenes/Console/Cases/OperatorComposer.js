@@ -84,5 +84,8 @@ const useStyles = defineStyles(({ colors, tones }) => ({
     borderTopColor: colors.hairline,
     borderTopWidth: 1,
   },
-  noteBox: { backgroundColor: tones.warning.background },
+  noteBox: {
+    backgroundColor: tones.warning.background,
+    borderColor: tones.warning.text,
+  },
 }));

@@ -52,11 +52,13 @@ export function SessionList({ filter }) {
           horizontal={!isWide}
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"
+          style={styles.categoryScroll}
         >
           <ChipGroup
             label={t("liveMap.categories.label")}
             options={categoryOptions}
             value={filter.category}
+            style={styles.categories}
             onChange={filter.setCategory}
           />
         </ScrollView>
@@ -92,4 +94,7 @@ const styles = StyleSheet.create({
   // The minimum makes the map, not the list, give way to a phone's keyboard.
   pane: { flex: 3, minHeight: 280 },
   controls: { gap: 8, padding: 12 },
+  // The padding keeps the focus ring inside the scroll view.
+  categoryScroll: { margin: -4 },
+  categories: { padding: 4 },
 });

@@ -4,37 +4,31 @@ import { Button } from "~/components/Button";
 import { Dialog } from "~/components/Dialog";
 import { Notice } from "~/components/Notice";
 import { TextField } from "~/components/TextField";
+import { useDraftForm } from "~/hooks/useDraftForm";
 import { useServices } from "~/hooks/useServices";
-import { useStoredValue } from "~/hooks/useStoredValue";
 import { useUser } from "~/hooks/useUser";
-import { useValidatedForm } from "~/hooks/useValidatedForm";
 import { getReportQuery, REPORTS_KEY } from "~/stores/reports/reportQueries";
 
 export function ReviewDialog({ report, onDismiss }) {
   const { t } = useTranslation();
   const { api, serverCache, feedback } = useServices();
   const user = useUser();
-  const [note, saveNote] = useStoredValue(`reviewNote.${report.id}`, "");
 
-  const form = useValidatedForm({
+  const form = useDraftForm({
     schema: reviewSchema,
-    defaultValues: { note },
+    draftKey: `reviewNote.${report.id}`,
+    draftField: "note",
     async onSubmit(review) {
       const reviewed = await api
         .post(`/reports/${report.id}/review`, review)
         .finally(() => void serverCache.refresh(REPORTS_KEY));
       const { queryKey } = getReportQuery(report.id);
       serverCache.queryClient.setQueryData(queryKey, reviewed);
-      saveNote(undefined);
+      form.clearDraft();
       feedback.showMessage(t("reports.console.reviewed"));
       onDismiss();
     },
   });
-
-  function saveNoteAndDismiss() {
-    saveNote(form.getValues("note") || undefined);
-    onDismiss();
-  }
 
   const isReviewedByColleague =
     report.status === "reviewed" && report.reviewedBy !== user?.id;
@@ -50,7 +44,7 @@ export function ReviewDialog({ report, onDismiss }) {
           onPress={form.submit}
         />
       }
-      onDismiss={saveNoteAndDismiss}
+      onDismiss={onDismiss}
     >
       <TextField
         multiline

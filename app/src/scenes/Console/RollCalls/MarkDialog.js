@@ -5,9 +5,8 @@ import { FormDialog } from "~/components/FormDialog";
 import { FormField } from "~/components/FormField";
 import { TextField } from "~/components/TextField";
 import { APPEARANCE_BY_STATUS } from "~/containers/RollCall/statusAppearance";
+import { useDraftForm } from "~/hooks/useDraftForm";
 import { useServices } from "~/hooks/useServices";
-import { useStoredValue } from "~/hooks/useStoredValue";
-import { useValidatedForm } from "~/hooks/useValidatedForm";
 import { ROLL_CALLS_KEY } from "~/stores/rollCalls/rollCallQueries";
 
 const formSchema = markSchema.pick({ status: true, note: true });
@@ -20,14 +19,12 @@ export function MarkDialog({
 }) {
   const { t } = useTranslation();
   const { api, platform, serverCache, feedback } = useServices();
-  const [note, saveNote] = useStoredValue(
-    `rollCallNote.${rollCallId}.${userId}`,
-    "",
-  );
 
-  const form = useValidatedForm({
+  const form = useDraftForm({
     schema: formSchema,
-    defaultValues: { status: null, note },
+    draftKey: `rollCallNote.${rollCallId}.${userId}`,
+    draftField: "note",
+    defaultValues: { status: null },
     async onSubmit(values) {
       await api.post(`/roll-calls/${rollCallId}/marks`, {
         ...values,
@@ -35,23 +32,18 @@ export function MarkDialog({
         userId,
       });
       serverCache.refresh(ROLL_CALLS_KEY);
-      saveNote(undefined);
+      form.clearDraft();
       feedback.showMessage(t("rollCalls.mark.done"));
       onDismiss();
     },
   });
-
-  function saveNoteAndDismiss() {
-    saveNote(form.getValues("note") || undefined);
-    onDismiss();
-  }
 
   return (
     <FormDialog
       form={form}
       title={t("rollCalls.mark.title", { name: displayName })}
       submitLabel={t("common.save")}
-      onDismiss={saveNoteAndDismiss}
+      onDismiss={onDismiss}
     >
       <FormField
         control={form.control}
