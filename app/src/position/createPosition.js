@@ -1,3 +1,4 @@
+import { shallow } from "zustand/vanilla/shallow";
 import { createStore } from "zustand/vanilla";
 import { resolveWithin } from "~/concurrency/resolveWithin";
 
@@ -25,6 +26,12 @@ export function createPosition({
   }));
   let pendingRefresh = null;
 
+  // An equal value would render every scene that shows the position again.
+  function setWhenChanged(key, value) {
+    if (!shallow(store.getState()[key], value))
+      store.setState({ [key]: value });
+  }
+
   /**
    * Converts a device reading, and keeps it when it is the newest.
    * @returns {Position}
@@ -37,14 +44,14 @@ export function createPosition({
     const isSuperseded =
       previous?.recordedAt > recordedAt &&
       new Date(previous.recordedAt) <= clock.now();
-    if (!isSuperseded) store.setState({ position });
+    if (!isSuperseded) setWhenChanged("position", position);
     return position;
   }
 
   async function refreshPermission() {
     const permission = await location.getPermission();
-    store.setState({ permission });
-    if (permission.status !== "granted") store.setState({ position: null });
+    setWhenChanged("permission", permission);
+    if (permission.status !== "granted") setWhenChanged("position", null);
     return permission;
   }
 
