@@ -16,7 +16,11 @@ const ESM_PACKAGES = [
 const shared = {
   roots: ["<rootDir>/app", "<rootDir>/test/app"],
   moduleNameMapper: { "^~/(.*)$": "<rootDir>/app/src/$1" },
-  transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES.join("|")})`],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${ESM_PACKAGES.join("|")})`,
+    // Large, and already compiled.
+    "/react-native/Libraries/Renderer/implementations/",
+  ],
   modulePathIgnorePatterns: ["<rootDir>/app/dist"],
 };
 
@@ -25,6 +29,7 @@ function createTransform(platform) {
     "babel-jest",
     {
       presets: ["babel-preset-expo"],
+      plugins: ["react-native-paper/babel"],
       caller: { name: "metro", bundler: "metro", platform },
     },
   ];
