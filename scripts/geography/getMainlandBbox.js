@@ -1,4 +1,5 @@
 import { aggregateFeature } from "@rapideditor/country-coder";
+import { clamp } from "../../rules/clamp.js";
 import { getBounds } from "../../rules/geometry.js";
 
 const MAX_MAINLAND_GAP_DEGREES = 4;
@@ -25,7 +26,7 @@ function listOutlinePositions(code) {
 }
 
 const roundWithin = (degrees, limit) =>
-  Number(Math.max(-limit, Math.min(limit, degrees)).toFixed(2));
+  Number(clamp(degrees, -limit, limit).toFixed(2));
 
 /** `[west, south, east, north]` around the mainland's towns, or the outline without any. */
 export function getMainlandBbox(code, towns) {
