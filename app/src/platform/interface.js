@@ -33,6 +33,7 @@
  * @property {import("react").ComponentType} MapView see containers/Map
  * @property {import("react").ComponentType<DateInputProps>} DateInput
  * @property {(language: string) => void} [setDocumentLanguage] tells a browser's screen reader
+ * @property {() => () => void} [preventUnload] a browser asks before closing the tab, until the returned function is called
  *
  * @typedef {object} AppState
  * @property {() => boolean} isActive whether the app may hold a socket and show prompts
