@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { MINUTE_MS } from "./durations.js";
+import { DAY_MS, MINUTE_MS } from "./durations.js";
 import {
   allowBlank,
   batterySchema,
@@ -31,6 +31,10 @@ const SIGNIFICANT_DISTANCE_M = 50;
 /** A closed case stays in front of the traveller until its last reply is read. */
 export const isCaseCurrent = ({ status, unreadCount }) =>
   status !== "closed" || unreadCount.traveller > 0;
+
+/** Contact assistance shows a closure for a day, so that a case never vanishes unexplained. */
+export const isCaseRecent = (assistCase, now) =>
+  isCaseCurrent(assistCase) || now - Date.parse(assistCase.closedAt) < DAY_MS;
 
 /**
  * Whether the traveller's next text carries the position: the first of a case,

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import {
   isCaseCurrent,
+  isCaseRecent,
   isPositionFresher,
   isPositionOutdated,
   shouldAttachPosition,
@@ -14,6 +15,18 @@ const TEXT = { kind: "text", senderRole: "traveller", sentAt };
 const CALL = { ...TEXT, kind: "call" };
 const POSITION = { ...TEXT, kind: "position" };
 const REPLY = { ...TEXT, senderRole: "operator" };
+
+test("a closed case is recent for a day", () => {
+  const assistCase = {
+    status: "closed",
+    closedAt: sentAt,
+    unreadCount: { traveller: 0 },
+  };
+  const isRecentAt = (timestamp) =>
+    isCaseRecent(assistCase, new Date(timestamp));
+  assert.equal(isRecentAt("2027-01-09T09:59:59Z"), true);
+  assert.equal(isRecentAt("2027-01-09T10:00:00Z"), false);
+});
 
 test("a position is outdated after five minutes", () => {
   const isOutdatedAt = (time) =>

@@ -166,9 +166,9 @@ test("a first start explains each permission before asking for it", async ({
   for (const title of [
     "Allow your location",
     "Allow location in the background",
-    "Know that it is running",
+    "Allow notifications",
   ]) {
-    await expect(page.getByText(title)).toBeVisible();
+    await expect(page.getByRole("main").getByText(title)).toBeVisible();
     await getButton(page, "Continue").click();
   }
   await getButton(page, "Start").click();

@@ -95,7 +95,7 @@ defineScreens(
 
     await setAssistanceFeature(organisation, false);
     await page.phone.setState({ isAirplaneMode: false });
-    await waitForText("assistance.locked.title");
+    await waitForText("common.retry");
     await capture(page, "assistance-conversation-rejected");
     await pressButton("common.back");
     await capture(page, "assistance-locked");
@@ -111,6 +111,8 @@ defineScreens(
     await capture(page, "assistance-conversation-closed");
 
     await pressButton("common.back");
+    await waitForText("assistance.progress.closed");
+    await capture(page, "assistance-closed");
     await pressButton("assistance.past.title");
     await capture(page, "assistance-past");
   },

@@ -39,6 +39,8 @@ defineScreens(
 
     await pressButton("rollCalls.prompt.change");
     await capture(page, "roll-call-answer-change");
+    await pressButton("common.cancel");
+    await waitForText("rollCalls.prompt.change");
 
     await organisation.watcher.post(`/roll-calls/${rollCall.id}/close`);
     await waitForText("rollCalls.prompt.empty.title");

@@ -64,6 +64,14 @@ export function AnswerForm({
           onAnswer={run}
         />
       )}
+      {isChoosing && isAnswered && (
+        <Button
+          variant="text"
+          label={t("common.cancel")}
+          disabled={isBusy}
+          onPress={() => setStep("idle")}
+        />
+      )}
       {!isChoosing && (
         <Button
           variant="text"

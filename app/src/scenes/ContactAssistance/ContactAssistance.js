@@ -1,13 +1,15 @@
+import { isCaseRecent } from "@portolan/rules/assistance.js";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { ActionButton } from "~/components/ActionButton";
 import { Card } from "~/components/Card";
 import { ListRow } from "~/components/ListRow";
-import { CurrentCaseCard } from "~/containers/CurrentCaseCard";
+import { CaseStatusCard } from "~/containers/CaseStatusCard";
 import { NotificationNotice } from "~/containers/NotificationNotice";
 import { OwnPosition } from "~/containers/OwnPosition";
 import { useAssistancePhone } from "~/hooks/useAssistancePhone";
-import { useCurrentCase } from "~/hooks/useCurrentCase";
+import { useCurrentCase, useLatestCase } from "~/hooks/useCurrentCase";
+import { useNow } from "~/hooks/useNow";
 import { usePositionStatus } from "~/hooks/usePositionStatus";
 import { Screen } from "~/layout/Screen";
 import { CallButton } from "./CallButton";
@@ -18,6 +20,13 @@ function getMessageHint(t, currentCase, positionStatus) {
   if (count > 0) return t("assistance.unread", { count });
   if (currentCase) return t("assistance.contact.continue");
   return t(`assistance.contact.messageHint.${positionStatus}`);
+}
+
+function RecentCase() {
+  const latestCase = useLatestCase();
+  const now = useNow();
+  if (!latestCase || !isCaseRecent(latestCase, now)) return null;
+  return <CaseStatusCard assistCase={latestCase} />;
 }
 
 export function ContactAssistance() {
@@ -44,7 +53,7 @@ export function ContactAssistance() {
         onPress={() => navigation.navigate("AssistanceConversation")}
       />
       <UnsentNotice />
-      {currentCase && <CurrentCaseCard assistCase={currentCase} />}
+      <RecentCase />
       <Card>
         <ListRow
           icon="phone-alert"

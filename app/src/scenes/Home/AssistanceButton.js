@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ActionButton } from "~/components/ActionButton";
 import { Badge } from "~/components/Badge";
 import { useIsLargeText } from "~/components/useIsLargeText";
-import { CurrentCaseCard } from "~/containers/CurrentCaseCard";
+import { CaseStatusCard } from "~/containers/CaseStatusCard";
 import { useCurrentCase } from "~/hooks/useCurrentCase";
 import { usePositionStatus } from "~/hooks/usePositionStatus";
 import { useUser } from "~/hooks/useUser";
@@ -47,7 +47,7 @@ export function AssistanceButton() {
         onPress={() => navigation.navigate("ContactAssistance")}
       />
       {/* Operators can still reply in a case that predates the change of plan. */}
-      {isLocked && currentCase && <CurrentCaseCard assistCase={currentCase} />}
+      {isLocked && currentCase && <CaseStatusCard assistCase={currentCase} />}
     </>
   );
 }

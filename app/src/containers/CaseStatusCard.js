@@ -10,7 +10,7 @@ import { useAnnouncement } from "~/components/useAnnouncement";
 import { useNow } from "~/hooks/useNow";
 import { useFormat } from "~/i18n/useFormat";
 
-export function CurrentCaseCard({ assistCase }) {
+export function CaseStatusCard({ assistCase }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id, status, assigneeName, openedAt } = assistCase;
