@@ -51,6 +51,19 @@ defineScreens("map", async ({ server, organisation, openApp, capture, t }) => {
   await capture(page, "map-destination-not-listed");
 });
 
+defineScreens(
+  "first map on a short phone",
+  async ({ organisation, openApp, capture, t }) => {
+    const page = await openApp(organisation.traveller, {
+      path: "map",
+      viewport: { width: 390, height: 640 },
+      phone: { locationPermission: "undetermined" },
+    });
+    await page.getByRole("button", { name: t("map.fit") }).waitFor();
+    await capture(page, "map-no-country");
+  },
+);
+
 defineScreens("admin places", async ({ organisation, openApp, capture, t }) => {
   const page = await openApp(organisation.admin, { path: "places" });
   await page.getByText(t("places.admin.own.empty")).waitFor();

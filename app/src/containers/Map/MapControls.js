@@ -4,20 +4,12 @@ import { IconButton } from "~/components/IconButton";
 import { defineStyles } from "~/theme/defineStyles";
 import { RADIUS } from "~/theme/metrics";
 
-const MIN_HEIGHT_FOR_COLUMN = 190;
+const MIN_HEIGHT_FOR_ONE_GROUP = 190;
 
-export function MapControls({ mapHeight, onZoom, onFit }) {
-  const { t } = useTranslation();
+function ControlGroup({ controls, style }) {
   const styles = useStyles();
-  const controls = [
-    { icon: "plus", label: t("map.zoomIn"), onPress: () => onZoom(1) },
-    { icon: "minus", label: t("map.zoomOut"), onPress: () => onZoom(-1) },
-    { icon: "fit-to-screen-outline", label: t("map.fit"), onPress: onFit },
-  ];
   return (
-    <View
-      style={[styles.controls, mapHeight < MIN_HEIGHT_FOR_COLUMN && styles.row]}
-    >
+    <View style={[styles.group, style]}>
       {controls.map((control) => (
         <IconButton
           key={control.icon}
@@ -30,11 +22,39 @@ export function MapControls({ mapHeight, onZoom, onFit }) {
   );
 }
 
+/** Zoom and Recentre, in the side margins that fitted content leaves clear. */
+export function MapControls({ mapHeight, onZoom, onFit }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const zoomControls = [
+    { icon: "plus", label: t("map.zoomIn"), onPress: () => onZoom(1) },
+    { icon: "minus", label: t("map.zoomOut"), onPress: () => onZoom(-1) },
+  ];
+  const fitControl = {
+    icon: "fit-to-screen-outline",
+    label: t("map.fit"),
+    onPress: onFit,
+  };
+
+  if (mapHeight >= MIN_HEIGHT_FOR_ONE_GROUP) {
+    return (
+      <ControlGroup
+        controls={[...zoomControls, fitControl]}
+        style={styles.bottomRight}
+      />
+    );
+  }
+  return (
+    <>
+      <ControlGroup controls={zoomControls} style={styles.bottomRight} />
+      <ControlGroup controls={[fitControl]} style={styles.topLeft} />
+    </>
+  );
+}
+
 const useStyles = defineStyles(({ colors }) => ({
-  controls: {
+  group: {
     position: "absolute",
-    right: 10,
-    bottom: 10,
     gap: 1,
     backgroundColor: colors.hairline,
     borderColor: colors.hairline,
@@ -42,6 +62,7 @@ const useStyles = defineStyles(({ colors }) => ({
     borderRadius: RADIUS.card,
     overflow: "hidden",
   },
-  row: { flexDirection: "row" },
+  bottomRight: { right: 10, bottom: 10 },
+  topLeft: { top: 10, left: 10 },
   button: { borderRadius: 0, backgroundColor: colors.card, outlineOffset: -4 },
 }));

@@ -13,6 +13,7 @@ import { usePlacesInView } from "./usePlacesInView";
 
 const MAX_FITTED_PLACE_COUNT = 6;
 const MAX_FIT_ZOOM = 14;
+const MAX_WORLD_ZOOM = 3;
 
 /** The first results, without those so far off that the nearest would be lost in the view. */
 const listPlacesToFit = (places) =>
@@ -47,9 +48,11 @@ function useFitProps(
 
 export function PlaceMap({ scope, filter, results, selectedPlace, onSelect }) {
   const { t } = useTranslation();
-  const [view, setView] = useState(null);
+  const [mapView, setMapView] = useState(null);
   const { position, origin } = scope;
   const { isOffline } = results;
+  // Without an origin the map opens on the whole world, which is not an area to search.
+  const view = origin || mapView?.zoom > MAX_WORLD_ZOOM ? mapView : null;
   const { places: placesInView, clusters } = usePlacesInView(
     view,
     filter,
@@ -88,7 +91,7 @@ export function PlaceMap({ scope, filter, results, selectedPlace, onSelect }) {
       selectedMarkerId={selectedPlace?.id}
       followPosition={selectedPlace}
       style={styles.map}
-      onViewChange={setView}
+      onViewChange={setMapView}
       onMarkerPress={(id) => onSelect(places.find((place) => place.id === id))}
       onMapPress={() => onSelect(null)}
     >

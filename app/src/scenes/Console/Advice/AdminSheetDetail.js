@@ -56,6 +56,7 @@ function OwnSheetActions({ sheet }) {
     <Row>
       <Button
         isCompact
+        variant="outlined"
         icon="pencil-outline"
         label={t("common.edit")}
         onPress={() => navigation.navigate("SheetEditor", { id: sheet.id })}
