@@ -2,6 +2,7 @@ import {
   getCountryName,
   searchCountries,
 } from "@portolan/rules/countries/names.js";
+import { FlashList } from "@shopify/flash-list";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -11,7 +12,6 @@ import { Dialog } from "~/components/Dialog";
 import { EmptyState } from "~/components/EmptyState";
 import { Icon } from "~/components/Icon";
 import { ListRow } from "~/components/ListRow";
-import { PagedList } from "~/components/PagedList";
 import { SearchField } from "~/components/SearchField";
 
 function CountryRow({ code, isSelected, onPress }) {
@@ -62,20 +62,21 @@ export function CountryPicker({ title, value, onSelect, onDismiss }) {
         />
       </View>
       <Divider />
-      <PagedList
+      {/* Not a PagedList: in a browser, one mounted inside another does not scroll. */}
+      <FlashList
         // Each search starts at the top of its results.
         key={query}
-        query={{ data: codes }}
+        data={codes}
         keyExtractor={(code) => code}
-        hasDividers={false}
-        renderRow={(code) => (
+        keyboardShouldPersistTaps="handled"
+        renderItem={({ item: code }) => (
           <CountryRow
             code={code}
             isSelected={code === value}
             onPress={() => selectCountry(code)}
           />
         )}
-        emptyState={
+        ListEmptyComponent={
           <EmptyState
             icon="earth-off"
             title={t("map.countries.noMatch")}

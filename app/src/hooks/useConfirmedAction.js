@@ -7,8 +7,12 @@ import { useServices } from "./useServices";
  */
 export function useConfirmedAction(question, action) {
   const { feedback } = useServices();
-  return useAction(async () => {
+  const { run, isBusy } = useAction(action);
+
+  async function confirmAndRun() {
     if (await feedback.confirm({ isDestructive: true, ...question }))
-      await action();
-  });
+      await run();
+  }
+
+  return { run: confirmAndRun, isBusy };
 }

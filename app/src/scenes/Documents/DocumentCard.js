@@ -42,7 +42,7 @@ export function DocumentCard({ document, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: 14 },
+  row: { gap: 10, paddingVertical: 14, paddingRight: 6 },
   stackedThumbnail: { width: 120, marginTop: 8 },
-  thumbnail: { width: "26%", maxWidth: 120 },
+  thumbnail: { width: "25%", maxWidth: 120 },
 });

@@ -36,7 +36,7 @@ export function SignIn() {
           <Text
             variant="display"
             role="heading"
-            maxFontSizeMultiplier={1.4}
+
             style={styles.heroText}
           >
             {t("common.appName")}

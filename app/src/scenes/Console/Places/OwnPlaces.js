@@ -28,6 +28,7 @@ export function OwnPlaces() {
   return (
     <>
       <Button
+        variant="outlined"
         icon="plus"
         label={t("places.admin.add")}
         onPress={() => openEditor()}

@@ -4,23 +4,20 @@ import { defineStyles } from "~/theme/defineStyles";
 /** Outlines a CropRectangle over an area of `size`, and dims the rest. */
 export function RectangleOverlay({ rectangle, size }) {
   const styles = useStyles();
-  const { left, top, right, bottom } = rectangle;
+  const borderWidths = {
+    borderLeftWidth: rectangle.left * size.width,
+    borderTopWidth: rectangle.top * size.height,
+    borderRightWidth: (1 - rectangle.right) * size.width,
+    borderBottomWidth: (1 - rectangle.bottom) * size.height,
+  };
   return (
-    <View style={[StyleSheet.absoluteFill, styles.overlay]}>
-      <View style={[styles.mask, { height: top * size.height }]} />
-      <View style={styles.middleRow}>
-        <View style={[styles.mask, { width: left * size.width }]} />
-        <View style={styles.outline} />
-        <View style={[styles.mask, { width: (1 - right) * size.width }]} />
-      </View>
-      <View style={[styles.mask, { height: (1 - bottom) * size.height }]} />
+    <View style={[StyleSheet.absoluteFill, styles.mask, borderWidths]}>
+      <View style={styles.outline} />
     </View>
   );
 }
 
 const useStyles = defineStyles(({ colors, tones }) => ({
-  overlay: { pointerEvents: "none" },
-  mask: { backgroundColor: colors.backdrop },
-  middleRow: { flex: 1, flexDirection: "row" },
+  mask: { borderColor: colors.backdrop, pointerEvents: "none" },
   outline: { flex: 1, borderColor: tones.stage.text, borderWidth: 2 },
 }));
