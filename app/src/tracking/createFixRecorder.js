@@ -1,4 +1,3 @@
-import { isIntervalForced } from "@portolan/rules/tracking.js";
 import { resolveWithin } from "~/concurrency/resolveWithin";
 import { GPS_TIMEOUT_MS } from "~/position/createPosition";
 import { findHealthWarning } from "./health";
@@ -34,17 +33,10 @@ export function createFixRecorder(
       : [];
   }
 
-  async function hasBatteryRecovered() {
-    const wasForced = repository.getActive()?.isIntervalForced;
-    if (!wasForced) return false;
-    return !isIntervalForced(await platform.battery.getPercent(), wasForced);
-  }
-
   /** Resolves to whether there may be something new to upload. */
   async function storeReadings(readings) {
-    if (await hasBatteryRecovered()) await commands.reconcile();
     const dueReadings = selectDueReadings(readings);
-    // iOS can call every second, so a reading that is not due must cost little.
+    // iOS can call every second, so a reading that is not due must cost nothing.
     if (repository.getActive() && dueReadings.length === 0) return false;
     // Reads the battery, and stops a session or a task that must not run.
     await commands.reconcile();

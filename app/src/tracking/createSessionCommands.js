@@ -6,9 +6,7 @@ import {
 import { createLocationTask } from "./createLocationTask";
 import { findBlocker, readDeviceState } from "./deviceState";
 
-// Only thinning enforces the forced interval. The task keeps the chosen one, which
-// Android could not give back to it from the background once the battery recovers.
-const getEffectiveIntervalMin = (chosenIntervalMin, isForced) =>
+const getTargetIntervalMin = (chosenIntervalMin, isForced) =>
   isForced ? LOW_BATTERY_INTERVAL_MIN : chosenIntervalMin;
 
 // A task registered under a blocker delivers nothing once the blocker is gone.
@@ -49,13 +47,12 @@ export function createSessionCommands(services, { store, repository }) {
     if (refusal) throw new Error(`Cannot start a session: ${refusal}`);
 
     const isForced = isBatteryLow(device.batteryPct);
-    const intervalMin = getEffectiveIntervalMin(chosenIntervalMin, isForced);
+    const intervalMin = getTargetIntervalMin(chosenIntervalMin, isForced);
     const isShared = user.features.tracking;
     const consent = createConsent(isShared);
-    const taskOptions = { intervalMin: chosenIntervalMin, isShared };
     try {
-      await task.start(taskOptions);
-      taskSignature = getTaskSignature(taskOptions, device);
+      await task.start({ intervalMin, isShared });
+      taskSignature = getTaskSignature({ intervalMin, isShared }, device);
       await repository.insert({
         // The outbox knows a start by an item id equal to the session id.
         id: consent.consentItemId,
@@ -66,6 +63,7 @@ export function createSessionCommands(services, { store, repository }) {
         isStopUnread: false,
         chosenIntervalMin,
         intervalMin,
+        taskIntervalMin: intervalMin,
         acknowledgedIntervalMin: intervalMin,
         isIntervalForced: isForced,
         lastFix: null,
@@ -110,17 +108,18 @@ export function createSessionCommands(services, { store, repository }) {
     }
   }
 
-  /** Registers the task when its options changed. */
+  /** Registers the task when its options changed. Resolves to whether they are in force. */
   async function updateTask(options, device) {
     const signature = getTaskSignature(options, device);
-    if (signature === taskSignature) return;
-    if (!platform.backgroundLocation.canStart()) return;
+    if (signature === taskSignature) return true;
+    if (!platform.backgroundLocation.canStart()) return false;
     const isStarted = await task.start(options).then(
       () => true,
       () => false,
     );
     taskSignature = isStarted ? signature : null;
     store.setState({ hasTaskFailed: !isStarted });
+    return isStarted;
   }
 
   /** Applies the battery rule to `chosenIntervalMin`, and the result to the task. */
@@ -132,13 +131,19 @@ export function createSessionCommands(services, { store, repository }) {
       device.batteryPct,
       active.isIntervalForced,
     );
-    await updateTask(
-      { intervalMin: chosenIntervalMin, isShared: active.sharedAt !== null },
+    const targetIntervalMin = getTargetIntervalMin(chosenIntervalMin, isForced);
+    const isApplied = await updateTask(
+      { intervalMin: targetIntervalMin, isShared: active.sharedAt !== null },
       device,
     );
+    const taskIntervalMin = isApplied
+      ? targetIntervalMin
+      : active.taskIntervalMin;
     await repository.update({
       chosenIntervalMin,
-      intervalMin: getEffectiveIntervalMin(chosenIntervalMin, isForced),
+      taskIntervalMin,
+      // Thinning can lengthen the task's interval but not shorten it.
+      intervalMin: Math.max(targetIntervalMin, taskIntervalMin),
       isIntervalForced: isForced,
     });
   }

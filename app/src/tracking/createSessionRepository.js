@@ -15,6 +15,7 @@ import { findLatestSession, insertFix, upsertSession } from "./queries";
  * @property {number} consentDeviceTime readings before it are dropped
  * @property {number} chosenIntervalMin
  * @property {number} intervalMin the effective interval
+ * @property {number} taskIntervalMin the interval that the system was last given
  * @property {number} acknowledgedIntervalMin the interval that the server holds
  * @property {boolean} isIntervalForced by a low battery
  * @property {object|null} lastFix

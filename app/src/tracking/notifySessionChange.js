@@ -5,6 +5,11 @@ export const TRACKING_NOTIFICATION = {
 
 const TOPICS = ["stop", "battery", "health", "sharing"];
 
+function getBatteryKey({ isIntervalForced, intervalMin, chosenIntervalMin }) {
+  if (isIntervalForced) return "lowBattery";
+  return intervalMin !== chosenIntervalMin && "notifications.batteryRecovered";
+}
+
 /** The `{title, body}` of each notification that a session calls for, by topic. */
 function describeNotifications({ t }, trackingSession) {
   const { stoppedAt, stopReason, isStopUnread } = trackingSession;
@@ -14,15 +19,14 @@ function describeNotifications({ t }, trackingSession) {
   }
   if (stoppedAt) return {};
 
-  const { intervalMin, isIntervalForced, healthWarning, wasUnshared } =
-    trackingSession;
+  const { intervalMin, healthWarning, wasUnshared } = trackingSession;
   const translateKey = (key) =>
     key && {
       title: t(`tracking.${key}.title`),
       body: t(`tracking.${key}.message`, { intervalMin }),
     };
   return {
-    battery: translateKey(isIntervalForced && "lowBattery"),
+    battery: translateKey(getBatteryKey(trackingSession)),
     health: translateKey(healthWarning && `health.${healthWarning}`),
     sharing: translateKey(wasUnshared && "notifications.unshared"),
   };
