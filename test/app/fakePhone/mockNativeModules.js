@@ -4,6 +4,7 @@ import { AppState, Platform } from "react-native";
 import { openSqlite as mockOpenSqlite } from "../createTestDevice";
 import { phoneState as mockPhoneState } from "./phoneState";
 
+jest.mock("@dr.pogodin/react-native-fs", () => require("./reactNativeFs"));
 jest.mock("expo-background-task", () => require("./backgroundTask"));
 jest.mock("expo-battery", () => require("./battery"));
 jest.mock("expo-file-system", () => require("./fileSystem"));
@@ -37,6 +38,7 @@ jest.mock("~/platform/common/cipher", () => ({
   cipher: require("../nodeCipher").nodeCipher,
 }));
 jest.mock("expo-sqlite", () => ({
+  defaultDatabaseDirectory: "/Documents/SQLite",
   openDatabaseAsync: async () => (mockPhoneState.database ??= mockOpenSqlite()),
 }));
 jest.mock("expo-sqlite/kv-store", () => ({

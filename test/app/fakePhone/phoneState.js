@@ -33,6 +33,7 @@ const createSystemState = () => ({
   containerUri: "file:///containers/first",
   /** `{bytes, lastModified}`, or null for a directory, by path in the container. */
   fileEntries: new Map(),
+  pathsExcludedFromBackup: new Set(),
   notificationPermission: "granted",
   notificationChannels: new Map(),
   notifications: new Map(),

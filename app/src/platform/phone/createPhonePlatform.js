@@ -9,6 +9,7 @@ import { backgroundLocation } from "./backgroundLocation";
 import { createNotifier } from "./createNotifier";
 import { DateInput } from "./DateInput";
 import { definePeriodicTask } from "./definePeriodicTask";
+import { excludeDataFromBackups } from "./excludeDataFromBackups";
 import { fileExchange } from "./fileExchange";
 import { files } from "./files";
 import { keychain } from "./keychain";
@@ -30,7 +31,10 @@ export const createPhonePlatform = (serverUrl) => ({
   },
   keychain,
   documentKeychain: keychain,
-  openDatabase: () => openDatabaseAsync("portolan.db"),
+  openDatabase() {
+    excludeDataFromBackups().catch(console.warn);
+    return openDatabaseAsync("portolan.db");
+  },
   files,
   fileExchange,
   purgeTemporaryFiles,

@@ -1,7 +1,9 @@
 import { Directory, File, Paths } from "expo-file-system";
 
+export const FILES_DIRECTORY_NAME = "files";
+
 function openDirectory() {
-  const directory = new Directory(Paths.document, "files");
+  const directory = new Directory(Paths.document, FILES_DIRECTORY_NAME);
   directory.create({ idempotent: true });
   return directory;
 }

@@ -2,6 +2,7 @@ import { createPhoneAppDriver } from "../../../../test/app/fakePhone/createPhone
 import { HOUR_MS } from "@portolan/rules/durations.js";
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
 import { runPeriodicTasks } from "../../../../test/app/fakePhone/backgroundTask";
 import { phoneState } from "../../../../test/app/fakePhone/phoneState";
 import { fileExchange } from "./fileExchange";
@@ -14,6 +15,15 @@ let driver;
 beforeEach(async () => {
   driver = await createPhoneAppDriver();
 });
+
+if (Platform.OS === "ios") {
+  test("a launch excludes the databases and stored files from backups", () => {
+    expect([...phoneState.pathsExcludedFromBackup]).toEqual([
+      "/Documents/SQLite",
+      "/Documents/files",
+    ]);
+  });
+}
 
 test("a scanned image opens after the app's directory has moved", async () => {
   const name = driver.services.documents.createImageName();
