@@ -54,6 +54,19 @@ test("an admin translates a sheet, then deletes it", async ({
   await expect(getButton(page, sheet.title)).toBeHidden();
 });
 
+test("closing the tab with an unsaved sheet asks first", async ({
+  organisation: { admin },
+  openApp,
+}) => {
+  const page = await openApp(admin, { path: "sheet-editor" });
+  await page.getByLabel("Title", { exact: true }).pressSequentially("Hotels");
+
+  const dialogEvent = page.waitForEvent("dialog");
+  await page.close({ runBeforeUnload: true });
+
+  expect((await dialogEvent).type()).toBe("beforeunload");
+});
+
 test("a sheet's HTML, images and unsafe links stay text", async ({
   organisation: { admin, traveller },
   openApp,

@@ -25,7 +25,9 @@ export function Places() {
           value={section}
           onChange={setSection}
         />
-        <Text variant="caption">{t(`places.admin.${section}.hint`)}</Text>
+        <Text variant="caption" maxFontSizeMultiplier={1.4}>
+          {t(`places.admin.${section}.hint`)}
+        </Text>
         {section === "own" ? <OwnPlaces /> : <Coverage />}
       </View>
     </Screen>
