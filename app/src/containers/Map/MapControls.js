@@ -5,6 +5,7 @@ import { defineStyles } from "~/theme/defineStyles";
 import { RADIUS } from "~/theme/metrics";
 
 const MIN_HEIGHT_FOR_ONE_GROUP = 190;
+const MIN_HEIGHT_FOR_ZOOM_COLUMN = 118;
 
 function ControlGroup({ controls, style }) {
   const styles = useStyles();
@@ -46,7 +47,13 @@ export function MapControls({ mapHeight, onZoom, onFit }) {
   }
   return (
     <>
-      <ControlGroup controls={zoomControls} style={styles.bottomRight} />
+      <ControlGroup
+        controls={zoomControls}
+        style={[
+          styles.bottomRight,
+          mapHeight < MIN_HEIGHT_FOR_ZOOM_COLUMN && styles.row,
+        ]}
+      />
       <ControlGroup controls={[fitControl]} style={styles.topLeft} />
     </>
   );
@@ -63,6 +70,7 @@ const useStyles = defineStyles(({ colors }) => ({
     overflow: "hidden",
   },
   bottomRight: { right: 10, bottom: 10 },
+  row: { flexDirection: "row" },
   topLeft: { top: 10, left: 10 },
   button: { borderRadius: 0, backgroundColor: colors.card, outlineOffset: -4 },
 }));
