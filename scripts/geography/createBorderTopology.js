@@ -27,6 +27,9 @@ export const findCountryContaining = (query) =>
     )
     .find((code) => COUNTRY_CODES.includes(code)) ?? null;
 
+/** Two columns compress better, and load faster, than an array for each point. */
+const toColumns = (arc) => [arc.map(([x]) => x), arc.map(([, y]) => y)];
+
 /**
  * Country-coder's polygons as TopoJSON, each with its `country`. That is half the
  * library's download, and spares the app the tables that it builds when imported.
@@ -38,8 +41,9 @@ export function createBorderTopology() {
       ...region,
       properties: { country: findCountryContaining(region.properties.id) },
     }));
-  return quantize(
+  const { arcs, ...borderTopology } = quantize(
     topology({ regions: { type: "FeatureCollection", features } }),
     { scale: [GRID_DEGREES, GRID_DEGREES], translate: [0, 0] },
   );
+  return { ...borderTopology, arcs: arcs.map(toColumns) };
 }

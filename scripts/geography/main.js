@@ -55,13 +55,14 @@ const isMainTown = (town, rank) =>
   town.population >= MIN_MAIN_TOWN_POPULATION ||
   rank < MIN_MAIN_TOWNS_PER_COUNTRY;
 
-const toTownRow = ({ name, country, lat, lng, population }) => [
-  name,
-  country,
-  Number(lat.toFixed(3)),
-  Number(lng.toFixed(3)),
-  Math.round(population / 1000),
-];
+/** Columns, with a country's towns together, compress better than rows. */
+const toTownColumns = (towns) => ({
+  names: towns.map(({ name }) => name),
+  countries: towns.map(({ country }) => country),
+  lats: towns.map(({ lat }) => Number(lat.toFixed(3))),
+  lngs: towns.map(({ lng }) => Number(lng.toFixed(3))),
+  thousands: towns.map(({ population }) => Math.round(population / 1000)),
+});
 
 writeModule("rules/countries/generated/names.js", "Unicode CLDR", {
   NAMES_BY_COUNTRY: mapCountries(getCountryNames),
@@ -81,8 +82,7 @@ writeModule("rules/countries/generated/borders.js", "country-coder (ISC)", {
   BORDER_TOPOLOGY: createBorderTopology(),
 });
 writeModule("app/src/geography/generated/towns.js", "GeoNames (CC BY 4.0)", {
-  TOWN_ROWS: Object.values(townsByCountry)
-    .flatMap((towns) => towns.filter(isMainTown))
-    .sort(compareByPopulation)
-    .map(toTownRow),
+  TOWN_COLUMNS: toTownColumns(
+    Object.values(townsByCountry).flatMap((towns) => towns.filter(isMainTown)),
+  ),
 });

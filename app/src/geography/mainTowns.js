@@ -1,19 +1,23 @@
 import { getDistanceM, isInBounds } from "@portolan/rules/geometry.js";
 import { matchesSearch } from "@portolan/rules/searchText.js";
 import { toNearbyTown } from "@portolan/rules/towns.js";
-import { TOWN_ROWS } from "./generated/towns.js";
+import { TOWN_COLUMNS } from "./generated/towns.js";
 
 // One degree of latitude exceeds the distance at which a town counts as nearby.
 const NEARBY_LATITUDE_DEGREES = 1;
 
+const { names, countries, lats, lngs, thousands } = TOWN_COLUMNS;
+
 /** Capitals, cities and each country's largest towns, most populous first. */
-const MAIN_TOWNS = TOWN_ROWS.map(([name, country, lat, lng, thousands]) => ({
-  name,
-  country,
-  lat,
-  lng,
-  population: thousands * 1000,
-}));
+const MAIN_TOWNS = names
+  .map((name, index) => ({
+    name,
+    country: countries[index],
+    lat: lats[index],
+    lng: lngs[index],
+    population: thousands[index] * 1000,
+  }))
+  .sort((a, b) => b.population - a.population);
 
 /**
  * @param {string|null} [country] leaves out the towns of other countries
