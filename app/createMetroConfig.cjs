@@ -8,6 +8,6 @@ module.exports = function createMetroConfig(projectRoot) {
   config.transformer.getTransformOptions = async () => ({
     transform: { experimentalImportSupport: true, inlineRequires: true },
   });
-  config.transformer.minifierPath = require.resolve("./minifyModule.cjs");
+  config.transformerPath = require.resolve("./metroTransformer.cjs");
   return config;
 };

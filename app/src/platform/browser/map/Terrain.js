@@ -1,8 +1,12 @@
 import { useQuery } from "@tanstack/react-query";
-import { canvas, latLngBounds, layerGroup, polygon, polyline } from "leaflet";
+import { canvas, layerGroup, polygon, polyline } from "leaflet";
 import { memo, useEffect, useState } from "react";
 import { useMapColors } from "~/theme/useMapColors";
-import { loadDetailedCountries, loadOverviewShapes } from "./terrainShapes";
+import {
+  listVisibleRings,
+  loadDetailedCountries,
+  loadOverviewShapes,
+} from "./terrainShapes";
 import { useLayer, useLeafletMap } from "./useLayer";
 
 const MIN_DETAIL_ZOOM = 7;
@@ -18,28 +22,15 @@ const toLazyQuery = (name, queryFn) => ({
   structuralSharing: false,
 });
 
-/** The rings of each shape in `viewBounds`, on every copy of the world that it spans. */
-function listVisibleRings(shapes, viewBounds) {
-  const centerOffset = 360 * Math.round(viewBounds.getCenter().lng / 360);
-  return [-360, 0, 360].flatMap((copyOffset) => {
-    const offset = centerOffset + copyOffset;
-    const copyBounds = latLngBounds(
-      [viewBounds.getSouth(), viewBounds.getWest() - offset],
-      [viewBounds.getNorth(), viewBounds.getEast() - offset],
-    );
-    return shapes
-      .filter(({ bounds }) => copyBounds.intersects(bounds))
-      .map(({ rings }) =>
-        rings.map(({ lats, lngs }) =>
-          Array.from(lats, (lat, index) => [lat, lngs[index] + offset]),
-        ),
-      );
-  });
-}
-
 function createTerrainLayer(shapes, viewBounds, colors, renderer) {
+  const view = {
+    west: viewBounds.getWest(),
+    south: viewBounds.getSouth(),
+    east: viewBounds.getEast(),
+    north: viewBounds.getNorth(),
+  };
   const drawShapes = (createPath, kind, style) =>
-    listVisibleRings(shapes[kind], viewBounds).map((rings) =>
+    listVisibleRings(shapes[kind], view).map((rings) =>
       createPath(rings, {
         renderer,
         interactive: false,

@@ -1,35 +1,68 @@
 import { unwrapLongitude } from "@portolan/rules/geometry.js";
-import { latLngBounds } from "leaflet";
 import { feature } from "topojson-client";
 
 /**
- * @typedef {{lats: Float32Array, lngs: Float32Array}} Ring
- * @typedef {{rings: Ring[], bounds: import("leaflet").LatLngBounds}} Shape
+ * @typedef {import("@portolan/rules/geometry.js").Bounds} Bounds
+ * @typedef {{bounds: Bounds, decodeRings: () => number[][][]}} Shape A polygon or a
+ *   river. Its rings of `[lng, lat]` stay encoded until it is in view, since
+ *   decoding the world would block the page.
  */
 
-/** Continues a ring past ±180°; wrapped, Russia and Fiji would draw bands across the map. */
-function toRing(coordinates, startLng) {
-  const lats = new Float32Array(coordinates.length);
-  const lngs = new Float32Array(coordinates.length);
-  coordinates.forEach((coordinate, index) => {
-    lngs[index] = unwrapLongitude(
-      coordinate[0],
-      index ? lngs[index - 1] : startLng,
-    );
-    lats[index] = coordinate[1];
-  });
-  return { lats, lngs };
+/** Reads an arc's delta-encoded integers without decoding its positions. */
+function getArcBounds(arc, { scale, translate }) {
+  let [x, y] = [0, 0];
+  let [minX, minY, maxX, maxY] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const delta of arc) {
+    x += delta[0];
+    y += delta[1];
+    minX = Math.min(minX, x);
+    minY = Math.min(minY, y);
+    maxX = Math.max(maxX, x);
+    maxY = Math.max(maxY, y);
+  }
+  return {
+    west: minX * scale[0] + translate[0],
+    south: minY * scale[1] + translate[1],
+    east: maxX * scale[0] + translate[0],
+    north: maxY * scale[1] + translate[1],
+  };
 }
 
-const listCorners = ({ lats, lngs }) =>
-  [Math.min, Math.max].map((pickExtreme) =>
-    [lats, lngs].map((values) => values.reduce((a, b) => pickExtreme(a, b))),
-  );
+const mergeBounds = (a, b) => ({
+  west: Math.min(a.west, b.west),
+  south: Math.min(a.south, b.south),
+  east: Math.max(a.east, b.east),
+  north: Math.max(a.north, b.north),
+});
 
-function toShape(part) {
-  const [startLng] = part[0][0];
-  const rings = part.map((coordinates) => toRing(coordinates, startLng));
-  return { rings, bounds: latLngBounds(rings.flatMap(listCorners)) };
+/** Continues a ring past ±180°; wrapped, Russia and Fiji would draw bands across the map. */
+function unwrapRing(ring, startLng) {
+  let previousLng = startLng;
+  return ring.map(([lng, lat]) => {
+    previousLng = unwrapLongitude(lng, previousLng);
+    return [previousLng, lat];
+  });
+}
+
+function decodeRings(topology, arcs) {
+  const { geometry } = feature(topology, { type: "MultiLineString", arcs });
+  const [startLng] = geometry.coordinates[0][0];
+  return geometry.coordinates.map((ring) => unwrapRing(ring, startLng));
+}
+
+function getShapeBounds(topology, arcs) {
+  const bounds = arcs
+    .flat()
+    // TopoJSON writes the index of a reversed arc as its ones' complement.
+    .map((index) => topology.arcs[index < 0 ? ~index : index])
+    .map((arc) => getArcBounds(arc, topology.transform))
+    .reduce(mergeBounds);
+  const crossesAntimeridian = bounds.east - bounds.west > 180;
+  if (!crossesAntimeridian) return bounds;
+  return decodeRings(topology, arcs)
+    .flat()
+    .map(([lng, lat]) => ({ west: lng, south: lat, east: lng, north: lat }))
+    .reduce(mergeBounds);
 }
 
 const PART_GETTERS = {
@@ -39,14 +72,41 @@ const PART_GETTERS = {
   MultiPolygon: (polygons) => polygons,
 };
 
-// One feature at a time, so that half a million decoded points are never held together.
-const listShapes = (topology, objectName) =>
-  topology.objects[objectName].geometries.flatMap((object) => {
-    const { type, coordinates } = feature(topology, object).geometry;
-    return PART_GETTERS[type](coordinates)
-      .filter((part) => part.length > 0)
-      .map(toShape);
+/** @returns {Shape[]} the parts of an object of a quantized TopoJSON `topology` */
+export function listShapes(topology, objectName) {
+  return topology.objects[objectName].geometries
+    .flatMap(({ type, arcs }) => PART_GETTERS[type](arcs))
+    .filter((arcs) => arcs.length > 0)
+    .map((arcs) => ({
+      bounds: getShapeBounds(topology, arcs),
+      decodeRings: () => decodeRings(topology, arcs),
+    }));
+}
+
+/**
+ * Decodes the shapes in `view`, on every copy of the world that it spans.
+ * @param {Shape[]} shapes
+ * @param {Bounds} view its longitudes run past ±180° instead of wrapping
+ * @returns {number[][][][]} for each shape, its rings of `[lat, lng]`
+ */
+export function listVisibleRings(shapes, view) {
+  const centerOffset = 360 * Math.round((view.west + view.east) / 2 / 360);
+  return [-360, 0, 360].flatMap((copyOffset) => {
+    const offset = centerOffset + copyOffset;
+    const isInView = ({ bounds }) =>
+      bounds.west + offset <= view.east &&
+      bounds.east + offset >= view.west &&
+      bounds.south <= view.north &&
+      bounds.north >= view.south;
+    return shapes
+      .filter(isInView)
+      .map((shape) =>
+        shape
+          .decodeRings()
+          .map((ring) => ring.map(([lng, lat]) => [lat, lng + offset])),
+      );
   });
+}
 
 /** Natural Earth at 1:50 million, as lists of Shape. */
 export async function loadOverviewShapes() {
