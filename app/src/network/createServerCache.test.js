@@ -72,6 +72,23 @@ describe("a stored query", () => {
     expect(getData()).toMatchObject({ items: [] });
   });
 
+  test("is in the cache before the first screen renders", async () => {
+    const { serverCache, storage, lifecycle } = driver.services;
+    await advanceTime();
+    serverCache.queryClient.clear();
+    let renderedData;
+    // React renders in the microtask that follows a store's change.
+    storage.store.subscribe(async ({ ownerId }, previous) => {
+      await Promise.resolve();
+      if (ownerId && !previous.ownerId) renderedData = getData();
+    });
+
+    lifecycle.retryUserLoad();
+    await advanceTime();
+
+    expect(renderedData).toMatchObject({ items: [] });
+  });
+
   test("is not replaced by a captive portal's JSON", async () => {
     driver.server.setBehaviour("portalJson");
     await expect(driver.services.serverCache.load(QUERY)).rejects.toMatchObject(

@@ -14,10 +14,13 @@ export function createLifecycle({ platform, events, clock, session, storage }) {
   let userLoad;
 
   function loadUser() {
-    const user = session.getUser();
-    userLoad = storage.open(user).then((isOpen) => {
-      if (isOpen) events.emit("signedIn", session.getUser());
-    });
+    userLoad = storage.open(session.getUser());
+  }
+
+  // Synchronous, so that services restore their data before the first screen renders.
+  function handleStorageChange({ ownerId }, previous) {
+    if (ownerId && !previous.ownerId)
+      events.emit("signedIn", session.getUser());
   }
 
   /** Loads the stored session once. After a failure, the next call tries again. */
@@ -82,6 +85,7 @@ export function createLifecycle({ platform, events, clock, session, storage }) {
 
     start() {
       session.store.subscribe(handleSessionChange);
+      storage.store.subscribe(handleStorageChange);
       events.on("foreground", session.deliverLogouts);
       events.on("networkAvailable", session.deliverLogouts);
       events.on("socketOpened", session.deliverLogouts);
