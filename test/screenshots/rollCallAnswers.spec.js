@@ -45,6 +45,14 @@ defineScreens(
     await organisation.watcher.post(`/roll-calls/${rollCall.id}/close`);
     await waitForText("rollCalls.prompt.empty.title");
     await capture(page, "roll-call-answer-empty");
+
+    await startRollCall(organisation.watcher, [organisation.traveller], {
+      message: "Stay indoors and keep away from the windows. ".repeat(10),
+    });
+    await waitForText("common.seeAll");
+    await capture(page, "roll-call-long-message");
+    await pressButton("common.seeAll");
+    await capture(page, "roll-call-long-message-expanded");
   },
 );
 

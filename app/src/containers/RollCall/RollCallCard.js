@@ -1,13 +1,38 @@
 import { getCountryName } from "@portolan/rules/countries/names.js";
 import { getRollCallMessage } from "@portolan/rules/rollCalls.js";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { Button } from "~/components/Button";
 import { Card } from "~/components/Card";
 import { IconTile } from "~/components/IconTile";
 import { Text } from "~/components/Text";
 import { useNow } from "~/hooks/useNow";
 import { useFormat } from "~/i18n/useFormat";
 import { defineStyles } from "~/theme/defineStyles";
+
+const MAX_SHORT_MESSAGE_LENGTH = 300;
+const COLLAPSED_LINE_COUNT = 4;
+
+/** A long message starts collapsed, so that it does not push the answers out of view. */
+function RollCallMessage({ text }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (isExpanded || text.length <= MAX_SHORT_MESSAGE_LENGTH)
+    return <Text>{text}</Text>;
+  return (
+    <View>
+      <Text numberOfLines={COLLAPSED_LINE_COUNT}>{text}</Text>
+      <Button
+        variant="text"
+        label={t("common.seeAll")}
+        style={styles.expandButton}
+        onPress={() => setIsExpanded(true)}
+      />
+    </View>
+  );
+}
 
 /** The question of a roll call; `children` answer it. */
 export function RollCallCard({ rollCall, children }) {
@@ -29,7 +54,7 @@ export function RollCallCard({ rollCall, children }) {
           <Text variant="caption">{origin}</Text>
         </View>
       </View>
-      <Text>{getRollCallMessage(rollCall, i18n.language)}</Text>
+      <RollCallMessage text={getRollCallMessage(rollCall, i18n.language)} />
       {children}
     </Card>
   );
@@ -39,4 +64,5 @@ const useStyles = defineStyles(({ colors }) => ({
   unanswered: { borderWidth: 2, borderColor: colors.link },
   header: { flexDirection: "row", alignItems: "center", gap: 12 },
   titles: { flex: 1 },
+  expandButton: { alignSelf: "flex-start", marginLeft: -9, marginBottom: -8 },
 }));

@@ -18,6 +18,7 @@ import { TOUCH_SIZE } from "~/theme/metrics";
 const MAX_SHORT_CODE_LENGTH = 6;
 // A longer name would break mid-word at the title size on a 320-point screen.
 const MAX_TITLE_LENGTH = 9;
+const MAX_TITLE_FONT_SCALE = 1.6;
 
 function EmergencyButton({ country }) {
   const { t } = useTranslation();
@@ -45,7 +46,7 @@ function Summary({ leading, title, caption, captionColor }) {
       <View style={styles.flexible}>
         <Text
           variant={title.length > MAX_TITLE_LENGTH ? "heading" : "title"}
-          maxFontSizeMultiplier={1.6}
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
         >
           {title}
         </Text>
