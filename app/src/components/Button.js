@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
     borderWidth: 1,
     borderRadius: RADIUS.action,
-    outlineOffset: 2,
+    outlineOffset: 4,
   },
   compact: {
     minHeight: TOUCH_SIZE,

@@ -1,39 +1,16 @@
 import { FlashList } from "@shopify/flash-list";
-import { FlatList, Platform, ScrollView, StyleSheet } from "react-native";
+import { Platform, ScrollView, StyleSheet } from "react-native";
 import { Divider } from "react-native-paper";
+import { OrderedCell } from "./OrderedCell";
 import { QueryPlaceholder } from "./QueryPlaceholder";
 
 // By default FlashList keeps its scroll position, hiding a new first row.
 const SHOW_PREPENDED_ROWS = { autoscrollToTopThreshold: 80 };
-
-function PhoneList({ isScrollAnchored, ...props }) {
-  return (
-    <FlashList
-      maintainVisibleContentPosition={{
-        ...SHOW_PREPENDED_ROWS,
-        disabled: !isScrollAnchored,
-      }}
-      {...props}
-    />
-  );
-}
-
-/** FlashList recycles rows out of DOM order, which makes Tab and screen readers skip some. */
-function BrowserList({ isScrollAnchored, ...props }) {
-  return (
-    <FlatList
-      windowSize={3}
-      style={{ overflowAnchor: isScrollAnchored ? "auto" : "none" }}
-      {...props}
-    />
-  );
-}
-
-const List = Platform.select({ web: BrowserList, default: PhoneList });
+const KEEP_SCROLL_OFFSET = { disabled: true };
 
 /**
  * A full-height list of a useApiPages query that loads pages as it scrolls.
- * Other props are those that FlashList and FlatList share.
+ * Other props go to FlashList.
  * @param {(item: object) => import("react").ReactElement} props.renderRow
  * @param {import("react").ReactElement} props.emptyState
  * @param {import("react").ReactElement} [props.header] scrolls with the rows, and
@@ -70,7 +47,7 @@ export function PagedList({
   }
 
   return (
-    <List
+    <FlashList
       data={query.data ?? []}
       keyExtractor={(item) => item.id}
       // FlashList's own separators go missing when a row is prepended.
@@ -80,14 +57,16 @@ export function PagedList({
           {hasDividers && <Divider />}
         </>
       )}
+      CellRendererComponent={Platform.select({ web: OrderedCell })}
       ListHeaderComponent={header}
       ListEmptyComponent={placeholder}
       ListFooterComponent={
         query.hasNextPage ? <QueryPlaceholder query={query} /> : null
       }
-      isScrollAnchored={isScrollAnchored}
+      maintainVisibleContentPosition={
+        isScrollAnchored ? SHOW_PREPENDED_ROWS : KEEP_SCROLL_OFFSET
+      }
       keyboardShouldPersistTaps="handled"
-      onEndReachedThreshold={0.5}
       onEndReached={loadNextPage}
       {...props}
     />

@@ -95,6 +95,6 @@ const styles = StyleSheet.create({
   pane: { flex: 3, minHeight: 280 },
   controls: { gap: 8, padding: 12 },
   // The padding keeps the focus ring inside the scroll view.
-  categoryScroll: { margin: -4 },
-  categories: { padding: 4 },
+  categoryScroll: { margin: -6 },
+  categories: { padding: 6 },
 });

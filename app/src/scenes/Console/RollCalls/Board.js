@@ -9,8 +9,10 @@ import { usePeopleSearch } from "~/hooks/usePeopleSearch";
 import {
   getBoardQuery,
   getRollCallQuery,
+  getUnaskedQuery,
 } from "~/stores/rollCalls/rollCallQueries";
 import { defineStyles } from "~/theme/defineStyles";
+import { AskMoreDialog } from "./AskMoreDialog";
 import { BoardActions } from "./BoardActions";
 import { BoardHeader } from "./BoardHeader";
 import { BoardRow } from "./BoardRow";
@@ -25,15 +27,21 @@ export function Board({ rollCallId }) {
   const [status, setStatus] = useState(null);
   const [personToMark, setPersonToMark] = useState(null);
   const [locatedPerson, setLocatedPerson] = useState(null);
+  const [isAdding, setIsAdding] = useState(false);
   const { fieldProps, searchText } = usePeopleSearch();
   const summaryQuery = useApiQuery(getRollCallQuery(rollCallId));
   const peopleQuery = useApiPages(
     getBoardQuery(rollCallId, { status, q: searchText }),
   );
   const rollCall = summaryQuery.data;
+  const isOpen = rollCall?.closedAt === null;
+  const unaskedQuery = useApiQuery({
+    ...getUnaskedQuery(rollCallId),
+    enabled: isOpen,
+  });
   if (!rollCall) return <QueryPlaceholder query={summaryQuery} />;
 
-  const isOpen = !rollCall.closedAt;
+  const unaskedCount = unaskedQuery.data?.count ?? null;
   return (
     <View style={styles.board}>
       <PeopleList
@@ -47,7 +55,13 @@ export function Board({ rollCallId }) {
               value={status}
               onChange={setStatus}
             />
-            {isOpen && <BoardActions rollCall={rollCall} />}
+            {isOpen && (
+              <BoardActions
+                rollCall={rollCall}
+                unaskedCount={unaskedCount}
+                onAddPeople={() => setIsAdding(true)}
+              />
+            )}
             <SearchField {...fieldProps} />
           </View>
         }
@@ -59,6 +73,13 @@ export function Board({ rollCallId }) {
           />
         )}
       />
+      {isAdding && isOpen && (
+        <AskMoreDialog
+          rollCall={rollCall}
+          unaskedCount={unaskedCount}
+          onDismiss={() => setIsAdding(false)}
+        />
+      )}
       {personToMark && (
         <MarkDialog
           rollCallId={rollCallId}

@@ -1,5 +1,4 @@
 import { isReminderAllowed } from "@portolan/rules/rollCalls.js";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Button } from "~/components/Button";
@@ -7,17 +6,12 @@ import { Notice } from "~/components/Notice";
 import { Row } from "~/components/Row";
 import { Text } from "~/components/Text";
 import { useAction } from "~/hooks/useAction";
-import { useApiQuery } from "~/hooks/useApiQuery";
 import { useConfirmedAction } from "~/hooks/useConfirmedAction";
 import { useIsWide } from "~/hooks/useIsWide";
 import { useNow } from "~/hooks/useNow";
 import { useServices } from "~/hooks/useServices";
 import { useFormat } from "~/i18n/useFormat";
-import {
-  getUnaskedQuery,
-  ROLL_CALLS_KEY,
-} from "~/stores/rollCalls/rollCallQueries";
-import { AskMoreDialog } from "./AskMoreDialog";
+import { ROLL_CALLS_KEY } from "~/stores/rollCalls/rollCallQueries";
 
 function RemindButton({ rollCall, style }) {
   const { t } = useTranslation();
@@ -80,14 +74,12 @@ function CloseButton({ rollCall: { id, counts }, style }) {
 }
 
 /** Remind, Add and Close, for an open roll call. */
-export function BoardActions({ rollCall }) {
+export function BoardActions({ rollCall, unaskedCount, onAddPeople }) {
   const { t } = useTranslation();
   const { formatAge } = useFormat();
   const isWide = useIsWide();
   const now = useNow();
-  const [isAdding, setIsAdding] = useState(false);
-  const { id, counts, remindedAt } = rollCall;
-  const unaskedCount = useApiQuery(getUnaskedQuery(id)).data?.count ?? null;
+  const { counts, remindedAt } = rollCall;
   const buttonStyle = !isWide && styles.narrowButton;
 
   return (
@@ -111,7 +103,7 @@ export function BoardActions({ rollCall }) {
           icon="account-plus-outline"
           label={t(isWide ? "rollCalls.addPeople" : "rollCalls.composer.add")}
           style={buttonStyle}
-          onPress={() => setIsAdding(true)}
+          onPress={onAddPeople}
         />
         <CloseButton rollCall={rollCall} style={buttonStyle} />
         {remindedAt && (
@@ -122,13 +114,6 @@ export function BoardActions({ rollCall }) {
           </Text>
         )}
       </Row>
-      {isAdding && (
-        <AskMoreDialog
-          rollCall={rollCall}
-          unaskedCount={unaskedCount}
-          onDismiss={() => setIsAdding(false)}
-        />
-      )}
     </>
   );
 }
