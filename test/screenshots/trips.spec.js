@@ -113,7 +113,7 @@ defineScreens(
 
     await pressButton(page, t("common.back"));
     await capture(page, "trip-editor-discard");
-    await pressButton(page, t("common.cancel"));
+    await pressButton(page, t("common.discard.dismiss"));
 
     await page.getByLabel(t("trips.editor.endDate")).fill(endDate);
     await pressButton(page, t("trips.editor.save"));

@@ -30,6 +30,7 @@ export function useDiscardGuard(hasChanges) {
         title: t("common.discard.title"),
         message: t("common.discard.message"),
         confirmLabel: t("common.discard.confirm"),
+        dismissLabel: t("common.discard.dismiss"),
         isDestructive: true,
       }));
     if (canLeave) navigation.dispatch(data.action);
