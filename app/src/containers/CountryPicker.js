@@ -2,7 +2,6 @@ import {
   getCountryName,
   searchCountries,
 } from "@portolan/rules/countries/names.js";
-import { FlashList } from "@shopify/flash-list";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -12,6 +11,7 @@ import { Dialog } from "~/components/Dialog";
 import { EmptyState } from "~/components/EmptyState";
 import { Icon } from "~/components/Icon";
 import { ListRow } from "~/components/ListRow";
+import { PagedList } from "~/components/PagedList";
 import { SearchField } from "~/components/SearchField";
 
 function CountryRow({ code, isSelected, onPress }) {
@@ -62,21 +62,20 @@ export function CountryPicker({ title, value, onSelect, onDismiss }) {
         />
       </View>
       <Divider />
-      {/* Not a PagedList: in a browser, one mounted inside another does not scroll. */}
-      <FlashList
+      <PagedList
         // Each search starts at the top of its results.
         key={query}
-        data={codes}
+        query={{ data: codes }}
         keyExtractor={(code) => code}
-        keyboardShouldPersistTaps="handled"
-        renderItem={({ item: code }) => (
+        hasDividers={false}
+        renderRow={(code) => (
           <CountryRow
             code={code}
             isSelected={code === value}
             onPress={() => selectCountry(code)}
           />
         )}
-        ListEmptyComponent={
+        emptyState={
           <EmptyState
             icon="earth-off"
             title={t("map.countries.noMatch")}
