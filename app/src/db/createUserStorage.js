@@ -117,16 +117,14 @@ export function createUserStorage({ platform, database, session }) {
         )
         .map(([, value]) => value),
 
-    /** Loads the user's values. Resolves to false, and sets `error`, on failure. */
+    /** Loads the user's values, or sets `error`. */
     async open(user) {
       close();
       const state = await readValues(user).then(
         (values) => ({ ownerId: user.id, values }),
         (error) => ({ error }),
       );
-      if (!session.isCurrentUser(user.id)) return false;
-      store.setState(state);
-      return !state.error;
+      if (session.isCurrentUser(user.id)) store.setState(state);
     },
   };
 }
