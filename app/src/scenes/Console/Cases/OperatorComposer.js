@@ -1,8 +1,9 @@
-import { useRef, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Chip } from "~/components/Chip";
 import { Composer } from "~/containers/Conversation/Composer";
+import { useIdempotentWrite } from "~/hooks/useIdempotentWrite";
 import { useIsWide } from "~/hooks/useIsWide";
 import { useServices } from "~/hooks/useServices";
 import { defineStyles } from "~/theme/defineStyles";
@@ -14,25 +15,18 @@ export function OperatorComposer({ assistCase: { id, status, traveller } }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isWide = useIsWide();
-  const { platform, clock } = useServices();
+  const { clock } = useServices();
   const postToCase = useCaseRequest(id);
   const [isNoteSelected, setIsNoteSelected] = useState(false);
-  const lastAttempt = useRef(null);
   const isClosed = status === "closed";
   const isNote = isNoteSelected || isClosed;
   const resource = isNote ? "notes" : "messages";
+  const postText = useIdempotentWrite((body) =>
+    postToCase(resource, { ...body, sentAt: clock.now().toISOString() }),
+  );
 
   async function sendText(text) {
-    // The same text keeps its id, so a retry after a lost reply is stored once.
-    if (lastAttempt.current?.text !== text) {
-      lastAttempt.current = { id: platform.createId(), text };
-    }
-    const sentAt = clock.now().toISOString();
-    const stored = await postToCase(resource, {
-      ...lastAttempt.current,
-      sentAt,
-    });
-    lastAttempt.current = null;
+    const stored = await postText({ text });
     return stored !== null;
   }
 

@@ -6,6 +6,7 @@ import { FormField } from "~/components/FormField";
 import { TextField } from "~/components/TextField";
 import { APPEARANCE_BY_STATUS } from "~/containers/RollCall/statusAppearance";
 import { useDraftForm } from "~/hooks/useDraftForm";
+import { useIdempotentWrite } from "~/hooks/useIdempotentWrite";
 import { useServices } from "~/hooks/useServices";
 import { ROLL_CALLS_KEY } from "~/stores/rollCalls/rollCallQueries";
 
@@ -18,7 +19,10 @@ export function MarkDialog({
   onDismiss,
 }) {
   const { t } = useTranslation();
-  const { api, platform, serverCache, feedback } = useServices();
+  const { api, serverCache, feedback } = useServices();
+  const postMark = useIdempotentWrite((body) =>
+    api.post(`/roll-calls/${rollCallId}/marks`, body),
+  );
 
   const form = useDraftForm({
     schema: formSchema,
@@ -26,11 +30,7 @@ export function MarkDialog({
     draftField: "note",
     defaultValues: { status: null },
     async onSubmit(values) {
-      await api.post(`/roll-calls/${rollCallId}/marks`, {
-        ...values,
-        id: platform.createId(),
-        userId,
-      });
+      await postMark({ ...values, userId });
       serverCache.refresh(ROLL_CALLS_KEY);
       form.clearDraft();
       feedback.showMessage(t("rollCalls.mark.done"));
