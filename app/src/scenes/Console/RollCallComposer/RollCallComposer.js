@@ -17,26 +17,33 @@ export function RollCallComposer({ route }) {
   const { form, country, recipients } = useRollCallForm(route.params?.country);
   const { count } = recipients;
   const fields = <RollCallFields control={form.control} />;
+  const submitButton = (
+    <SubmitButton
+      form={form}
+      icon="send"
+      label={
+        count > 0
+          ? t("rollCalls.composer.submit", { count })
+          : t("rollCalls.composer.confirm")
+      }
+      disabled={count === 0}
+    />
+  );
 
   return (
     <Screen
       title={t("rollCalls.composer.title")}
       layout="full"
-      footer={
-        <SubmitButton
-          form={form}
-          icon="send"
-          label={
-            count > 0
-              ? t("rollCalls.composer.submit", { count })
-              : t("rollCalls.composer.confirm")
-          }
-          disabled={count === 0}
-        />
-      }
+      footer={!isWide && submitButton}
     >
       <View style={styles.panes}>
-        {isWide && <ScrollColumn style={styles.pane}>{fields}</ScrollColumn>}
+        {/* Before the list, so that Tab reaches the button without crossing every row. */}
+        {isWide && (
+          <ScrollColumn style={styles.pane}>
+            {fields}
+            {submitButton}
+          </ScrollColumn>
+        )}
         <View style={[styles.pane, isWide && styles.card]}>
           <RecipientList
             country={country}
