@@ -1,5 +1,10 @@
 import { splitBounds } from "@portolan/rules/geometry.js";
 import { normalizeSearchText } from "@portolan/rules/searchText.js";
+import {
+  isTownNamed,
+  listTranslatedTowns,
+  matchesTownSearch,
+} from "@portolan/rules/townNames.js";
 
 const TOWN_COLUMNS = "name, country, lat, lng, population";
 const NEARBY_CANDIDATE_COUNT = 8;
@@ -21,24 +26,32 @@ export const insertTowns = (db, towns) =>
   );
 
 /**
- * The most populous town of `country` called `name`, ignoring case and accents.
+ * The most populous town of `country` called `name` in English or French, ignoring case and accents.
  * @returns {Promise<{name, country, lat, lng, population}|null>}
  */
-export const findTown = (db, country, name) =>
-  db.queryRow(
+export function findTown(db, country, name) {
+  const translatedTown = listTranslatedTowns(country).find((town) =>
+    isTownNamed(town, name),
+  );
+  return db.queryRow(
     `SELECT ${TOWN_COLUMNS} FROM towns WHERE country = $1 AND search_name = $2
      ORDER BY is_district, population DESC LIMIT 1`,
-    [country, normalizeSearchText(name)],
+    [country, normalizeSearchText(translatedTown?.name ?? name)],
   );
+}
 
-/** The towns of `country` with a word that starts with `text`, most populous first. */
-export const searchTowns = (db, { country, text, limit }) =>
-  db.queryRows(
+/** The towns of `country` with a word that starts with `text` in English or French, most populous first. */
+export function searchTowns(db, { country, text, limit }) {
+  const translatedMatches = listTranslatedTowns(country)
+    .filter((town) => matchesTownSearch(town, text))
+    .map((town) => town.name);
+  return db.queryRows(
     `SELECT ${TOWN_COLUMNS} FROM towns
-     WHERE country = $1 AND strpos(' ' || search_name, ' ' || $2) > 0
-     ORDER BY is_district, population DESC LIMIT $3`,
-    [country, normalizeSearchText(text), limit],
+     WHERE country = $1 AND (strpos(' ' || search_name, ' ' || $2) > 0 OR name = ANY ($3))
+     ORDER BY is_district, population DESC LIMIT $4`,
+    [country, normalizeSearchText(text), translatedMatches, limit],
   );
+}
 
 /** The most populous towns inside `bounds`. */
 export function listTownsInBounds(db, bounds, limit) {

@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
+import { TRANSLATED_TOWNS } from "@portolan/rules/translatedTowns.js";
 import { startTestServer } from "../../../test/support/startTestServer.js";
 import { describePositions } from "./describePositions.js";
 import { findTown } from "./queries.js";
@@ -44,6 +45,24 @@ test("a position is never described by a town across a border", async () => {
 test("findTown ignores case and accents", async () => {
   const town = await findTown(server.db, "BR", " SAO paulo");
   assert.equal(town.name, "São Paulo");
+});
+
+test("findTown accepts a French name", async () => {
+  const town = await findTown(server.db, "IT", "Venise");
+  assert.equal(town.name, "Venice");
+});
+
+test("a search matches a French name", async () => {
+  assert.deepEqual(await listTownNames("country=EG&q=caire"), ["Cairo"]);
+});
+
+test("every translated town is in the towns table", async () => {
+  const missingTowns = await server.db.queryRows(
+    `SELECT * FROM json_to_recordset($1) AS translated (country text, name text)
+     EXCEPT SELECT country, name FROM towns`,
+    [JSON.stringify(TRANSLATED_TOWNS)],
+  );
+  assert.deepEqual(missingTowns, []);
 });
 
 test("findTown returns null for a town of another country", async () => {

@@ -1,28 +1,30 @@
 import { getCountryBounds } from "@portolan/rules/countries/facts.js";
 import { getBoundsCenter } from "@portolan/rules/geometry.js";
+import { getTownName, isTownNamed } from "@portolan/rules/townNames.js";
 import { useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
 import { searchMainTowns } from "~/geography/mainTowns";
 import { useApiQuery } from "~/hooks/useApiQuery";
 import { useCurrentCountry } from "~/hooks/useCurrentCountry";
 import { usePosition } from "~/hooks/usePosition";
 import { getTownsQuery } from "~/stores/townQueries";
 
-const toTownOrigin = ({ name, lat, lng }) => ({
+const toTownOrigin = (town, locale) => ({
   kind: "town",
-  town: name,
-  lat,
-  lng,
+  town: getTownName(town, locale),
+  lat: town.lat,
+  lng: town.lng,
 });
 
-function getCountryOrigin(country) {
+function getCountryOrigin(country, locale) {
   const [town] = searchMainTowns("", { country, limit: 1 });
   return town
-    ? toTownOrigin(town)
+    ? toTownOrigin(town, locale)
     : { kind: "area", ...getBoundsCenter(getCountryBounds(country)) };
 }
 
 /** The origin for a leg. Its `city` is free text: an unknown one gives the country's origin. */
-function useDestinationOrigin(destination) {
+function useDestinationOrigin(destination, locale) {
   const { country, city } = destination ?? {};
   const { data: serverTowns } = useApiQuery({
     ...getTownsQuery(country, city),
@@ -34,9 +36,12 @@ function useDestinationOrigin(destination) {
       ...searchMainTowns(city, { country }),
       ...(serverTowns ?? []),
     ];
-    const town = towns.find(({ name }) => name === city) ?? towns[0];
-    return town ? toTownOrigin(town) : getCountryOrigin(country);
-  }, [country, city, serverTowns]);
+    const town =
+      towns.find((candidate) => isTownNamed(candidate, city)) ?? towns[0];
+    return town
+      ? toTownOrigin(town, locale)
+      : getCountryOrigin(country, locale);
+  }, [country, city, serverTowns, locale]);
 }
 
 /**
@@ -44,7 +49,8 @@ function useDestinationOrigin(destination) {
  * device's position, else the chosen country's largest town. `origin` is null with none of these.
  */
 export function useSearchOrigin(destination, clearDestination) {
-  const destinationOrigin = useDestinationOrigin(destination);
+  const locale = useTranslation().i18n.language;
+  const destinationOrigin = useDestinationOrigin(destination, locale);
   const { position, permission, isLocating } = usePosition();
   const currentCountry = useCurrentCountry();
   const [pickedCountry, setPickedCountry] = useState(null);
@@ -55,8 +61,8 @@ export function useSearchOrigin(destination, clearDestination) {
     if (area) return { kind: "area", lat: area.lat, lng: area.lng };
     if (destinationOrigin) return destinationOrigin;
     if (position) return { kind: "user", lat: position.lat, lng: position.lng };
-    return country ? getCountryOrigin(country) : null;
-  }, [area, destinationOrigin, position, country]);
+    return country ? getCountryOrigin(country, locale) : null;
+  }, [area, destinationOrigin, position, country, locale]);
 
   function resetArea() {
     setArea(null);

@@ -1,6 +1,7 @@
 import { getCountryName } from "@portolan/rules/countries/names.js";
 import { formatCoordinates } from "@portolan/rules/geometry.js";
 import { parseCoordinates } from "@portolan/rules/parseCoordinates.js";
+import { getTownName } from "@portolan/rules/townNames.js";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 import { Card } from "~/components/Card";
@@ -45,7 +46,7 @@ export function PinSearchResults({ query, country, onSelect }) {
             <ListRow
               key={`${name},${lat},${lng}`}
               icon="city-variant-outline"
-              title={name}
+              title={getTownName({ name, country: code }, i18n.language)}
               subtitle={getCountryName(code, i18n.language)}
               onPress={() => onSelect({ lat, lng })}
             />

@@ -1,3 +1,4 @@
+import { getTownName } from "@portolan/rules/townNames.js";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, ScrollView, StyleSheet } from "react-native";
@@ -12,10 +13,13 @@ const MIN_SERVER_QUERY_LENGTH = 2;
 
 /** Bundled main towns at once, then the server's smaller ones when it answers. */
 function useTownNames(country, text) {
-  const bundledNames = useMemo(
-    () => searchMainTowns(text, { country }).map((town) => town.name),
+  const { i18n } = useTranslation();
+  const getName = (town) => getTownName(town, i18n.language);
+  const bundledTowns = useMemo(
+    () => searchMainTowns(text, { country }),
     [text, country],
   );
+  const bundledNames = bundledTowns.map(getName);
   const debouncedText = useDebouncedValue(text);
   const { data } = useApiQuery({
     ...getTownsQuery(country, text),
@@ -24,7 +28,7 @@ function useTownNames(country, text) {
       text.length >= MIN_SERVER_QUERY_LENGTH &&
       !bundledNames.includes(text),
   });
-  const serverNames = data?.map((town) => town.name) ?? [];
+  const serverNames = data?.map(getName) ?? [];
   return [...new Set([...bundledNames, ...serverNames])];
 }
 

@@ -35,8 +35,10 @@ function ReportComposer({ reportId }) {
     );
 
   const subject = t(`alerts.composer.reportTitle.${report.category}`);
-  const { town } = report.vicinity;
-  const title = town ? `${subject} – ${formatVicinity({ town })}` : subject;
+  const { vicinity } = report;
+  const title = vicinity.town
+    ? `${subject} – ${formatVicinity(vicinity, { isCountryNamed: false })}`
+    : subject;
   return (
     <AlertForm
       mode="publication"
