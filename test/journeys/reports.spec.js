@@ -119,3 +119,16 @@ test("a rejected report is corrected and sent again", async ({
   await expect(getReportRow(page)).toHaveText([/The road is closed.*Sent/]);
   expect(await listReports(organisation)).toHaveLength(1);
 });
+
+test("a severe report leads to assistance, since it may not be read at once", async ({
+  organisation,
+  openApp,
+}) => {
+  const page = await openApp(organisation.traveller);
+  await page.getByRole("button", { name: "Report a risk" }).click();
+  await page.getByRole("radio", { name: "Severe" }).click();
+  await expect(page.getByText("may not be read straight away")).toBeVisible();
+
+  await pressButton(page, "Contact assistance");
+  await expect(page).toHaveURL(/\/assistance$/);
+});

@@ -148,3 +148,21 @@ test("a traveller answers from the notification, then changes the answer", async
     .poll(() => listBoard(watcher, rollCall))
     .toMatchObject([{ status: "safe" }]);
 });
+
+test("a request for help goes without a position, which the traveller can then send", async ({
+  organisation: { traveller, watcher, operator },
+  openApp,
+}) => {
+  await startRollCall(watcher, [traveller]);
+  const page = await openApp(traveller, {
+    phone: { locationPermission: "undetermined" },
+  });
+  const listCases = async () => (await operator.get("/cases")).body.items;
+
+  await clickButton(page, "I need help");
+  await expect.poll(listCases).toMatchObject([{ lat: null }]);
+
+  await clickButton(page, "Your answer: I need help");
+  await clickButton(page, "Send my position");
+  await expect.poll(listCases).toMatchObject([{ lat: expect.any(Number) }]);
+});
