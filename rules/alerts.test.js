@@ -5,8 +5,8 @@ import {
   getAlertStatus,
   listAlertedCountries,
   localizeAlert,
-  newAlertSchema,
 } from "./alerts.js";
+import { newAlertSchema } from "./schemas/alerts.js";
 
 const NOW = new Date("2027-05-10T12:00:00Z");
 const ALERT = {

@@ -1,12 +1,4 @@
-import * as z from "zod";
 import { countDaysBetween } from "./calendarDates.js";
-import {
-  allowBlank,
-  countrySchema,
-  createStringSchema,
-  dateSchema,
-  describeViolation,
-} from "./fields.js";
 
 export const DOCUMENT_TYPES = [
   "passport",
@@ -21,36 +13,6 @@ export const MAX_IMAGES_PER_DOCUMENT = 4;
 const EXPIRY_BADGE_DAYS = 60;
 const PASSPORT_VALIDITY_MONTHS = 6;
 const MAX_VISIBLE_CHARACTERS = 4;
-
-/** The number and country may be blank: a vaccination card can have neither. */
-export const documentSchema = z
-  .object({
-    type: z.enum(DOCUMENT_TYPES),
-    number: createStringSchema(100),
-    issuingCountry: allowBlank(countrySchema),
-    issueDate: allowBlank(dateSchema),
-    expiryDate: allowBlank(dateSchema),
-    /** An image that is not saved yet carries its JPEG in `base64`. */
-    images: z
-      .array(z.object({ name: z.string(), base64: z.string().optional() }))
-      .max(MAX_IMAGES_PER_DOCUMENT),
-  })
-  .refine(
-    ({ issueDate, expiryDate }) =>
-      !issueDate || !expiryDate || issueDate <= expiryDate,
-    describeViolation("expiry_before_issue", "Must be on or after issueDate", [
-      "expiryDate",
-    ]),
-  )
-  .refine(
-    ({ type, images, ...details }) =>
-      images.length > 0 || Object.values(details).some(Boolean),
-    describeViolation(
-      "blank_document",
-      "Must have an image or a field besides type",
-      ["images"],
-    ),
-  );
 
 /** @returns {{status: "none"|"valid"|"expiring"|"expired", daysLeft: number|null}} */
 export function getExpiry({ expiryDate }, today) {

@@ -1,12 +1,12 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import {
-  documentSchema,
   getExpiry,
   listDocumentsAtRisk,
   maskNumber,
   sortByExpiry,
 } from "./documents.js";
+import { documentSchema } from "./schemas/documents.js";
 
 const createDocument = (fields) => ({
   type: "passport",

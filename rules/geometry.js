@@ -1,10 +1,4 @@
 import { getDistance } from "geolib";
-import * as z from "zod";
-import {
-  createNumberTextSchema,
-  latitudeSchema,
-  longitudeSchema,
-} from "./fields.js";
 
 /**
  * @typedef {{lat: number, lng: number}} Position
@@ -99,18 +93,3 @@ export function splitAtAntimeridian(positions) {
   });
   return parts;
 }
-
-/** Parses a `bbox` query value, "west,south,east,north", to Bounds. */
-export const bboxSchema = z
-  .string()
-  .transform((text) => text.split(","))
-  .pipe(
-    z.tuple(
-      [longitudeSchema, latitudeSchema, longitudeSchema, latitudeSchema].map(
-        createNumberTextSchema,
-      ),
-      "Must be west,south,east,north in degrees",
-    ),
-  )
-  .transform(([west, south, east, north]) => ({ west, south, east, north }))
-  .refine(({ south, north }) => south <= north, "south must not exceed north");

@@ -1,50 +1,7 @@
-import * as z from "zod";
-import {
-  FEATURES,
-  featuresSchema,
-  LOCALES,
-  newMemberSchema,
-  phoneSchema,
-  ROLES,
-} from "./accounts.js";
-import { createStringSchema, describeViolation, idSchema } from "./fields.js";
+import { FEATURES } from "./accounts.js";
 
-const MEMBER_STATUSES = ["active", "invited", "deactivated"];
 export const MAX_MEMBER_FILE_BYTES = 10 * 1024 * 1024;
 export const MAX_MEMBER_FILE_ROWS = 100_000;
-const MAX_SELECTED_IDS = 20_000;
-
-export const memberFilterSchema = z
-  .object({
-    q: createStringSchema(200),
-    role: z.enum(ROLES),
-    status: z.enum(MEMBER_STATUSES),
-  })
-  .partial();
-
-export const memberChangesSchema = z
-  .object({
-    displayName: newMemberSchema.shape.displayName,
-    role: z.enum(ROLES),
-    locale: z.enum(LOCALES),
-    phone: phoneSchema.nullable(),
-    features: featuresSchema,
-    active: z.boolean(),
-  })
-  .partial();
-
-/** The members of a bulk action: those listed, or all that match a filter, less `excludedIds`. */
-export const memberSelectionSchema = z
-  .object({
-    ids: z.array(idSchema).max(MAX_SELECTED_IDS),
-    filter: memberFilterSchema.strict(),
-    excludedIds: z.array(idSchema).max(MAX_SELECTED_IDS),
-  })
-  .partial()
-  .refine(
-    ({ ids, filter }) => Boolean(ids) !== Boolean(filter),
-    describeViolation("required", "Give either ids or filter", ["ids"]),
-  );
 
 /** Returns `member` with the defined fields of `changes`; `features` may be partial. */
 export const mergeMemberChanges = (member, changes) => ({

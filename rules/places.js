@@ -1,14 +1,5 @@
 import { parsePhoneNumberFromString } from "libphonenumber-js";
-import * as z from "zod";
-import { phoneSchema } from "./accounts.js";
-import {
-  allowBlank,
-  countrySchema,
-  createTextSchema,
-  describeViolation,
-} from "./fields.js";
 import { getDistanceM } from "./geometry.js";
-import { parseLatitude, parseLongitude } from "./parseCoordinates.js";
 
 export const PLACE_TYPES = ["embassy", "hospital", "airport", "police"];
 export const MAX_PLACE_TEXT_LENGTH = 200;
@@ -47,22 +38,3 @@ export function parsePlacePhone(text, country) {
   const phone = parsePhoneNumberFromString(firstNumber, country ?? undefined);
   return phone?.isValid() ? phone.number : null;
 }
-
-const createDegreesSchema = (parseDegrees, limit, code) =>
-  z
-    .union([z.number(), z.string().transform(parseDegrees)])
-    .refine(
-      (degrees) => Math.abs(degrees) <= limit,
-      describeViolation(code, `Must be between -${limit} and ${limit}`),
-    );
-
-/** A place that an admin adds for their organisation. */
-export const ownPlaceSchema = z.object({
-  type: z.enum(PLACE_TYPES),
-  name: createTextSchema(MAX_PLACE_TEXT_LENGTH),
-  address: allowBlank(createTextSchema(MAX_PLACE_TEXT_LENGTH)),
-  phone: allowBlank(phoneSchema),
-  representedCountry: allowBlank(countrySchema),
-  lat: createDegreesSchema(parseLatitude, 90, "invalid_latitude"),
-  lng: createDegreesSchema(parseLongitude, 180, "invalid_longitude"),
-});

@@ -1,16 +1,4 @@
-import * as z from "zod";
 import { MINUTE_MS } from "./durations.js";
-import {
-  accuracySchema,
-  allowBlank,
-  countrySchema,
-  createTextSchema,
-  describeViolation,
-  idSchema,
-  latitudeSchema,
-  longitudeSchema,
-  timestampSchema,
-} from "./fields.js";
 
 export const REPORT_CATEGORIES = [
   "theft",
@@ -20,7 +8,6 @@ export const REPORT_CATEGORIES = [
   "other",
 ];
 export const REPORT_SEVERITIES = [1, 2, 3];
-const MAX_REPORT_TEXT_LENGTH = 4000;
 
 /** The count of reports to review stops here, so that it stays cheap. */
 export const MAX_UNREVIEWED_COUNT = 100;
@@ -45,44 +32,3 @@ export function resolveReportPosition({ pin, devicePosition }, now) {
     now - new Date(devicePosition.recordedAt) <= MAX_POSITION_AGE_MS;
   return isRecent ? { ...devicePosition, isPinned: false } : null;
 }
-
-const categorySchema = z.enum(REPORT_CATEGORIES);
-const severitySchema = z.literal(REPORT_SEVERITIES);
-
-export const reportSchema = z.object({
-  id: idSchema,
-  category: categorySchema,
-  severity: severitySchema,
-  description: createTextSchema(MAX_REPORT_TEXT_LENGTH),
-  lat: latitudeSchema,
-  lng: longitudeSchema,
-  accuracyM: accuracySchema.nullable().default(null),
-  isPinned: z.boolean().default(false),
-  expectsPhoto: z.boolean().default(false),
-  createdAt: timestampSchema,
-});
-
-/** The fields of reportSchema that the traveller fills in. */
-export const reportFormSchema = reportSchema
-  .pick({ category: true, severity: true, description: true })
-  .extend({
-    position: reportSchema
-      .pick({ lat: true, lng: true, accuracyM: true, isPinned: true })
-      .nullable()
-      .refine(
-        Boolean,
-        describeViolation("no_position", "Position is required"),
-      ),
-  });
-
-export const reviewSchema = z.object({
-  note: allowBlank(createTextSchema(MAX_REPORT_TEXT_LENGTH)),
-});
-
-/** The query string of the report list, map and export. */
-export const reportFiltersSchema = z.object({
-  status: allowBlank(z.enum(["sent", "reviewed"])),
-  category: allowBlank(categorySchema),
-  severity: allowBlank(z.coerce.number().pipe(severitySchema)),
-  country: allowBlank(countrySchema),
-});

@@ -1,14 +1,4 @@
-import * as z from "zod";
-import { LOCALES } from "./accounts.js";
 import { HOUR_MS, MINUTE_MS } from "./durations.js";
-import {
-  allowBlank,
-  countrySchema,
-  createTextSchema,
-  idSchema,
-  optionalPositionSchema,
-  timestampSchema,
-} from "./fields.js";
 import { getTodayRange } from "./trips.js";
 
 export const ANSWER_STATUSES = ["safe", "need_help", "not_there"];
@@ -24,8 +14,6 @@ export const MESSAGE_TEMPLATE_BY_LOCALE = {
 
 const ARRIVAL_WINDOW_MS = 72 * HOUR_MS;
 const MIN_REMINDER_INTERVAL_MS = MINUTE_MS;
-const MAX_TEXT_LENGTH = 1000;
-const MAX_EDITED_USER_COUNT = 10_000;
 
 /**
  * The dates that put a leg in a country's whereabouts: it ends on or after
@@ -44,44 +32,3 @@ export const isReminderAllowed = ({ remindedAt }, now) =>
 
 export const getRollCallMessage = ({ message, translations }, locale) =>
   translations[locale] ?? message;
-
-const textSchema = createTextSchema(MAX_TEXT_LENGTH);
-const userIdsSchema = z.array(idSchema).max(MAX_EDITED_USER_COUNT).default([]);
-
-/** The watcher's exceptions to asking everyone in the country. */
-export const recipientChangesSchema = z.object({
-  addedUserIds: userIdsSchema,
-  removedUserIds: userIdsSchema,
-});
-
-export const newRollCallSchema = recipientChangesSchema.extend({
-  id: idSchema,
-  country: countrySchema,
-  message: textSchema,
-  translations: z
-    .partialRecord(z.enum(LOCALES), allowBlank(textSchema))
-    .default({}),
-});
-
-const statusSchema = z.enum(ANSWER_STATUSES);
-
-const ownAnswerSchema = optionalPositionSchema.safeExtend({
-  id: idSchema,
-  status: statusSchema,
-});
-
-export const appAnswerSchema = ownAnswerSchema.safeExtend({
-  answeredAt: timestampSchema,
-});
-
-export const linkSchema = z.object({ token: createTextSchema(200) });
-
-export const linkAnswerSchema = ownAnswerSchema.safeExtend(linkSchema.shape);
-
-/** An answer that a watcher records on someone's behalf. */
-export const markSchema = z.object({
-  id: idSchema,
-  userId: idSchema,
-  status: statusSchema,
-  note: textSchema,
-});

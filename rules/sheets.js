@@ -1,37 +1,9 @@
-import * as z from "zod";
-import { LOCALES } from "./accounts.js";
-import {
-  countrySchema,
-  createTextSchema,
-  distinctLocalesCheck,
-} from "./fields.js";
 import { getTripStatus } from "./trips.js";
 
 /** The `country` of a sheet that applies everywhere. */
 export const ALL_COUNTRIES = "*";
 export const SHEET_KINDS = ["medical", "health", "security"];
 export const SHEET_PHASES = ["before", "during"];
-
-export const sheetCountrySchema = z.union(
-  [z.literal(ALL_COUNTRIES), countrySchema],
-  'Must be an ISO 3166-1 alpha-2 code or "*"',
-);
-
-const sheetTextSchema = z.object({
-  locale: z.enum(LOCALES),
-  title: createTextSchema(200),
-  bodyMarkdown: createTextSchema(20_000),
-});
-
-export const sheetSchema = z
-  .object({
-    country: sheetCountrySchema,
-    kind: z.enum(SHEET_KINDS),
-    phase: z.enum(SHEET_PHASES),
-    ...sheetTextSchema.shape,
-    translation: sheetTextSchema.nullable().default(null),
-  })
-  .check(distinctLocalesCheck);
 
 /** Swaps the sheet's text with its translation when that one is in `locale`. */
 export function localizeSheet(sheet, locale) {

@@ -1,13 +1,4 @@
-import * as z from "zod";
 import { DAY_MS, MINUTE_MS } from "./durations.js";
-import {
-  accuracySchema,
-  batterySchema,
-  idSchema,
-  latitudeSchema,
-  longitudeSchema,
-  timestampSchema,
-} from "./fields.js";
 
 export const INTERVALS_MIN = [1, 5, 15];
 export const MAX_FIXES_PER_REQUEST = 500;
@@ -22,26 +13,6 @@ const STALE_INTERVAL_COUNT = 3;
 /** Sessions stopped, and other positions recorded, at or before this time are purged. */
 export const getRetentionCutoff = (now) =>
   new Date(now - RETENTION_DAYS * DAY_MS);
-
-/**
- * `sharedAt` is when the traveller agreed to be watched, or null for a private
- * session. Omitted, it means `startedAt` for a new session and no change otherwise.
- */
-export const sessionSchema = z.object({
-  intervalMin: z.literal(INTERVALS_MIN),
-  startedAt: timestampSchema,
-  stoppedAt: timestampSchema.nullable().default(null),
-  sharedAt: timestampSchema.nullable().optional(),
-});
-
-export const fixSchema = z.object({
-  id: idSchema,
-  lat: latitudeSchema,
-  lng: longitudeSchema,
-  accuracyM: accuracySchema.nullable().default(null),
-  batteryPct: batterySchema.nullable().default(null),
-  recordedAt: timestampSchema,
-});
 
 /** @param {number|null} batteryPct a whole percent; null (unknown) is not low */
 export const isBatteryLow = (batteryPct) =>

@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { describe, test } from "node:test";
+import { tripSchema } from "./schemas/trips.js";
 import {
   findCurrentLeg,
   getTripProgress,
@@ -8,7 +9,6 @@ import {
   groupTripsByStatus,
   isLegCurrent,
   selectCurrentTrip,
-  tripSchema,
 } from "./trips.js";
 
 /** A leg in May 2027. */

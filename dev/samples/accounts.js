@@ -1,4 +1,4 @@
-import { newMemberSchema } from "@portolan/rules/accounts.js";
+import { newMemberSchema } from "@portolan/rules/schemas/accounts.js";
 import { insertUsers } from "../../server/src/accounts/queries.js";
 import { hashPassword } from "../../server/src/accounts/secrets.js";
 import { insertOrganisation } from "../../server/src/organisations/queries.js";

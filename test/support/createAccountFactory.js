@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
-import { newMemberSchema, ROLES } from "../../rules/accounts.js";
+import { ROLES } from "../../rules/accounts.js";
+import { newMemberSchema } from "../../rules/schemas/accounts.js";
 import { insertDevice } from "../../server/src/accounts/deviceQueries.js";
 import { findUser, insertUsers } from "../../server/src/accounts/queries.js";
 import { hashPassword, hashSecret } from "../../server/src/accounts/secrets.js";

@@ -1,9 +1,9 @@
+import { ROLES } from "@portolan/rules/accounts.js";
 import {
   changePasswordSchema,
   forgotPasswordSchema,
-  ROLES,
   setPasswordSchema,
-} from "@portolan/rules/accounts.js";
+} from "@portolan/rules/schemas/accounts.js";
 import { createFieldError } from "../http/ApiError.js";
 import { parseInput } from "../http/parseInput.js";
 import { createThrottle } from "../http/rateLimits.js";

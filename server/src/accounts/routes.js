@@ -1,9 +1,9 @@
+import { ROLES } from "@portolan/rules/accounts.js";
 import {
   loginSchema,
   profileSchema,
   refreshSchema,
-  ROLES,
-} from "@portolan/rules/accounts.js";
+} from "@portolan/rules/schemas/accounts.js";
 import { parseInput } from "../http/parseInput.js";
 import { createSignIn } from "./createSignIn.js";
 import { revokeDevice } from "./deviceQueries.js";

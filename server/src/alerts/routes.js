@@ -1,6 +1,9 @@
 import { ROLES } from "@portolan/rules/accounts.js";
-import { alertContentSchema, newAlertSchema } from "@portolan/rules/alerts.js";
 import { allowBlank, countrySchema } from "@portolan/rules/fields.js";
+import {
+  alertContentSchema,
+  newAlertSchema,
+} from "@portolan/rules/schemas/alerts.js";
 import * as z from "zod";
 import { requireFound } from "../http/ApiError.js";
 import { timeCursorSchema } from "../http/pagination.js";

@@ -1,13 +1,13 @@
-import {
-  assignmentSchema,
-  CASE_STATUSES,
-  closureSchema,
-} from "@portolan/rules/assistance.js";
+import { CASE_STATUSES } from "@portolan/rules/assistance.js";
 import {
   createStringSchema,
   idSchema,
   timestampSchema,
 } from "@portolan/rules/fields.js";
+import {
+  assignmentSchema,
+  closureSchema,
+} from "@portolan/rules/schemas/assistance.js";
 import * as z from "zod";
 import { requireFound } from "../http/ApiError.js";
 import { createCursorSchema, timeCursorSchema } from "../http/pagination.js";

@@ -3,7 +3,7 @@ import {
   readMarkSchema,
   replySchema,
   travellerMessageSchema,
-} from "@portolan/rules/assistance.js";
+} from "@portolan/rules/schemas/assistance.js";
 import * as z from "zod";
 import { requireFound } from "../http/ApiError.js";
 import { createCursorSchema, timeCursorSchema } from "../http/pagination.js";

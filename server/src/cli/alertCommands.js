@@ -1,5 +1,6 @@
-import { isAlertCurrent, newAlertSchema } from "@portolan/rules/alerts.js";
+import { isAlertCurrent } from "@portolan/rules/alerts.js";
 import { countrySchema, idSchema } from "@portolan/rules/fields.js";
+import { newAlertSchema } from "@portolan/rules/schemas/alerts.js";
 import * as z from "zod";
 import { importCapItems } from "../alerts/cap/importCapItems.js";
 import { readCapFiles } from "../alerts/cap/readCapFiles.js";

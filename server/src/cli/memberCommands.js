@@ -1,11 +1,10 @@
 import { createInterface } from "node:readline";
+import { LOCALES, ROLES } from "@portolan/rules/accounts.js";
+import { idSchema } from "@portolan/rules/fields.js";
 import {
-  LOCALES,
   newMemberSchema,
   passwordSchema,
-  ROLES,
-} from "@portolan/rules/accounts.js";
-import { idSchema } from "@portolan/rules/fields.js";
+} from "@portolan/rules/schemas/accounts.js";
 import { hashPassword } from "../accounts/secrets.js";
 import { requireFound } from "../http/ApiError.js";
 import { addMember } from "../members/invitations.js";

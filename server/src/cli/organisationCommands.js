@@ -1,4 +1,4 @@
-import { organisationSchema } from "@portolan/rules/accounts.js";
+import { organisationSchema } from "@portolan/rules/schemas/accounts.js";
 import {
   insertOrganisation,
   listOrganisations,

@@ -1,8 +1,6 @@
-import { featuresSchema } from "@portolan/rules/accounts.js";
-import {
-  MAX_MEMBER_FILE_BYTES,
-  memberSelectionSchema,
-} from "@portolan/rules/members.js";
+import { MAX_MEMBER_FILE_BYTES } from "@portolan/rules/members.js";
+import { featuresSchema } from "@portolan/rules/schemas/accounts.js";
+import { memberSelectionSchema } from "@portolan/rules/schemas/members.js";
 import express from "express";
 import * as z from "zod";
 import { ApiError } from "../http/ApiError.js";

@@ -1,11 +1,11 @@
 import { setImmediate as yieldToEventLoop } from "node:timers/promises";
+import { FEATURES } from "@portolan/rules/accounts.js";
+import { MAX_MEMBER_FILE_ROWS } from "@portolan/rules/members.js";
 import {
   emailSchema,
-  FEATURES,
   newMemberSchema,
   phoneSchema,
-} from "@portolan/rules/accounts.js";
-import { MAX_MEMBER_FILE_ROWS } from "@portolan/rules/members.js";
+} from "@portolan/rules/schemas/accounts.js";
 import { readTable } from "../csv/readTable.js";
 import { toLookupKey } from "../csv/toLookupKey.js";
 import {

@@ -1,10 +1,11 @@
-import { isDeviceExpired, newMemberSchema } from "@portolan/rules/accounts.js";
+import { isDeviceExpired } from "@portolan/rules/accounts.js";
 import { idSchema } from "@portolan/rules/fields.js";
+import { canEraseMember } from "@portolan/rules/members.js";
+import { newMemberSchema } from "@portolan/rules/schemas/accounts.js";
 import {
-  canEraseMember,
   memberChangesSchema,
   memberFilterSchema,
-} from "@portolan/rules/members.js";
+} from "@portolan/rules/schemas/members.js";
 import {
   listUnrevokedDevices,
   revokeDevices,

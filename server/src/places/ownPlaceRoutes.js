@@ -3,10 +3,8 @@ import {
   createTextSchema,
   idSchema,
 } from "@portolan/rules/fields.js";
-import {
-  MAX_PLACE_TEXT_LENGTH,
-  ownPlaceSchema,
-} from "@portolan/rules/places.js";
+import { MAX_PLACE_TEXT_LENGTH } from "@portolan/rules/places.js";
+import { ownPlaceSchema } from "@portolan/rules/schemas/places.js";
 import * as z from "zod";
 import { requireFound } from "../http/ApiError.js";
 import { createCursorSchema, toPage } from "../http/pagination.js";

@@ -9,8 +9,8 @@ import {
   latitudeSchema,
   longitudeSchema,
 } from "@portolan/rules/fields.js";
-import { bboxSchema } from "@portolan/rules/geometry.js";
 import { MAX_PLACE_QUERY_LENGTH, PLACE_TYPES } from "@portolan/rules/places.js";
+import { bboxSchema } from "@portolan/rules/schemas/geometry.js";
 import * as z from "zod";
 import { createCursorSchema } from "../http/pagination.js";
 

@@ -1,10 +1,10 @@
 import { pipeline } from "node:stream/promises";
+import { PHOTO_UPLOAD_LIMITS } from "@portolan/rules/reports.js";
 import {
-  PHOTO_UPLOAD_LIMITS,
   reportFiltersSchema,
   reportSchema,
   reviewSchema,
-} from "@portolan/rules/reports.js";
+} from "@portolan/rules/schemas/reports.js";
 import express from "express";
 import { requireFound } from "../http/ApiError.js";
 import { PAGE_SIZE, timeCursorSchema, toPage } from "../http/pagination.js";

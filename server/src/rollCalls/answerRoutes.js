@@ -2,7 +2,7 @@ import {
   appAnswerSchema,
   linkAnswerSchema,
   linkSchema,
-} from "@portolan/rules/rollCalls.js";
+} from "@portolan/rules/schemas/rollCalls.js";
 import { findUser } from "../accounts/queries.js";
 import { hashSecret } from "../accounts/secrets.js";
 import { requireFound } from "../http/ApiError.js";

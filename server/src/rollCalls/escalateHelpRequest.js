@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
-import { travellerMessageSchema } from "@portolan/rules/assistance.js";
 import { getCountryName } from "@portolan/rules/countries/names.js";
+import { travellerMessageSchema } from "@portolan/rules/schemas/assistance.js";
 import { listUserIdsByRole } from "../accounts/queries.js";
 import { addTravellerMessage } from "../assistance/addTravellerMessage.js";
 import { publishHelpRequest } from "./frames.js";

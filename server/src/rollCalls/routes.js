@@ -3,12 +3,12 @@ import {
   idSchema,
   timestampSchema,
 } from "@portolan/rules/fields.js";
+import { PERSON_STATUSES } from "@portolan/rules/rollCalls.js";
 import {
   markSchema,
   newRollCallSchema,
-  PERSON_STATUSES,
   recipientChangesSchema,
-} from "@portolan/rules/rollCalls.js";
+} from "@portolan/rules/schemas/rollCalls.js";
 import * as z from "zod";
 import { requireFound } from "../http/ApiError.js";
 import { createCursorSchema, PAGE_SIZE, toPage } from "../http/pagination.js";

@@ -1,6 +1,6 @@
 import { ROLES } from "@portolan/rules/accounts.js";
-import { emergencyCorrectionSchema } from "@portolan/rules/emergencyCorrections.js";
 import { countrySchema } from "@portolan/rules/fields.js";
+import { emergencyCorrectionSchema } from "@portolan/rules/schemas/emergencyCorrections.js";
 import * as z from "zod";
 import { getChangeType } from "../audit/getChangeType.js";
 import { recordAuditEntry } from "../audit/recordAuditEntry.js";

@@ -1,5 +1,5 @@
 import { readFileSync } from "node:fs";
-import { sheetSchema } from "@portolan/rules/sheets.js";
+import { sheetSchema } from "@portolan/rules/schemas/sheets.js";
 
 const CONTENT_DIRECTORY = new URL("../../content/sheets/", import.meta.url);
 

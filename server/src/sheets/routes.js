@@ -1,10 +1,10 @@
 import { ROLES } from "@portolan/rules/accounts.js";
 import { allowBlank, idSchema } from "@portolan/rules/fields.js";
 import {
-  localizeSheet,
   sheetCountrySchema,
   sheetSchema,
-} from "@portolan/rules/sheets.js";
+} from "@portolan/rules/schemas/sheets.js";
+import { localizeSheet } from "@portolan/rules/sheets.js";
 import * as z from "zod";
 import { createCursorSchema } from "../http/pagination.js";
 import { parseInput } from "../http/parseInput.js";

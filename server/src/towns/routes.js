@@ -6,7 +6,7 @@ import {
   latitudeSchema,
   longitudeSchema,
 } from "@portolan/rules/fields.js";
-import { bboxSchema } from "@portolan/rules/geometry.js";
+import { bboxSchema } from "@portolan/rules/schemas/geometry.js";
 import * as z from "zod";
 import { parseInput } from "../http/parseInput.js";
 import { describePositions } from "./describePositions.js";

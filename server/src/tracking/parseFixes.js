@@ -1,4 +1,4 @@
-import { fixSchema } from "@portolan/rules/tracking.js";
+import { fixSchema } from "@portolan/rules/schemas/tracking.js";
 import * as z from "zod";
 
 const compiledFixSchema = z.compile(fixSchema);

@@ -1,8 +1,6 @@
 import { idSchema } from "@portolan/rules/fields.js";
-import {
-  MAX_FIXES_PER_REQUEST,
-  sessionSchema,
-} from "@portolan/rules/tracking.js";
+import { sessionSchema } from "@portolan/rules/schemas/tracking.js";
+import { MAX_FIXES_PER_REQUEST } from "@portolan/rules/tracking.js";
 import * as z from "zod";
 import { ApiError, requireFound } from "../http/ApiError.js";
 import { createCursorSchema, timeCursorSchema } from "../http/pagination.js";

@@ -1,5 +1,5 @@
 import { dateSchema, idSchema } from "@portolan/rules/fields.js";
-import { tripSchema } from "@portolan/rules/trips.js";
+import { tripSchema } from "@portolan/rules/schemas/trips.js";
 import * as z from "zod";
 import { ApiError, requireFound } from "../http/ApiError.js";
 import { createCursorSchema } from "../http/pagination.js";

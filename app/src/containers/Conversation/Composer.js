@@ -1,4 +1,4 @@
-import { draftSchema } from "@portolan/rules/assistance.js";
+import { draftSchema } from "@portolan/rules/schemas/assistance.js";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";

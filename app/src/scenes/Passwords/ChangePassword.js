@@ -1,4 +1,4 @@
-import { changePasswordSchema } from "@portolan/rules/accounts.js";
+import { changePasswordSchema } from "@portolan/rules/schemas/accounts.js";
 import { useTranslation } from "react-i18next";
 import { TextField } from "~/components/TextField";
 import { useFocusedNavigation } from "~/hooks/useFocusedNavigation";

@@ -1,4 +1,4 @@
-import { forgotPasswordSchema } from "@portolan/rules/accounts.js";
+import { forgotPasswordSchema } from "@portolan/rules/schemas/accounts.js";
 import { useTranslation } from "react-i18next";
 import { AccountEmailField } from "~/containers/AccountEmailField";
 import { useFocusedNavigation } from "~/hooks/useFocusedNavigation";

@@ -1,4 +1,4 @@
-import { setPasswordSchema } from "@portolan/rules/accounts.js";
+import { setPasswordSchema } from "@portolan/rules/schemas/accounts.js";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { TextField } from "~/components/TextField";

@@ -1,8 +1,8 @@
 import {
   REPORT_CATEGORIES,
   REPORT_SEVERITIES,
-  reportFormSchema,
 } from "@portolan/rules/reports.js";
+import { reportFormSchema } from "@portolan/rules/schemas/reports.js";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Button } from "~/components/Button";

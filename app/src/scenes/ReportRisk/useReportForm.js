@@ -1,4 +1,4 @@
-import { reportFormSchema } from "@portolan/rules/reports.js";
+import { reportFormSchema } from "@portolan/rules/schemas/reports.js";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";

@@ -1,4 +1,5 @@
-import { callbackNumberSchema, formatPhone } from "@portolan/rules/accounts.js";
+import { formatPhone } from "@portolan/rules/accounts.js";
+import { callbackNumberSchema } from "@portolan/rules/schemas/accounts.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FormDialog } from "~/components/FormDialog";

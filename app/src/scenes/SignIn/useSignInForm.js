@@ -1,4 +1,4 @@
-import { loginSchema } from "@portolan/rules/accounts.js";
+import { loginSchema } from "@portolan/rules/schemas/accounts.js";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { useServices } from "~/hooks/useServices";

@@ -1,4 +1,4 @@
-import { tripSchema } from "@portolan/rules/trips.js";
+import { tripSchema } from "@portolan/rules/schemas/trips.js";
 import { useEffect, useState } from "react";
 import { useFieldArray, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";

@@ -1,9 +1,6 @@
-import {
-  isAlertCurrent,
-  isMailedSeverity,
-  newAlertSchema,
-} from "@portolan/rules/alerts.js";
+import { isAlertCurrent, isMailedSeverity } from "@portolan/rules/alerts.js";
 import { getCountryName } from "@portolan/rules/countries/names.js";
+import { newAlertSchema } from "@portolan/rules/schemas/alerts.js";
 import { useRef, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";

@@ -1,4 +1,4 @@
-import { outcomeSchema } from "@portolan/rules/assistance.js";
+import { outcomeSchema } from "@portolan/rules/schemas/assistance.js";
 import { useTranslation } from "react-i18next";
 import { FormDialog } from "~/components/FormDialog";
 import { Text } from "~/components/Text";

@@ -1,5 +1,5 @@
 import { getEmergencyNumbers } from "@portolan/rules/countries/facts.js";
-import { emergencyCorrectionSchema } from "@portolan/rules/emergencyCorrections.js";
+import { emergencyCorrectionSchema } from "@portolan/rules/schemas/emergencyCorrections.js";
 import { useFieldArray } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useConfirmedAction } from "~/hooks/useConfirmedAction";

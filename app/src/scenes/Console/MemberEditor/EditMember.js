@@ -1,8 +1,9 @@
-import { formatPhone, newMemberSchema } from "@portolan/rules/accounts.js";
+import { formatPhone } from "@portolan/rules/accounts.js";
 import {
   listMemberDifferences,
   mergeMemberChanges,
 } from "@portolan/rules/members.js";
+import { newMemberSchema } from "@portolan/rules/schemas/accounts.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { QueryPlaceholder } from "~/components/QueryPlaceholder";

@@ -1,4 +1,5 @@
-import { newMemberSchema, ROLES } from "@portolan/rules/accounts.js";
+import { ROLES } from "@portolan/rules/accounts.js";
+import { newMemberSchema } from "@portolan/rules/schemas/accounts.js";
 import { useState } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";

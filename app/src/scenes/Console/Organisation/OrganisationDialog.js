@@ -1,4 +1,5 @@
-import { formatPhone, organisationSchema } from "@portolan/rules/accounts.js";
+import { formatPhone } from "@portolan/rules/accounts.js";
+import { organisationSchema } from "@portolan/rules/schemas/accounts.js";
 import { useTranslation } from "react-i18next";
 import { FormDialog } from "~/components/FormDialog";
 import { TextField } from "~/components/TextField";

@@ -2,7 +2,7 @@ import { formatPhone } from "@portolan/rules/accounts.js";
 import { describeViolation } from "@portolan/rules/fields.js";
 import { formatCoordinates } from "@portolan/rules/geometry.js";
 import { parseCoordinates } from "@portolan/rules/parseCoordinates.js";
-import { ownPlaceSchema } from "@portolan/rules/places.js";
+import { ownPlaceSchema } from "@portolan/rules/schemas/places.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import * as z from "zod";

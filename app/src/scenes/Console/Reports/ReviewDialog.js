@@ -1,4 +1,4 @@
-import { reviewSchema } from "@portolan/rules/reports.js";
+import { reviewSchema } from "@portolan/rules/schemas/reports.js";
 import { useTranslation } from "react-i18next";
 import { Button } from "~/components/Button";
 import { Dialog } from "~/components/Dialog";

@@ -1,9 +1,7 @@
 import { getOtherLocale } from "@portolan/rules/alerts.js";
 import { COUNTRY_CODES } from "@portolan/rules/fields.js";
-import {
-  MESSAGE_TEMPLATE_BY_LOCALE,
-  newRollCallSchema,
-} from "@portolan/rules/rollCalls.js";
+import { MESSAGE_TEMPLATE_BY_LOCALE } from "@portolan/rules/rollCalls.js";
+import { newRollCallSchema } from "@portolan/rules/schemas/rollCalls.js";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";

@@ -1,4 +1,5 @@
-import { ANSWER_STATUSES, markSchema } from "@portolan/rules/rollCalls.js";
+import { ANSWER_STATUSES } from "@portolan/rules/rollCalls.js";
+import { markSchema } from "@portolan/rules/schemas/rollCalls.js";
 import { useTranslation } from "react-i18next";
 import { ChipGroup } from "~/components/ChipGroup";
 import { FormDialog } from "~/components/FormDialog";

@@ -1,4 +1,4 @@
-import { sheetSchema } from "@portolan/rules/sheets.js";
+import { sheetSchema } from "@portolan/rules/schemas/sheets.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useDiscardGuard } from "~/hooks/useDiscardGuard";

@@ -1,4 +1,5 @@
-import { DOCUMENT_TYPES, documentSchema } from "@portolan/rules/documents.js";
+import { DOCUMENT_TYPES } from "@portolan/rules/documents.js";
+import { documentSchema } from "@portolan/rules/schemas/documents.js";
 import { useEffect } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
