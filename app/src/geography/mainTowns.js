@@ -1,5 +1,5 @@
 import { getDistanceM, isInBounds } from "@portolan/rules/geometry.js";
-import { matchesSearch } from "@portolan/rules/searchText.js";
+import { matchesTownSearch } from "@portolan/rules/townNames.js";
 import { toNearbyTown } from "@portolan/rules/towns.js";
 import { TOWN_COLUMNS } from "./generated/towns.js";
 
@@ -33,13 +33,13 @@ export function findNearestMainTown(position, country) {
 }
 
 /**
- * Matches word starts, ignoring case and accents. A blank `query` lists the largest.
+ * Matches word starts in English or French, ignoring case and accents. A blank `query` lists the largest.
  * @returns {{name, country, lat, lng, population}[]}
  */
 export const searchMainTowns = (query, { country, limit = 8 } = {}) =>
   MAIN_TOWNS.filter(
     (town) =>
-      (!country || town.country === country) && matchesSearch(town.name, query),
+      (!country || town.country === country) && matchesTownSearch(town, query),
   ).slice(0, limit);
 
 export const listMainTownsInBounds = (bounds) =>

@@ -1,6 +1,8 @@
 import { unwrapLongitude } from "@portolan/rules/geometry.js";
+import { getTownKey, getTownName } from "@portolan/rules/townNames.js";
 import { keepPreviousData } from "@tanstack/react-query";
 import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
 import { getViewBounds, toSnappedBbox } from "~/geography/camera";
 import { listMainTownsInBounds } from "~/geography/mainTowns";
 import { useApiQuery } from "~/hooks/useApiQuery";
@@ -12,8 +14,6 @@ import { useLeafletMap } from "./useLayer";
 // Further out, the bundled towns alone fill the map.
 const MIN_ZOOM_FOR_ALL_TOWNS = 6;
 const MAX_CANDIDATE_COUNT = 400;
-
-const getTownKey = ({ country, name }) => `${country} ${name}`;
 
 /** The towns in view, most populous first: the bundled ones, then the server's. */
 function useTownsInView(camera, size) {
@@ -38,6 +38,7 @@ function useTownsInView(camera, size) {
 }
 
 export function TownLabels({ camera, size, markers }) {
+  const { i18n } = useTranslation();
   const map = useLeafletMap();
   const towns = useTownsInView(camera, size);
   const centerLng = map.getCenter().lng;
@@ -48,8 +49,13 @@ export function TownLabels({ camera, size, markers }) {
     return { ...point, lng, x, y };
   }
 
+  const translateTown = (town) => ({
+    ...town,
+    name: getTownName(town, i18n.language),
+  });
+
   const labels = layOutLabels(
-    towns.map(projectPoint),
+    towns.map(translateTown).map(projectPoint),
     markers.map(projectPoint),
     size,
   );
