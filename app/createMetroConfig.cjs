@@ -8,6 +8,5 @@ module.exports = function createMetroConfig(projectRoot) {
   config.transformer.getTransformOptions = async () => ({
     transform: { experimentalImportSupport: true, inlineRequires: true },
   });
-  config.transformerPath = require.resolve("./metroTransformer.cjs");
   return config;
 };

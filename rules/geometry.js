@@ -6,8 +6,6 @@ import { getDistance } from "geolib";
  *   `west` is greater than `east` when the bounds cross the antimeridian.
  */
 
-export { earthRadius as EARTH_RADIUS_M } from "geolib";
-
 /** Great-circle distance between two positions, in whole metres. */
 export const getDistanceM = (from, to) => getDistance(from, to);
 
