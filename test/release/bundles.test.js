@@ -35,7 +35,7 @@ async function exportApp(t, args, variables) {
   t.after(() => rmSync(outputDirectory, { recursive: true }));
   await runExpo(
     "app",
-    ["export", `--output-dir=${outputDirectory}`, ...args],
+    ["export", "--no-minify", `--output-dir=${outputDirectory}`, ...args],
     variables,
   );
   return outputDirectory;
@@ -45,7 +45,7 @@ test("the Android and iOS bundles build, with no stand-in or login", async (t) =
   // React Native ships no Hermes compiler for Linux on Arm.
   const outputDirectory = await exportApp(
     t,
-    ["--platform=android", "--platform=ios", "--no-bytecode", "--no-minify"],
+    ["--platform=android", "--platform=ios", "--no-bytecode"],
     { PORTOLAN_SERVER_URL: "https://portolan.example.com" },
   );
   assertIsReleaseCode(readFiles(outputDirectory, /android.*\.js$/));

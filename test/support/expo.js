@@ -25,6 +25,9 @@ export async function runExpo(project, args, variables) {
   return stdout;
 }
 
-/** Builds a project's browser app into getWebDirectory(project). */
+/**
+ * Builds a project's browser app into getWebDirectory(project). Unminified, it
+ * builds in half the time and its stack traces are readable.
+ */
 export const buildWebApp = (project) =>
-  runExpo(project, ["export", "--platform", "web"]);
+  runExpo(project, ["export", "--platform=web", "--no-minify"]);
