@@ -18,13 +18,13 @@ function Tiles({ url }) {
 }
 
 /** The deployer's tiles when there are some and the network is up, else the bundled map. */
-export function Basemap({ camera, size, markers }) {
+export function Basemap({ camera, size, markers, isInteractive }) {
   const tileUrl = useApiQuery(SETTINGS_QUERY).data?.tileUrl;
   const { isOnline } = useConnection();
   if (tileUrl && isOnline) return <Tiles url={tileUrl} />;
   return (
     <>
-      <Terrain camera={camera} />
+      <Terrain camera={camera} isInteractive={isInteractive} />
       <TownLabels camera={camera} size={size} markers={markers} />
     </>
   );

@@ -104,7 +104,12 @@ export function MapView({
       <div ref={containerRef} style={{ ...CONTAINER_STYLE, ...size }} />
       {map && (
         <>
-          <Basemap camera={camera} size={size} markers={markers} />
+          <Basemap
+            camera={camera}
+            size={size}
+            markers={markers}
+            isInteractive={isInteractive}
+          />
           {lines.map((line) => (
             <LeafletLine key={line.id} line={line} centerLng={centerLng} />
           ))}

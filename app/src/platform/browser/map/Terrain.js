@@ -47,7 +47,7 @@ function createTerrainLayer(shapes, viewBounds, colors, renderer) {
 }
 
 /** Coasts, borders, lakes and rivers. Until they load, the map is plain land. */
-export const Terrain = memo(function Terrain({ camera }) {
+export const Terrain = memo(function Terrain({ camera, isInteractive }) {
   const map = useLeafletMap();
   const colors = useMapColors();
   const [renderer] = useState(() =>
@@ -59,7 +59,8 @@ export const Terrain = memo(function Terrain({ camera }) {
   const overview = useQuery(toLazyQuery("overview", loadOverviewShapes)).data;
   const detail = useQuery({
     ...toLazyQuery("detail", loadDetailedCountries),
-    enabled: isDetailed,
+    // The detail is 3.7 MB to parse, which a preview beside the Call button must not cost.
+    enabled: isDetailed && isInteractive,
   }).data;
 
   useEffect(() => {
