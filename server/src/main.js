@@ -1,5 +1,4 @@
 import { fileURLToPath } from "node:url";
-import { DatabaseUnavailableError } from "./db/createDatabase.js";
 import { readSettings } from "./settings.js";
 import { startServer } from "./startServer.js";
 
@@ -9,12 +8,6 @@ try {
   const settings = readSettings(process.env);
   const { context, port, stop } = await startServer({ settings, webDirectory });
   context.log.info({ host: settings.host, port }, "listening");
-
-  // pg-boss's scheduler does not await the query that completes its own job.
-  process.on("unhandledRejection", (err) => {
-    if (!(err instanceof DatabaseUnavailableError)) throw err;
-    context.log.warn({ err }, "background query failed");
-  });
 
   // npm forwards a terminal's signal, so the same one can arrive twice.
   let shutdown;

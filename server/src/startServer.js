@@ -96,7 +96,7 @@ export async function startServer({
     addErrorHandlers(router, log);
 
     await events.start();
-    await sweeps.start();
+    sweeps.start();
     mail.startDelivery(context, (userId) => findUser(db, userId));
     httpServer.listen(settings.port, settings.host, LISTEN_BACKLOG);
     await once(httpServer, "listening");

@@ -46,18 +46,14 @@ test("a write whose commit reply is lost is stored once after its repeat", async
   assert.equal(messages.filter(({ id }) => id === message.id).length, 1);
 });
 
-test("the server survives a lost connection in pg-boss's scheduler", async (t) => {
+test("the server survives a lost connection while it completes a job", async (t) => {
   const { server, organisation, db, databaseProxy } = await startDeployment(t);
 
   const replyDropped = databaseProxy.dropNextReply(/state = 'completed'/);
-  // The job that the scheduler queues for itself once a minute.
-  await db.query("INSERT INTO pgboss.job (name, data) VALUES ($1, $2)", [
-    "__pgboss__send-it",
-    { name: "everyMinute" },
-  ]);
+  await db.query("INSERT INTO pgboss.job (name) VALUES ('everyMinute')");
   await replyDropped;
   await waitUntil(() =>
-    server.logEntries.some(({ msg }) => msg === "background query failed"),
+    server.logEntries.some(({ msg }) => msg === "job state not saved"),
   );
 
   assert.equal((await organisation.traveller.get("/me")).status, 200);

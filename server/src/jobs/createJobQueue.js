@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from "node:timers/promises";
+import { SECOND_MS } from "@portolan/rules/durations.js";
 import PgBoss from "pg-boss";
 
 const POLL_INTERVAL_MS = 500;
@@ -10,7 +11,9 @@ export function createJobQueue({ db, log, isWorker }) {
   const boss = new PgBoss({
     db: toBossDatabase(db),
     supervise: isWorker,
-    schedule: isWorker,
+    // Like boss.work(), the cron scheduler leaves queries unawaited, so an outage
+    // or a shutdown at that moment would be an unhandled rejection.
+    schedule: false,
     maintenanceIntervalSeconds: 30,
   });
   boss.on("error", (err) => log.warn({ err }, "job queue error"));
@@ -29,7 +32,7 @@ export function createJobQueue({ db, log, isWorker }) {
       await boss.fail(queueName, job.id, { code: err.code });
       return false;
     }
-    await boss.deleteJob(queueName, job.id);
+    await boss.complete(queueName, job.id);
     return true;
   }
 
@@ -54,6 +57,22 @@ export function createJobQueue({ db, log, isWorker }) {
     return worker;
   }
 
+  /** Adds a job at each multiple of `intervalMs`. pg-boss keeps one of those that the processes add. */
+  function startSchedule(queueName, intervalMs, options) {
+    const getIntervalIndex = () => Math.floor(Date.now() / intervalMs);
+    let lastIntervalIndex = getIntervalIndex();
+    startLoop(queueName, async () => {
+      const intervalIndex = getIntervalIndex();
+      if (intervalIndex === lastIntervalIndex) return;
+      await boss.send(queueName, null, {
+        ...options,
+        singletonKey: String(intervalIndex),
+        singletonSeconds: intervalMs / SECOND_MS,
+      });
+      lastIntervalIndex = intervalIndex;
+    });
+  }
+
   return {
     /** Installs pg-boss's schema and creates `queueNames` where missing. */
     async start(queueNames) {
@@ -62,12 +81,9 @@ export function createJobQueue({ db, log, isWorker }) {
     },
     /** Adds pg-boss jobs (`{name, data, …options}`) as part of `tx`. */
     insert: (tx, jobs) => boss.insert(jobs, { db: toBossDatabase(tx) }),
-    schedule: (queueName, cron, options) =>
-      boss.schedule(queueName, cron, null, options),
+    startSchedule,
     /** Runs `handler(data)` for the queue's jobs, one at a time. */
     startWorker(queueName, handler) {
-      // boss.work() does not await a job's completion query, so a database
-      // outage there would be an unhandled rejection.
       startLoop(queueName, () => runNextJob(queueName, handler));
     },
     startLoop,

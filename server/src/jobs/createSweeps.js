@@ -1,13 +1,15 @@
-const CRON_BY_SCHEDULE = {
-  everyMinute: "* * * * *",
-  everyFiveMinutes: "*/5 * * * *",
-  hourly: "17 * * * *",
+import { HOUR_MS, MINUTE_MS } from "@portolan/rules/durations.js";
+
+const INTERVAL_MS_BY_SCHEDULE = {
+  everyMinute: MINUTE_MS,
+  everyFiveMinutes: 5 * MINUTE_MS,
+  hourly: HOUR_MS,
 };
 
 // The next scheduled run is the retry.
 const JOB_OPTIONS = { retryLimit: 0 };
 
-export const SWEEP_QUEUES = Object.keys(CRON_BY_SCHEDULE);
+export const SWEEP_QUEUES = Object.keys(INTERVAL_MS_BY_SCHEDULE);
 
 /**
  * Timed rules. A sweep is an idempotent `async (now) => void` that finds its own
@@ -29,7 +31,7 @@ export function createSweeps({ jobs, clock }) {
 
   return {
     run,
-    /** @param {keyof CRON_BY_SCHEDULE} schedule */
+    /** @param {keyof INTERVAL_MS_BY_SCHEDULE} schedule */
     add(schedule, sweep) {
       sweeps.push({ schedule, sweep });
     },
@@ -42,9 +44,11 @@ export function createSweeps({ jobs, clock }) {
           ...JOB_OPTIONS,
         },
       ]),
-    async start() {
-      for (const [schedule, cron] of Object.entries(CRON_BY_SCHEDULE)) {
-        await jobs.schedule(schedule, cron, JOB_OPTIONS);
+    start() {
+      for (const [schedule, intervalMs] of Object.entries(
+        INTERVAL_MS_BY_SCHEDULE,
+      )) {
+        jobs.startSchedule(schedule, intervalMs, JOB_OPTIONS);
         jobs.startWorker(schedule, () => run(schedule));
       }
     },
